@@ -1,0 +1,74 @@
+import type { ComponentType } from 'react';
+
+export type Unsubscribe = () => void;
+
+export interface Clock {
+  /** Milliseconds since the Unix epoch. */
+  now(): number;
+}
+
+export interface RandomSource {
+  createUuid(): string;
+  createBytes(byteCount: number): Uint8Array;
+}
+
+export interface ResizedImage {
+  /** A temporary file. */
+  uri: string;
+  width: number;
+  height: number;
+}
+
+export interface ImageResizer {
+  /** Returns an upright JPEG without metadata. An image within `maxEdge` is not enlarged. */
+  resizeToJpeg(sourceUri: string, options: { maxEdge: number; quality: number }): Promise<ResizedImage>;
+}
+
+export type PhotoSource = 'camera' | 'library';
+export type PhotoPickResult = { status: 'picked'; uris: string[] } | { status: 'cancelled' | 'denied' };
+
+export interface PhotoPicker {
+  pickPhotos(source: PhotoSource, maxCount: number): Promise<PhotoPickResult>;
+  /** Returns the photos of a picker during which Android destroyed the app's activity. */
+  takePendingPhotoUris(): Promise<string[]>;
+}
+
+export interface PrintJob {
+  html: string;
+  pageWidthMm: number;
+  pageHeightMm: number;
+}
+
+export interface Printer {
+  /** Opens the system print dialog. Rejects if printing fails, but not if the user cancels. */
+  printHtml(job: PrintJob): Promise<'submitted' | 'cancelled'>;
+}
+
+export interface FileSharer {
+  /** Opens the system share sheet for the temporary file at `uri`. */
+  shareFile(file: { uri: string; fileName: string; mimeType: string }): Promise<void>;
+}
+
+export interface NetworkMonitor {
+  isOnline(): Promise<boolean>;
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface CrashReporter {
+  /** Reports the error's type and stack frames. Its message may hold user text and is not sent. */
+  reportError(error: unknown): void;
+}
+
+/** Mounted while the picker is open: an inline view on iOS, a dialog on Android. */
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  value: Date;
+  accessibilityLabel: string;
+  colorScheme: 'dark' | 'light';
+  accentColor: string;
+  onChange: (value: Date) => void;
+  /** The picker is finished and should be unmounted. */
+  onClose: () => void;
+}
+
+export type DateTimePickerComponent = ComponentType<DateTimePickerProps>;

@@ -1,0 +1,26 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  ResetPassword: { email: string };
+  Projects: undefined;
+  ProjectForm: { projectId?: string };
+  ProjectDetail: { projectId: string };
+  TaskForm: { projectId: string; taskId?: string };
+  TaskDetail: { taskId: string };
+  TimeSessionForm: { taskId: string; sessionId?: string };
+  EntryEditor: { taskId: string; entryId?: string };
+  EntryDetail: { entryId: string };
+  PhotoViewer: { entryId: string; attachmentId: string };
+  Label: { entryId: string };
+  Scanner: undefined;
+  Settings: undefined;
+  TagManager: undefined;
+  SyncIssues: undefined;
+  DeleteAccount: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;

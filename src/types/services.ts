@@ -1,0 +1,33 @@
+import type { AuthApi, StorageApi } from './api';
+import type {
+  Clock,
+  CrashReporter,
+  DateTimePickerComponent,
+  FileSharer,
+  ImageResizer,
+  NetworkMonitor,
+  PhotoPicker,
+  Printer,
+  RandomSource,
+} from './device';
+import type { FileStore, KeyValueStore, SqliteDriver } from './storage';
+
+/** Everything outside the app's own code. An entry point builds it and passes it to `App`. */
+export interface AppServices {
+  auth: AuthApi;
+  storage: StorageApi;
+  sqlite: SqliteDriver;
+  files: FileStore;
+  secureStore: KeyValueStore;
+  preferences: KeyValueStore;
+  clock: Clock;
+  random: RandomSource;
+  images: ImageResizer;
+  photoPicker: PhotoPicker;
+  printer: Printer;
+  sharer: FileSharer;
+  network: NetworkMonitor;
+  crashReporter: CrashReporter;
+  DateTimePicker: DateTimePickerComponent;
+  openSystemSettings: () => Promise<void>;
+}

@@ -1,0 +1,10 @@
+/** Returns the Jest project that runs the screen and device tests under one platform's preset. */
+module.exports = function createScreenProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    testMatch: ['<rootDir>/test/{screens,device}/**/*.test.{ts,tsx}'],
+  };
+};
