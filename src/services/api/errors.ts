@@ -1,3 +1,5 @@
+import type { ErrorCode } from '../../../protocol/errors';
+
 /** The server answered with an error status. */
 export class ApiError extends Error {
   override name = 'ApiError';
@@ -21,4 +23,8 @@ export class NetworkError extends Error {
   ) {
     super(`Request failed: ${reason}`, options);
   }
+}
+
+export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
+  return error instanceof ApiError && error.code === code;
 }

@@ -1,0 +1,102 @@
+import { chunk } from 'es-toolkit';
+import { z } from 'zod';
+import { attachmentIdsSchema, uploadResponseSchema } from '../../../protocol/attachments';
+import { LIMITS } from '../../../protocol/limits';
+import { pushResponseSchema, type PulledRecord, type Tombstone } from '../../../protocol/sync/messages';
+import type { StorageApi } from '../../types/api';
+import type { FileStore } from '../../types/storage';
+import { createHttpClient, createJsonReader, encodeJson, readEmptyResponse } from './httpClient';
+
+const SMALL_REQUEST_TIMEOUT_MS = 30_000;
+const SYNC_PAGE_TIMEOUT_MS = 90_000;
+/** Enough for a 2 MB photo at 100 kbit/s. */
+const PHOTO_TIMEOUT_MS = 180_000;
+const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
+
+/** Checks the envelope only. A page holds thousands of records, which the server validated on push. */
+const pullEnvelopeSchema = z.object({
+  records: z.record(z.string(), z.custom<PulledRecord[]>(Array.isArray)),
+  tombstones: z.custom<Tombstone[]>(Array.isArray),
+  cursor: z.string(),
+  hasMore: z.boolean(),
+});
+
+export function createHttpStorageApi(baseUrl: string, files: FileStore): StorageApi {
+  const sendRequest = createHttpClient(baseUrl);
+
+  return {
+    async uploadAttachment(accessToken, { attachmentId, entryId }, path) {
+      const body = new FormData();
+      body.append('attachmentId', attachmentId);
+      body.append('entryId', entryId);
+      body.append('file', await files.openBlob(path), `${attachmentId}.jpg`);
+      return sendRequest(
+        { method: 'POST', path: '/attachments', accessToken, timeoutMs: PHOTO_TIMEOUT_MS, body },
+        createJsonReader(uploadResponseSchema),
+      );
+    },
+
+    async downloadAttachment(accessToken, attachmentId, path) {
+      const bytes = await sendRequest(
+        { method: 'GET', path: getAttachmentRoute(attachmentId), accessToken, timeoutMs: PHOTO_TIMEOUT_MS },
+        readJpeg,
+      );
+      await files.writeBytes(path, bytes);
+    },
+
+    deleteAttachment(accessToken, attachmentId) {
+      const path = getAttachmentRoute(attachmentId);
+      return sendRequest(
+        { method: 'DELETE', path, accessToken, timeoutMs: SMALL_REQUEST_TIMEOUT_MS },
+        readEmptyResponse,
+      );
+    },
+
+    async findMissingAttachments(accessToken, attachmentIds) {
+      const missingIds: string[] = [];
+      for (const batch of chunk(attachmentIds, LIMITS.attachmentIdsPerCheck)) {
+        const content = encodeJson({ attachmentIds: batch });
+        const response = await sendRequest(
+          {
+            method: 'POST',
+            path: '/attachments/missing',
+            accessToken,
+            timeoutMs: SMALL_REQUEST_TIMEOUT_MS,
+            ...content,
+          },
+          createJsonReader(attachmentIdsSchema),
+        );
+        missingIds.push(...response.attachmentIds);
+      }
+      return missingIds;
+    },
+
+    pullChanges(accessToken, cursor) {
+      const query = cursor ? `?cursor=${encodeURIComponent(cursor)}` : '';
+      return sendRequest(
+        { method: 'GET', path: `/sync/changes${query}`, accessToken, timeoutMs: SYNC_PAGE_TIMEOUT_MS },
+        createJsonReader(pullEnvelopeSchema),
+      );
+    },
+
+    pushChanges(accessToken, request) {
+      const content = encodeJson(request);
+      return sendRequest(
+        { method: 'POST', path: '/sync/changes', accessToken, timeoutMs: SYNC_PAGE_TIMEOUT_MS, ...content },
+        createJsonReader(pushResponseSchema),
+      );
+    },
+  };
+}
+
+function getAttachmentRoute(attachmentId: string): string {
+  return `/attachments/${encodeURIComponent(attachmentId)}`;
+}
+
+async function readJpeg(response: Response): Promise<Uint8Array> {
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  if (!JPEG_SIGNATURE.every((byte, index) => bytes[index] === byte)) {
+    throw new Error('The response body is not a JPEG');
+  }
+  return bytes;
+}
