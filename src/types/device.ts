@@ -28,12 +28,17 @@ export type PhotoSource = 'camera' | 'library';
 export type PhotoPickResult = { status: 'picked'; uris: string[] } | { status: 'cancelled' | 'denied' };
 
 export interface PhotoPicker {
+  /** Some Android pickers ignore `maxCount`, so the caller must handle a longer result. */
   pickPhotos(source: PhotoSource, maxCount: number): Promise<PhotoPickResult>;
   /** Returns the photos of a picker during which Android destroyed the app's activity. */
   takePendingPhotoUris(): Promise<string[]>;
 }
 
 export interface PrintJob {
+  /**
+   * iOS scales the content to the page width and rounds the page height down. For true size and no
+   * blank pages, make each page's box exactly `pageWidthMm` wide and 0.5 mm less than `pageHeightMm` high.
+   */
   html: string;
   pageWidthMm: number;
   pageHeightMm: number;
@@ -67,7 +72,7 @@ export interface DateTimePickerProps {
   colorScheme: 'dark' | 'light';
   accentColor: string;
   onChange: (value: Date) => void;
-  /** The picker is finished and should be unmounted. */
+  /** The dialog has closed and should be unmounted. The inline view never calls this. */
   onClose: () => void;
 }
 

@@ -1,0 +1,48 @@
+import * as ImagePicker from 'expo-image-picker';
+import type { PhotoPicker, PhotoPickResult } from '../../types/device';
+import { hasErrorCode } from './hasErrorCode';
+
+// Full quality, because the image resizer does the one lossy encoding.
+const OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
+
+function convertResult(result: ImagePicker.ImagePickerResult): PhotoPickResult {
+  if (result.canceled) return { status: 'cancelled' };
+  return { status: 'picked', uris: result.assets.map((asset) => asset.uri) };
+}
+
+async function pickFromCamera(): Promise<PhotoPickResult> {
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  if (!granted) return { status: 'denied' };
+  try {
+    return convertResult(await ImagePicker.launchCameraAsync(OPTIONS));
+  } catch (error) {
+    // Before Android 10, launching the camera also asks for the storage permission.
+    if (hasErrorCode(error, 'ERR_USER_REJECTED_PERMISSIONS')) return { status: 'denied' };
+    throw error;
+  }
+}
+
+async function pickFromLibrary(maxCount: number): Promise<PhotoPickResult> {
+  // Limited access is reported as granted, and the system picker still offers every photo.
+  const { granted } = await ImagePicker.requestMediaLibraryPermissionsAsync();
+  if (!granted) return { status: 'denied' };
+  const result = await ImagePicker.launchImageLibraryAsync({
+    ...OPTIONS,
+    allowsMultipleSelection: maxCount > 1,
+    selectionLimit: maxCount,
+    orderedSelection: true,
+    // Makes iOS transcode HEIC and RAW originals to JPEG.
+    preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
+  });
+  return convertResult(result);
+}
+
+export const photoPicker: PhotoPicker = {
+  pickPhotos: (source, maxCount) => (source === 'camera' ? pickFromCamera() : pickFromLibrary(maxCount)),
+
+  async takePendingPhotoUris() {
+    const result = await ImagePicker.getPendingResultAsync();
+    if (!result || 'code' in result || result.canceled) return [];
+    return result.assets.map((asset) => asset.uri);
+  },
+};

@@ -1,0 +1,32 @@
+import { round } from 'es-toolkit';
+import { printAsync, printToFileAsync } from 'expo-print';
+import type { Printer } from '../../types/device';
+import { hasErrorCode } from './hasErrorCode';
+
+const POINTS_PER_MM = 72 / 25.4;
+
+/** Android takes whole points. Rounding down would overflow each page onto a blank one. */
+function convertToPoints(millimetres: number): number {
+  return Math.ceil(round(millimetres * POINTS_PER_MM, 2));
+}
+
+export const printer: Printer = {
+  async printHtml({ html, pageWidthMm, pageHeightMm }) {
+    // Android's print dialog lays HTML out again for its default paper. A PDF keeps the page size.
+    const pdf = await printToFileAsync({
+      html,
+      width: convertToPoints(pageWidthMm),
+      height: convertToPoints(pageHeightMm),
+      // Android would otherwise apply the system font scale.
+      textZoom: 100,
+    });
+    try {
+      await printAsync({ uri: pdf.uri, orientation: pageWidthMm > pageHeightMm ? 'landscape' : 'portrait' });
+      return 'submitted';
+    } catch (error) {
+      // Only iOS reports a dismissed dialog. Android resolves as soon as its dialog opens.
+      if (hasErrorCode(error, 'ERR_PRINT_INCOMPLETE')) return 'cancelled';
+      throw error;
+    }
+  },
+};
