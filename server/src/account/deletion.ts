@@ -1,0 +1,24 @@
+import { eq } from 'drizzle-orm';
+import { resetCodes, users } from '../auth/schema';
+import type { ServerContext } from '../context';
+import { ApiError } from '../http/ApiError';
+import { clearRateLimits } from '../rateLimits/rateLimiter';
+import { pendingAccountDeletions } from './schema';
+
+/** The account's other rows cascade. If the removal of its files is interrupted, the sweep completes it. */
+export async function deleteAccount(context: ServerContext, userId: string): Promise<void> {
+  await context.db.transaction(async (tx) => {
+    // Locks rows in the same order as `resetPassword`, to avoid a deadlock.
+    await tx.delete(resetCodes).where(eq(resetCodes.userId, userId));
+    const [user] = await tx.delete(users).where(eq(users.id, userId)).returning({ email: users.email });
+    if (!user) throw new ApiError('account_deleted');
+    await clearRateLimits(tx, user.email);
+    await tx.insert(pendingAccountDeletions).values({ userId });
+  });
+  await removeAccountFiles(context, userId);
+}
+
+export async function removeAccountFiles({ db, mediaStore }: ServerContext, userId: string): Promise<void> {
+  await mediaStore.removeDirectory(userId);
+  await db.delete(pendingAccountDeletions).where(eq(pendingAccountDeletions.userId, userId));
+}
