@@ -19,8 +19,14 @@ const stampSchema = z.object({
 
 export const changeSchema = z.object({
   id: z.guid(),
-  /** `put` and `rescue` carry every field, `patch` the edited fields and `delete` none. */
-  operation: z.enum(['put', 'patch', 'delete', 'rescue']),
+  /**
+   * - `put`: a whole record.
+   * - `patch`: the edited fields.
+   * - `delete`: no fields.
+   * - `rescue`: a whole record that must exist, even if it was deleted.
+   * - `tombstone`: an old deletion, sent again to a restored server.
+   */
+  operation: z.enum(['put', 'patch', 'delete', 'rescue', 'tombstone']),
   table: z.string(),
   recordId: recordIdSchema,
   /** How many times the record has been brought back after a deletion. */
@@ -70,13 +76,13 @@ export interface PulledRecord {
   [field: string]: unknown;
 }
 
-export interface Tombstone {
+export type Tombstone = {
   id: string;
   table: string;
   generation: number;
   /** The stamps that the deleting device had seen. */
   stamps: Stamps;
-}
+};
 
 export interface PullResponse {
   records: Record<string, PulledRecord[]>;

@@ -1,0 +1,45 @@
+import { mapValues } from 'es-toolkit';
+import { z } from 'zod';
+import type { Field } from './fields';
+import { TABLES, type FieldValues, type TableName } from './tables';
+
+type RecordSchema<Table extends TableName> = z.ZodObject<{
+  [Name in keyof FieldValues<Table>]: z.ZodType<FieldValues<Table>[Name], FieldValues<Table>[Name]>;
+}>;
+
+const FIELDS_BY_TABLE: Record<TableName, Record<string, Field>> = TABLES;
+
+const SCHEMA_BY_TABLE = mapValues(FIELDS_BY_TABLE, (fields) =>
+  z.object(mapValues(fields, (field) => field.schema)),
+);
+
+const PARENT_FIELDS_BY_TABLE = mapValues(FIELDS_BY_TABLE, (fields) =>
+  Object.entries(fields).flatMap(([name, { parent }]) => (parent ? [{ name, ...parent }] : [])),
+);
+
+/** Parents before children. */
+export const TABLE_NAMES = Object.keys(TABLES) as TableName[];
+
+export function isTableName(name: string): name is TableName {
+  return Object.hasOwn(TABLES, name);
+}
+
+export function getFields(table: TableName): Record<string, Field> {
+  return FIELDS_BY_TABLE[table];
+}
+
+export function getRecordSchema<Table extends TableName>(table: Table): RecordSchema<Table> {
+  return SCHEMA_BY_TABLE[table] as RecordSchema<Table>;
+}
+
+export function getParentFields(table: TableName) {
+  return PARENT_FIELDS_BY_TABLE[table];
+}
+
+/** Returns the parent references of a whole record. */
+export function getParents(table: TableName, fields: Record<string, unknown>) {
+  return getParentFields(table).map(({ name, onUnseenDelete }) => ({
+    id: String(fields[name]),
+    onUnseenDelete,
+  }));
+}

@@ -1,0 +1,104 @@
+import { z } from 'zod';
+import { createBase32Pattern } from '../base32';
+import { LIMITS } from '../limits';
+import {
+  createTextSchema,
+  defineField,
+  defineLongText,
+  defineName,
+  defineParent,
+  timestampSchema,
+  type Field,
+} from './fields';
+
+export const TASK_STATUSES = ['todo', 'in_progress', 'blocked', 'done'] as const;
+export const TASK_PRIORITIES = ['low', 'medium', 'high', 'critical'] as const;
+export const SHORT_CODE_LENGTH = 8;
+
+export type TaskStatus = (typeof TASK_STATUSES)[number];
+export type TaskPriority = (typeof TASK_PRIORITIES)[number];
+
+const createdAt = defineField('integer', timestampSchema, { merge: 'fixed' });
+const updatedAt = defineField('integer', timestampSchema);
+
+/** The synced tables, parents first. Validation, merging and the SQLite columns derive from this. */
+export const TABLES = {
+  projects: {
+    name: defineName(LIMITS.projectNameLength),
+    description: defineLongText(LIMITS.projectDescriptionLength),
+    archived: defineField('boolean', z.boolean()),
+    createdAt,
+    updatedAt,
+  },
+  tasks: {
+    projectId: defineParent('projects'),
+    title: defineName(LIMITS.taskTitleLength),
+    notes: defineLongText(LIMITS.taskNotesLength),
+    status: defineField('text', z.enum(TASK_STATUSES)),
+    priority: defineField('text', z.enum(TASK_PRIORITIES)),
+    dueDate: defineField('text', z.iso.date().nullable()),
+    progress: defineField('integer', z.int().min(0).max(100)),
+    sortIndex: defineField('integer', z.int32()),
+    completedAt: defineField('integer', timestampSchema.nullable()),
+    /** The highest step number ever assigned, so that none is reused after a deletion. */
+    lastStepNumber: defineField('integer', z.int32().min(0), { merge: 'max' }),
+    createdAt,
+    /** The latest work on the task, its entries and its time included. */
+    updatedAt,
+  },
+  timeSessions: {
+    taskId: defineParent('tasks'),
+    startedAt: defineField('integer', timestampSchema, { isWork: true }),
+    endedAt: defineField('integer', timestampSchema.nullable(), { isWork: true }),
+    manual: defineField('boolean', z.boolean(), { merge: 'fixed' }),
+  },
+  entries: {
+    taskId: defineParent('tasks'),
+    stepNumber: defineField('integer', z.int32().min(1), { merge: 'fixed' }),
+    /** Distinguishes entries that got one step number on different devices: 1 shows as "4b". */
+    stepSuffix: defineField('integer', z.int32().min(0), { merge: 'max' }),
+    shortCode: defineField('text', z.string().regex(createBase32Pattern(SHORT_CODE_LENGTH)), {
+      merge: 'fixed',
+    }),
+    createdAt,
+    updatedAt,
+    note: defineLongText(LIMITS.entryNoteLength),
+  },
+  attachments: {
+    entryId: defineParent('entries'),
+    remotePath: defineField('text', z.string().max(200).nullable(), { merge: 'max' }),
+    width: defineField('integer', z.int32().min(1), { merge: 'fixed' }),
+    height: defineField('integer', z.int32().min(1), { merge: 'fixed' }),
+    order: defineField('integer', z.int32().min(0)),
+  },
+  tags: {
+    name: defineName(LIMITS.tagNameLength),
+    color: defineField('text', z.string().regex(/^#[0-9a-f]{6}$/i)),
+  },
+  entryTags: {
+    entryId: defineParent('entries', 'cascade'),
+    tagId: defineParent('tags'),
+  },
+  /** A version of a text field that lost to a concurrent edit. Created by the server. */
+  textConflicts: {
+    recordId: defineParent(null),
+    recordTable: defineField('text', z.string().max(40), { merge: 'fixed' }),
+    field: defineField('text', z.string().max(40), { merge: 'fixed' }),
+    text: defineField('text', createTextSchema(LIMITS.entryNoteLength), { merge: 'fixed' }),
+    createdAt,
+  },
+  /** Marks a record that survived a deletion, until the user dismisses it. Created by the server. */
+  rescues: {
+    recordId: defineParent(null, 'cascade'),
+    recordTable: defineField('text', z.string().max(40), { merge: 'fixed' }),
+    createdAt,
+  },
+} satisfies Record<string, Record<string, Field>>;
+
+export type TableName = keyof typeof TABLES;
+
+type FieldsOf<Table extends TableName> = (typeof TABLES)[Table];
+
+export type FieldValues<Table extends TableName> = {
+  [Name in keyof FieldsOf<Table>]: FieldsOf<Table>[Name] extends Field<infer Value> ? Value : never;
+};

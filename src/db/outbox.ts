@@ -1,0 +1,37 @@
+import { pick } from 'es-toolkit';
+import { getFields } from '../../protocol/records/metadata';
+import type { TableName } from '../../protocol/records/tables';
+import type { Change, PulledRecord, Tombstone } from '../../protocol/sync/messages';
+import { upsertRows } from './bulkSql';
+import type { Transaction } from './database';
+import { outbox } from './schema/localTables';
+
+export type NewChange = Omit<Change, 'id' | 'createdAt'>;
+
+export function createWholeChange(
+  operation: 'put' | 'rescue',
+  table: TableName,
+  record: Required<PulledRecord>,
+): NewChange {
+  const fields = pick(record, Object.keys(getFields(table)));
+  return {
+    operation,
+    table,
+    recordId: record.id,
+    generation: record.generation,
+    stamps: record.stamps,
+    fields,
+  };
+}
+
+export function createDeletionChange(
+  operation: 'delete' | 'tombstone',
+  { id, table, generation, stamps }: Tombstone,
+): NewChange {
+  return { operation, table, recordId: id, generation, stamps, fields: {} };
+}
+
+export function enqueueChanges(tx: Transaction, changes: NewChange[]): Promise<void> {
+  const rows = changes.map((change) => ({ ...change, id: tx.random.createUuid(), createdAt: tx.now }));
+  return upsertRows(tx.db, outbox, rows);
+}

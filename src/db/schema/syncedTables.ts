@@ -1,0 +1,61 @@
+import { isNull, sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { createSyncedColumns } from './syncedColumns';
+
+// These tables have no foreign keys, because a paged pull can deliver a child before its parent.
+// Columns listed here are local to the device.
+
+export const projects = sqliteTable('projects', {
+  ...createSyncedColumns('projects'),
+  userId: text().notNull(),
+  searchText: text().notNull(),
+});
+
+export const tasks = sqliteTable('tasks', createSyncedColumns('tasks'), (table) => [
+  index('tasksByProject').on(table.projectId, table.status, table.dueDate, table.updatedAt, table.id),
+]);
+
+export const timeSessions = sqliteTable('timeSessions', createSyncedColumns('timeSessions'), (table) => [
+  index('timeSessionsByTask').on(table.taskId, table.startedAt, table.endedAt),
+  index('openTimeSessions').on(table.startedAt).where(isNull(table.endedAt)),
+]);
+
+export const entries = sqliteTable('entries', createSyncedColumns('entries'), (table) => [
+  index('entriesByTask').on(table.taskId, table.stepNumber, table.stepSuffix),
+  index('entriesByShortCode').on(table.shortCode),
+]);
+
+export const attachments = sqliteTable(
+  'attachments',
+  {
+    ...createSyncedColumns('attachments'),
+    /** Relative to the documents directory. `null` while the file is not on this device. */
+    localUri: text(),
+    uploadState: text({ enum: ['pending', 'uploading', 'uploaded', 'failed'] })
+      .notNull()
+      .default('uploaded'),
+    /** The server must be asked whether it still has the file. */
+    needsVerification: integer({ mode: 'boolean' }).notNull().default(false),
+  },
+  (table) => [
+    index('attachmentsByEntry').on(table.entryId),
+    index('unverifiedAttachments')
+      .on(table.id)
+      .where(sql`${table.needsVerification}`),
+  ],
+);
+
+export const tags = sqliteTable('tags', {
+  ...createSyncedColumns('tags'),
+  userId: text().notNull(),
+  foldedName: text().notNull(),
+});
+
+export const entryTags = sqliteTable('entryTags', createSyncedColumns('entryTags'), (table) => [
+  index('entryTagsByEntry').on(table.entryId),
+  index('entryTagsByTag').on(table.tagId),
+]);
+
+export const textConflicts = sqliteTable('textConflicts', createSyncedColumns('textConflicts'));
+
+export const rescues = sqliteTable('rescues', createSyncedColumns('rescues'));

@@ -1,0 +1,34 @@
+import { QueryClient } from '@tanstack/react-query';
+import { throttle } from 'es-toolkit';
+import type { LocalDatabase } from '../db/database';
+import type { Unsubscribe } from '../types/device';
+
+const SYNC_REFETCH_INTERVAL_MS = 300;
+
+export function createAccountQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // Queries read SQLite, so they work offline and become stale only through a write.
+      queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+/** Refetches queries at once after a user's write, and at intervals during sync's many writes. */
+export function refetchAfterWrites(queryClient: QueryClient, database: LocalDatabase): Unsubscribe {
+  async function refetchQueries() {
+    // Invalidation alone would reuse a first fetch that is still in flight and predates the write.
+    await queryClient.cancelQueries({ predicate: (query) => !query.meta?.isSnapshot });
+    await queryClient.invalidateQueries({ predicate: (query) => !query.meta?.isSnapshot });
+  }
+
+  const refetchThrottled = throttle(refetchQueries, SYNC_REFETCH_INTERVAL_MS);
+  const unsubscribe = database.subscribe((origin) =>
+    origin === 'user' ? refetchQueries() : refetchThrottled(),
+  );
+  return () => {
+    unsubscribe();
+    refetchThrottled.cancel();
+  };
+}

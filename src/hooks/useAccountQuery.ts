@@ -1,0 +1,32 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
+import { useId } from 'react';
+import type { AccountContext } from '../services/accountContext';
+import { useAccount } from './useAccount';
+
+type ReadData<Data> = (account: AccountContext) => Promise<Data>;
+
+/**
+ * Reads from the account's database, and again after every write while the screen is in focus.
+ * `queryKey` must hold every argument of `readData`, which must not resolve to `undefined`.
+ */
+export function useAccountQuery<Data>(queryKey: QueryKey, readData: ReadData<Data>) {
+  const account = useAccount();
+  return useQuery({
+    queryKey,
+    queryFn: () => readData(account),
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** Reads once per mount. A form uses it for its baseline, which sync must not replace. */
+export function useAccountSnapshot<Data>(readData: ReadData<Data>) {
+  const account = useAccount();
+  return useQuery({
+    queryKey: ['snapshot', useId()],
+    queryFn: () => readData(account),
+    gcTime: 0,
+    meta: { isSnapshot: true },
+  });
+}

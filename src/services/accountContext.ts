@@ -1,0 +1,10 @@
+import type { LocalDatabase } from '../db/database';
+import type { AppServices } from '../types/services';
+
+/** One account's open database and the device services that its use cases need. */
+export interface AccountContext extends Pick<AppServices, 'clock' | 'files' | 'images' | 'random'> {
+  userId: string;
+  database: LocalDatabase;
+  /** Photos written since the account was opened. Their files may exist before any row names them. */
+  recentPhotoIds: Set<string>;
+}

@@ -1,0 +1,54 @@
+import { eq } from 'drizzle-orm';
+import { isEqual, pick } from 'es-toolkit';
+import type { Db } from '../../db/database';
+import { getRow } from '../../db/readRecords';
+import { entryDrafts } from '../../db/schema/localTables';
+import type { EntryDraft } from '../../types/drafts';
+import type { AccountContext } from '../accountContext';
+import { deleteDrafts, getDraftOwnerId } from './draftRows';
+import { loadPhotosAndTags } from './entryQueries';
+
+export type DraftTarget = Pick<EntryDraft, 'taskId' | 'entryId'>;
+
+const CONTENT_KEYS = ['note', 'photos', 'tags'] as const;
+
+export function hasDraftChanges(draft: EntryDraft): boolean {
+  return !isEqual(pick(draft, CONTENT_KEYS), pick(draft.baseline, CONTENT_KEYS));
+}
+
+async function loadBaseline(db: Db, entryId: string | null): Promise<EntryDraft['baseline']> {
+  const [entry] = entryId ? await loadPhotosAndTags(db, [await getRow(db, 'entries', entryId)]) : [];
+  if (!entry) return { note: '', photos: [], tags: [], stamps: {} };
+  const photos = entry.photos.map((photo) => pick(photo, ['id', 'width', 'height']));
+  return { note: entry.note, photos, tags: entry.tags, stamps: entry.stamps };
+}
+
+export async function findStoredDraft(
+  { database }: AccountContext,
+  target: DraftTarget,
+): Promise<EntryDraft | null> {
+  const hasOwner = eq(entryDrafts.ownerId, getDraftOwnerId(target));
+  const [row] = await database.read((db) => db.select().from(entryDrafts).where(hasOwner));
+  return row?.draft ?? null;
+}
+
+/** Returns the stored draft, or a new one that is not stored until it is changed. */
+export async function openDraft(account: AccountContext, target: DraftTarget): Promise<EntryDraft> {
+  const storedDraft = await findStoredDraft(account, target);
+  if (storedDraft) return storedDraft;
+  const baseline = await account.database.read((db) => loadBaseline(db, target.entryId));
+  return { ...target, ...pick(baseline, CONTENT_KEYS), baseline };
+}
+
+/** Persists the draft so that it survives the app being killed. An unchanged draft is removed. */
+export function storeDraft({ database }: AccountContext, draft: EntryDraft): Promise<void> {
+  return database.write(async (tx) => {
+    const ownerId = getDraftOwnerId(draft);
+    await deleteDrafts(tx, [ownerId], draft.photos);
+    if (hasDraftChanges(draft)) await tx.db.insert(entryDrafts).values({ ownerId, draft, updatedAt: tx.now });
+  });
+}
+
+export function discardDraft({ database }: AccountContext, target: DraftTarget): Promise<void> {
+  return database.write((tx) => deleteDrafts(tx, [getDraftOwnerId(target)]));
+}

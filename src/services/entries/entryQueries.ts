@@ -1,0 +1,98 @@
+import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
+import { isInList } from '../../db/bulkSql';
+import type { Db } from '../../db/database';
+import type { Attachment, Entry, Project, Tag, Task } from '../../db/rows';
+import { attachments, entries, entryTags, projects, tags, tasks } from '../../db/schema/syncedTables';
+import type { AccountContext } from '../accountContext';
+
+export type EntryTag = Pick<Tag, 'id' | 'name' | 'color'>;
+export type TimelineEntry = Entry & { photos: Attachment[]; tags: EntryTag[] };
+export type AdjacentEntry = Pick<Entry, 'id' | 'stepNumber' | 'stepSuffix'>;
+
+export interface EntryWithParents {
+  entry: Entry;
+  task: Task;
+  project: Project;
+}
+
+export interface EntryDetail extends EntryWithParents {
+  entry: TimelineEntry;
+  previousEntry: AdjacentEntry | null;
+  nextEntry: AdjacentEntry | null;
+}
+
+/** Omits an entry whose task or project has not been pulled yet. */
+export async function selectEntriesWithParents(db: Db, condition: SQL): Promise<EntryWithParents[]> {
+  return db
+    .select({ entry: entries, task: tasks, project: projects })
+    .from(entries)
+    .innerJoin(tasks, eq(tasks.id, entries.taskId))
+    .innerJoin(projects, eq(projects.id, tasks.projectId))
+    .where(condition)
+    .orderBy(entries.createdAt);
+}
+
+export async function loadPhotosAndTags(db: Db, entryRows: Entry[]): Promise<TimelineEntry[]> {
+  const entryIds = entryRows.map((entry) => entry.id);
+  const photos = await db
+    .select()
+    .from(attachments)
+    .where(isInList(attachments.entryId, entryIds))
+    .orderBy(attachments.order, attachments.id);
+  const links = await db
+    .select({ entryId: entryTags.entryId, tag: { id: tags.id, name: tags.name, color: tags.color } })
+    .from(entryTags)
+    .innerJoin(tags, eq(tags.id, entryTags.tagId))
+    .where(isInList(entryTags.entryId, entryIds))
+    .orderBy(tags.foldedName);
+
+  const photosByEntry = groupBy(photos, (photo) => photo.entryId);
+  const linksByEntry = groupBy(links, (link) => link.entryId);
+  return entryRows.map((entry) => ({
+    ...entry,
+    photos: photosByEntry[entry.id] ?? [],
+    tags: linksByEntry[entry.id]?.map((link) => link.tag) ?? [],
+  }));
+}
+
+/** In step order. */
+export function listTimelineEntries({ database }: AccountContext, taskId: string): Promise<TimelineEntry[]> {
+  return database.read(async (db) => {
+    const entryRows = await db
+      .select()
+      .from(entries)
+      .where(eq(entries.taskId, taskId))
+      .orderBy(entries.stepNumber, entries.stepSuffix);
+    return loadPhotosAndTags(db, entryRows);
+  });
+}
+
+async function findAdjacentEntry(db: Db, entry: Entry, direction: 'previous' | 'next') {
+  const { id, stepNumber, stepSuffix } = entries;
+  const step = sql`(${stepNumber}, ${stepSuffix})`;
+  const currentStep = sql`(${entry.stepNumber}, ${entry.stepSuffix})`;
+  const isInDirection = direction === 'next' ? sql`${step} > ${currentStep}` : sql`${step} < ${currentStep}`;
+  const order = direction === 'next' ? asc : desc;
+  const [adjacentEntry] = await db
+    .select({ id, stepNumber, stepSuffix })
+    .from(entries)
+    .where(and(eq(entries.taskId, entry.taskId), isInDirection))
+    .orderBy(order(stepNumber), order(stepSuffix))
+    .limit(1);
+  return adjacentEntry ?? null;
+}
+
+export function findEntryDetail({ database }: AccountContext, entryId: string): Promise<EntryDetail | null> {
+  return database.read(async (db) => {
+    const [row] = await selectEntriesWithParents(db, eq(entries.id, entryId));
+    const [entry] = row ? await loadPhotosAndTags(db, [row.entry]) : [];
+    if (!row || !entry) return null;
+    return {
+      ...row,
+      entry,
+      previousEntry: await findAdjacentEntry(db, entry, 'previous'),
+      nextEntry: await findAdjacentEntry(db, entry, 'next'),
+    };
+  });
+}

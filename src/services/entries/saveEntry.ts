@@ -1,0 +1,98 @@
+import { differenceBy, differenceWith, isEqual } from 'es-toolkit';
+import { z } from 'zod';
+import { LIMITS } from '../../../protocol/limits';
+import { getRecordSchema } from '../../../protocol/records/metadata';
+import type { Transaction } from '../../db/database';
+import { findRows } from '../../db/readRecords';
+import { insertRecords, updateRecord, updateRecords } from '../../db/writeRecords';
+import type { DraftPhoto, EntryDraft } from '../../types/drafts';
+import type { AccountContext } from '../accountContext';
+import { deleteRecords } from '../deletion/deleteRecords';
+import { createShortCode } from '../labels/shortCodes';
+import { enqueueUploads } from '../photos/enqueuePhotos';
+import { getPhotoPath } from '../photos/photoFiles';
+import { findDraftTagId, findOrCreateTagId } from '../tags/draftTags';
+import { getLinkId, insertLinks } from '../tags/tagLinks';
+import { markTaskUpdated } from '../tasks/tasks';
+import { deleteDrafts, getAddedPhotos, getDraftOwnerId, getPhotoId } from './draftRows';
+import { allocateStepNumber } from './stepNumbers';
+
+/** The custom message is a translation key. */
+export function createEntryContentSchema(baseline: EntryDraft['baseline']) {
+  // Photos added on different devices can exceed the limit, which therefore binds only additions.
+  const maxPhotoCount = Math.max(LIMITS.photosPerEntry, baseline.photos.length);
+  return z
+    .object({
+      note: getRecordSchema('entries').shape.note,
+      photos: z.array(z.custom<DraftPhoto>()).max(maxPhotoCount),
+      tags: z.array(getRecordSchema('tags').extend({ id: z.string().nullable() })),
+    })
+    .refine(({ note, photos, tags }) => note !== '' || photos.length > 0 || tags.length > 0, {
+      path: ['note'],
+      error: 'entries.errors.empty',
+    });
+}
+
+async function insertEntry(tx: Transaction, { taskId, note }: EntryDraft): Promise<string> {
+  const id = tx.random.createUuid();
+  const stepNumber = await allocateStepNumber(tx, taskId);
+  const shortCode = await createShortCode(tx);
+  await insertRecords(tx, 'entries', [
+    { id, taskId, note, stepNumber, stepSuffix: 0, shortCode, createdAt: tx.now, updatedAt: tx.now },
+  ]);
+  return id;
+}
+
+async function updateEntry(tx: Transaction, id: string, { taskId, note, baseline }: EntryDraft) {
+  await updateRecord(tx, 'entries', { ...baseline, id }, { note, updatedAt: tx.now });
+  await markTaskUpdated(tx, taskId);
+  return id;
+}
+
+async function savePhotos(tx: Transaction, entryId: string, draft: EntryDraft): Promise<void> {
+  if (isEqual(draft.photos, draft.baseline.photos)) return;
+  const photoIds = draft.photos.map(getPhotoId);
+
+  const savedPhotos = await findRows(tx.db, 'attachments', photoIds);
+  const orderEdits = savedPhotos.map((photo) => ({
+    baseline: photo,
+    values: { order: photoIds.indexOf(photo.id) },
+  }));
+  await updateRecords(tx, 'attachments', orderEdits);
+
+  // A draft restored with a phone backup can name photos that were saved after that backup.
+  const addedPhotos = differenceBy(getAddedPhotos(draft), savedPhotos, getPhotoId).map((photo) => ({
+    ...photo,
+    entryId,
+    order: photoIds.indexOf(photo.id),
+    localUri: getPhotoPath(tx.userId, photo.id, 'full'),
+    remotePath: null,
+  }));
+  await insertRecords(tx, 'attachments', addedPhotos);
+  await enqueueUploads(tx, addedPhotos.map(getPhotoId));
+
+  const removedPhotos = differenceBy(draft.baseline.photos, draft.photos, getPhotoId);
+  await deleteRecords(tx, 'attachments', removedPhotos.map(getPhotoId));
+}
+
+async function saveTags(tx: Transaction, entryId: string, { tags, baseline }: EntryDraft): Promise<void> {
+  for (const removedTag of differenceWith(baseline.tags, tags, isEqual)) {
+    const tagId = await findDraftTagId(tx, removedTag);
+    if (tagId) await deleteRecords(tx, 'entryTags', [getLinkId({ entryId, tagId })]);
+  }
+  for (const addedTag of differenceWith(tags, baseline.tags, isEqual)) {
+    await insertLinks(tx, [{ entryId, tagId: await findOrCreateTagId(tx, addedTag) }]);
+  }
+}
+
+/** Creates or updates the entry and removes the stored draft, atomically. Returns the entry's id. */
+export function saveEntry({ database }: AccountContext, draft: EntryDraft): Promise<string> {
+  return database.write(async (tx) => {
+    createEntryContentSchema(draft.baseline).parse(draft);
+    const entryId = await (draft.entryId ? updateEntry(tx, draft.entryId, draft) : insertEntry(tx, draft));
+    await savePhotos(tx, entryId, draft);
+    await saveTags(tx, entryId, draft);
+    await deleteDrafts(tx, [getDraftOwnerId(draft)]);
+    return entryId;
+  });
+}

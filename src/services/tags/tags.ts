@@ -1,0 +1,79 @@
+import { count, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { sortBy } from 'es-toolkit';
+import type { z } from 'zod';
+import { getRecordSchema } from '../../../protocol/records/metadata';
+import type { Db } from '../../db/database';
+import { getRow } from '../../db/readRecords';
+import type { Tag } from '../../db/rows';
+import { entries, entryTags, tags, tasks } from '../../db/schema/syncedTables';
+import { updateRecord } from '../../db/writeRecords';
+import { foldCase, foldSearchText } from '../../utils/foldText';
+import type { AccountContext } from '../accountContext';
+import { deleteRecords } from '../deletion/deleteRecords';
+import { mergeTagRows } from './tagLinks';
+
+export const tagFormSchema = getRecordSchema('tags');
+
+export type TagFormValues = z.infer<typeof tagFormSchema>;
+export type TagWithUsage = Tag & { entryCount: number };
+export type TagUpdateResult = { status: 'saved' } | { status: 'name_taken'; existingTag: Tag };
+
+export function sortTagsByName<Item extends Pick<Tag, 'name'>>(items: Item[]): Item[] {
+  return sortBy(items, [(tag) => foldSearchText(tag.name)]);
+}
+
+export async function findTagByName(db: Db, name: string): Promise<Tag | undefined> {
+  const foldedName = foldCase(tagFormSchema.shape.name.parse(name));
+  return db.select().from(tags).where(eq(tags.foldedName, foldedName)).get();
+}
+
+export async function listTags({ database }: AccountContext): Promise<TagWithUsage[]> {
+  const rows = await database.read((db) =>
+    db
+      .select({ ...getTableColumns(tags), entryCount: count(entryTags.tagId) })
+      .from(tags)
+      .leftJoin(entryTags, eq(entryTags.tagId, tags.id))
+      .groupBy(tags.id),
+  );
+  return sortTagsByName(rows);
+}
+
+/** Lists the tags that the project's entries carry. */
+export async function listProjectTags({ database }: AccountContext, projectId: string): Promise<Tag[]> {
+  const rows = await database.read((db) => {
+    const usedTagIds = db
+      .select({ id: entryTags.tagId })
+      .from(tasks)
+      .innerJoin(entries, eq(entries.taskId, tasks.id))
+      .innerJoin(entryTags, eq(entryTags.entryId, entries.id))
+      .where(eq(tasks.projectId, projectId));
+    return db.select().from(tags).where(inArray(tags.id, usedTagIds));
+  });
+  return sortTagsByName(rows);
+}
+
+/** Changes nothing if another tag has the new name. The caller may then offer `mergeTags`. */
+export function updateTag(
+  { database }: AccountContext,
+  baseline: Tag,
+  values: TagFormValues,
+): Promise<TagUpdateResult> {
+  return database.write<TagUpdateResult>(async (tx) => {
+    const existingTag = await findTagByName(tx.db, values.name);
+    if (existingTag && existingTag.id !== baseline.id) return { status: 'name_taken', existingTag };
+    await updateRecord(tx, 'tags', baseline, values);
+    return { status: 'saved' };
+  });
+}
+
+export function mergeTags({ database }: AccountContext, sourceId: string, targetId: string): Promise<void> {
+  return database.write(async (tx) => {
+    const target = await getRow(tx.db, 'tags', targetId);
+    if (sourceId !== target.id) await mergeTagRows(tx, sourceId, target.id);
+  });
+}
+
+/** Deletes the tag and its links. The entries stay. */
+export function deleteTag({ database }: AccountContext, tagId: string): Promise<void> {
+  return database.write((tx) => deleteRecords(tx, 'tags', [tagId]));
+}

@@ -1,0 +1,100 @@
+import { eq, max } from 'drizzle-orm';
+import type { z } from 'zod';
+import { getRecordSchema } from '../../../protocol/records/metadata';
+import type { Transaction } from '../../db/database';
+import { getRow } from '../../db/readRecords';
+import type { Project, Task } from '../../db/rows';
+import { projects, tasks } from '../../db/schema/syncedTables';
+import { insertRecords, updateRecord } from '../../db/writeRecords';
+import type { AccountContext } from '../accountContext';
+import { closeSession } from '../time/timer';
+import { findRunningTimer } from '../time/timerRules';
+import { TASK_CLOSED_MS, type TotalTime } from '../time/totalTime';
+import { getCompletionValues } from './completionRules';
+
+export const taskFormSchema = getRecordSchema('tasks').pick({
+  title: true,
+  notes: true,
+  status: true,
+  priority: true,
+  dueDate: true,
+  progress: true,
+});
+
+export type TaskFormValues = z.infer<typeof taskFormSchema>;
+
+export const DEFAULT_TASK_VALUES: TaskFormValues = {
+  title: '',
+  notes: '',
+  status: 'todo',
+  priority: 'medium',
+  dueDate: null,
+  progress: 0,
+};
+
+export interface TaskDetail extends TotalTime {
+  task: Task;
+  project: Project;
+}
+
+export function findTaskDetail({ database }: AccountContext, taskId: string): Promise<TaskDetail | null> {
+  return database.read(async (db) => {
+    const [row] = await db
+      .select({ task: tasks, project: projects, closedMs: TASK_CLOSED_MS })
+      .from(tasks)
+      .innerJoin(projects, eq(projects.id, tasks.projectId))
+      .where(eq(tasks.id, taskId));
+    if (!row) return null;
+    const timer = await findRunningTimer(db);
+    return { ...row, runningSince: timer?.task.id === taskId ? timer.session.startedAt : null };
+  });
+}
+
+export function createTask(
+  { database }: AccountContext,
+  projectId: string,
+  values: TaskFormValues,
+): Promise<string> {
+  return database.write(async (tx) => {
+    const project = await getRow(tx.db, 'projects', projectId);
+    const [last] = await tx.db
+      .select({ sortIndex: max(tasks.sortIndex) })
+      .from(tasks)
+      .where(eq(tasks.projectId, project.id));
+    const id = tx.random.createUuid();
+    await insertRecords(tx, 'tasks', [
+      {
+        ...values,
+        ...getCompletionValues({ ...values, completedAt: null }, tx.now),
+        id,
+        projectId,
+        sortIndex: (last?.sortIndex ?? -1) + 1,
+        lastStepNumber: 0,
+        createdAt: tx.now,
+        updatedAt: tx.now,
+      },
+    ]);
+    return id;
+  });
+}
+
+/** `baseline` is the task when the form was opened. Only fields that differ from it are written. */
+export function updateTask(
+  { database }: AccountContext,
+  baseline: Task,
+  values: Partial<TaskFormValues>,
+): Promise<void> {
+  return database.write(async (tx) => {
+    await updateRecord(tx, 'tasks', baseline, { ...values, updatedAt: tx.now });
+
+    // The rules apply to the stored task, which sync may have changed since `baseline`.
+    const task = await getRow(tx.db, 'tasks', baseline.id);
+    await updateRecord(tx, 'tasks', task, getCompletionValues(task, tx.now));
+    const timer = await findRunningTimer(tx.db);
+    if (task.status === 'done' && timer?.task.id === task.id) await closeSession(tx, timer.session);
+  });
+}
+
+export async function markTaskUpdated(tx: Transaction, taskId: string): Promise<void> {
+  await updateRecord(tx, 'tasks', await getRow(tx.db, 'tasks', taskId), { updatedAt: tx.now });
+}
