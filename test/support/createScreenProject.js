@@ -5,6 +5,7 @@ module.exports = function createScreenProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpScreenTests.ts'],
     testMatch: ['<rootDir>/test/{screens,device}/**/*.test.{ts,tsx}'],
   };
 };

@@ -1,0 +1,36 @@
+import { printAsync, printToFileAsync } from 'expo-print';
+import { printer } from '../../src/services/device/printer';
+import { createCodedError } from './support/createCodedError';
+
+jest.mock('expo-print');
+
+const JOB = { html: '<p>Step 1</p>', pageWidthMm: 50, pageHeightMm: 25 };
+
+beforeEach(() => {
+  printToFileAsync.mockResolvedValue({ uri: 'file:///cache/label.pdf' });
+  printAsync.mockResolvedValue(undefined);
+});
+
+test.each([
+  [50, 25, 142, 71],
+  [100, 50, 284, 142],
+  [215.9, 279.4, 612, 792],
+])('renders %d × %d mm on a page of %i × %i points', async (pageWidthMm, pageHeightMm, width, height) => {
+  await printer.printHtml({ html: JOB.html, pageWidthMm, pageHeightMm });
+  expect(printToFileAsync).toHaveBeenLastCalledWith({ html: JOB.html, width, height, textZoom: 100 });
+});
+
+test('submits the PDF in the orientation of its pages', async () => {
+  expect(await printer.printHtml(JOB)).toBe('submitted');
+  expect(printAsync).toHaveBeenLastCalledWith({ uri: 'file:///cache/label.pdf', orientation: 'landscape' });
+});
+
+test('reports a dismissed dialog as cancelled', async () => {
+  printAsync.mockRejectedValue(createCodedError('ERR_PRINT_INCOMPLETE'));
+  expect(await printer.printHtml(JOB)).toBe('cancelled');
+});
+
+test('rejects when the print job fails', async () => {
+  printAsync.mockRejectedValue(createCodedError('ERR_PRINTING_JOB_FAILED'));
+  await expect(printer.printHtml(JOB)).rejects.toThrow('ERR_PRINTING_JOB_FAILED');
+});

@@ -1,0 +1,3 @@
+export function createCodedError(code: string): Error {
+  return Object.assign(new Error(code), { code });
+}

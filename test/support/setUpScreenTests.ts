@@ -1,0 +1,21 @@
+import { configure } from '@testing-library/react-native';
+
+// jest-expo mocks Expo's native modules. These libraries ship mocks of their own.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// Importing the Android dialogs requires their native modules.
+jest.mock('@react-native-community/datetimepicker/src/DateTimePickerAndroid', () => ({
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
+// React Native loads its modules lazily, so a first render can include transforming them.
+configure({ asyncUtilTimeout: 20_000 });
