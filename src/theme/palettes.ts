@@ -1,0 +1,98 @@
+import { mix, toHex } from 'color2k';
+
+export type ColorScheme = 'dark' | 'light';
+
+/**
+ * `primary`: main action, in progress. `accent`: scan, running, done, selected.
+ * `warning`: due soon, pending. `danger`: overdue, blocked, delete.
+ */
+export type Tone = 'primary' | 'accent' | 'warning' | 'danger' | 'neutral';
+
+export interface ToneColors {
+  /** A solid background for `onFill` text. */
+  fill: string;
+  /** Readable on `page`, `card`, `raised` and this tone's `tint`. */
+  text: string;
+  /** Opaque, so its contrast does not depend on the surface behind it. */
+  tint: string;
+}
+
+export interface Palette extends Record<Tone, ToneColors> {
+  colorScheme: ColorScheme;
+  page: string;
+  card: string;
+  /** The background of bars that float over cards. */
+  raised: string;
+  /** Progress tracks and image placeholders. */
+  track: string;
+  border: string;
+  scrim: string;
+  text: string;
+  mutedText: string;
+  onFill: string;
+}
+
+const TINT_WEIGHT = 0.14;
+const INK = '#221a38';
+const DARK_CARD = '#252046';
+const LIGHT_CARD = '#ffffff';
+const FILLS = {
+  primary: '#ff8a3d',
+  accent: '#38e2bd',
+  warning: '#ffd651',
+  danger: '#ff5f66',
+  neutral: '#b9b1cc',
+};
+
+export function createTint(fill: string, card: string): string {
+  return toHex(mix(card, fill, TINT_WEIGHT));
+}
+
+function createToneColors(fill: string, text: string, card: string): ToneColors {
+  return { fill, text, tint: createTint(fill, card) };
+}
+
+export const darkPalette: Palette = {
+  colorScheme: 'dark',
+  page: '#1a1533',
+  card: DARK_CARD,
+  raised: '#332b5e',
+  track: '#3f3a5e',
+  border: '#3d385c',
+  scrim: 'rgba(8, 5, 20, 0.66)',
+  text: '#fff5e6',
+  mutedText: '#b9b1cc',
+  onFill: INK,
+  primary: createToneColors(FILLS.primary, '#ff9a52', DARK_CARD),
+  accent: createToneColors(FILLS.accent, '#38e2bd', DARK_CARD),
+  warning: createToneColors(FILLS.warning, '#ffd651', DARK_CARD),
+  danger: createToneColors(FILLS.danger, '#ff7278', DARK_CARD),
+  neutral: createToneColors(FILLS.neutral, '#b9b1cc', DARK_CARD),
+};
+
+export const lightPalette: Palette = {
+  colorScheme: 'light',
+  page: '#fcf7ee',
+  card: LIGHT_CARD,
+  raised: '#f1ecfa',
+  track: '#e6e1e4',
+  border: '#e0dad9',
+  scrim: 'rgba(34, 26, 56, 0.45)',
+  text: INK,
+  mutedText: '#625a76',
+  onFill: INK,
+  primary: createToneColors(FILLS.primary, '#ad4700', LIGHT_CARD),
+  accent: createToneColors(FILLS.accent, '#00735c', LIGHT_CARD),
+  warning: createToneColors(FILLS.warning, '#7f6000', LIGHT_CARD),
+  danger: createToneColors(FILLS.danger, '#c4212e', LIGHT_CARD),
+  neutral: createToneColors(FILLS.neutral, '#625a76', LIGHT_CARD),
+};
+
+export type ForegroundColor = Tone | 'default' | 'muted' | 'onFill';
+
+export function getForegroundColor(palette: Palette, color: ForegroundColor): string {
+  if (color === 'default') return palette.text;
+  if (color === 'muted') return palette.mutedText;
+  if (color === 'onFill') return palette.onFill;
+  return palette[color].text;
+}
