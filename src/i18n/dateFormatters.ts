@@ -1,0 +1,46 @@
+import { format, isSameYear, parseISO } from 'date-fns';
+import type { TFunction } from 'i18next';
+import type { Clock } from '../types/device';
+
+/** A `Date`, epoch milliseconds, an ISO timestamp, or a calendar day as 'YYYY-MM-DD'. */
+type DateValue = Date | number | string;
+
+export interface DateFormatters {
+  /** "14 Jan", with the year if it is not the current one. */
+  formatDay: (value: DateValue) => string;
+  /** "09:14" or "9:14 AM". */
+  formatTime: (value: DateValue) => string;
+  /** "14 Jan, 09:14". */
+  formatDateTime: (value: DateValue) => string;
+}
+
+interface DateFormatOptions {
+  t: TFunction;
+  clock: Clock;
+  uses24HourClock: boolean;
+}
+
+export function createDateFormatters({ t, clock, uses24HourClock }: DateFormatOptions): DateFormatters {
+  function formatDay(value: DateValue): string {
+    const date = parseDateValue(value);
+    return format(
+      date,
+      t(isSameYear(date, clock.now()) ? 'common.formats.day' : 'common.formats.dayWithYear'),
+    );
+  }
+
+  function formatTime(value: DateValue): string {
+    return format(parseDateValue(value), uses24HourClock ? 'HH:mm' : 'h:mm a');
+  }
+
+  function formatDateTime(value: DateValue): string {
+    return t('common.formats.dateTime', { day: formatDay(value), time: formatTime(value) });
+  }
+
+  return { formatDay, formatTime, formatDateTime };
+}
+
+function parseDateValue(value: DateValue): Date {
+  // The Date constructor reads 'YYYY-MM-DD' as UTC, which is the previous day at negative offsets.
+  return typeof value === 'string' ? parseISO(value) : new Date(value);
+}

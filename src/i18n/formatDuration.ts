@@ -1,0 +1,17 @@
+import { millisecondsToHours, millisecondsToMinutes, millisecondsToSeconds } from 'date-fns';
+
+/** Formats as h:mm, rounded down. Hours do not wrap at 24, and a negative duration gives 0:00. */
+export function formatDuration(durationMs: number): string {
+  const clampedMs = Math.max(0, durationMs);
+  return `${millisecondsToHours(clampedMs)}:${padTwoDigits(millisecondsToMinutes(clampedMs) % 60)}`;
+}
+
+/** Formats as h:mm:ss, by the rules of `formatDuration`. */
+export function formatDurationWithSeconds(durationMs: number): string {
+  const seconds = millisecondsToSeconds(Math.max(0, durationMs)) % 60;
+  return `${formatDuration(durationMs)}:${padTwoDigits(seconds)}`;
+}
+
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}

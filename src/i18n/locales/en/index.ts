@@ -1,0 +1,31 @@
+import auth from './auth.json';
+import common from './common.json';
+import entries from './entries.json';
+import errors from './errors.json';
+import labels from './labels.json';
+import photos from './photos.json';
+import projects from './projects.json';
+import scanner from './scanner.json';
+import settings from './settings.json';
+import sync from './sync.json';
+import tags from './tags.json';
+import tasks from './tasks.json';
+import time from './time.json';
+import validation from './validation.json';
+
+export const en = {
+  auth,
+  common,
+  entries,
+  errors,
+  labels,
+  photos,
+  projects,
+  scanner,
+  settings,
+  sync,
+  tags,
+  tasks,
+  time,
+  validation,
+};
