@@ -1,0 +1,17 @@
+import { Children, type PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme';
+
+/** Lays out two buttons side by side, and stacks them when their labels do not fit on one line. */
+export function ButtonRow({ children }: PropsWithChildren) {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+});

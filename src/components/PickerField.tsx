@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useDateFormatters } from '../hooks/useDateFormatters';
+import { useServices } from '../hooks/useServices';
+import { sizes, spacing, usePalette } from '../theme';
+import { AppText } from './AppText';
+import { Field, type FieldProps } from './Field';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { InputFrame } from './InputFrame';
+import { Touchable } from './Touchable';
+
+interface PickerFieldProps extends FieldProps {
+  mode: 'date' | 'time';
+  value: Date | null;
+  placeholder?: string;
+  onChange: (value: Date) => void;
+  onClear?: () => void;
+}
+
+/** The shared implementation of `DateField` and `TimeField`. */
+export function PickerField({
+  label,
+  error,
+  hint,
+  mode,
+  value,
+  placeholder,
+  onChange,
+  onClear,
+}: PickerFieldProps) {
+  const { t } = useTranslation();
+  const { DateTimePicker, clock } = useServices();
+  const { formatDay, formatTime } = useDateFormatters();
+  const palette = usePalette();
+  const [isOpen, setIsOpen] = useState(false);
+  // A stable default: Android's dialog resets its selection whenever `value` changes.
+  const [defaultValue] = useState(() => new Date(clock.now()));
+  const formatValue = mode === 'date' ? formatDay : formatTime;
+  const text = value ? formatValue(value) : (placeholder ?? t('common.fields.notSet'));
+
+  function togglePicker(): void {
+    Keyboard.dismiss();
+    setIsOpen(!isOpen);
+  }
+
+  function clearValue(): void {
+    setIsOpen(false);
+    onClear?.();
+  }
+
+  return (
+    <Field label={label} error={error} hint={hint}>
+      <InputFrame isFocused={isOpen} isInvalid={Boolean(error)}>
+        <Touchable
+          aria-label={t('common.fields.labelWithValue', { label, value: text })}
+          aria-expanded={isOpen}
+          onPress={togglePicker}
+          style={styles.button}
+        >
+          <Icon name={mode === 'date' ? 'calendar-outline' : 'time-outline'} color="muted" />
+          <AppText color={value ? 'default' : 'muted'}>{text}</AppText>
+        </Touchable>
+        {value && onClear && (
+          <IconButton
+            variant="plain"
+            icon="close-circle"
+            label={t('common.fields.clearField', { field: label })}
+            onPress={clearValue}
+          />
+        )}
+      </InputFrame>
+      {isOpen && (
+        <DateTimePicker
+          mode={mode}
+          value={value ?? defaultValue}
+          accessibilityLabel={label}
+          colorScheme={palette.colorScheme}
+          accentColor={palette.accent.text}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.field,
+    paddingHorizontal: spacing.inset,
+  },
+});

@@ -1,0 +1,40 @@
+import { Portal } from '@gorhom/portal';
+import { useCallback, useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
+import type { SheetContentProps } from './SheetContent';
+import { useIsTopSheet } from './SheetHost';
+import { SheetOverlay } from './SheetOverlay';
+
+export interface SheetProps extends SheetContentProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/**
+ * Declare it anywhere inside a `Screen`. The portal delivers props one render late, so keep the state of
+ * a text input in a component inside the sheet, or use `FormTextField`.
+ */
+export function Sheet(props: SheetProps) {
+  const { isOpen, onClose } = props;
+  const isTopSheet = useIsTopSheet(isOpen);
+  const isScreenFocused = useIsScreenFocused();
+  useAndroidBackButton(isTopSheet && isScreenFocused, onClose);
+
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
+  // The overlay stays mounted until its exit animation ends.
+  const [isMounted, setIsMounted] = useState(isOpen);
+  const unmountOverlay = useCallback(() => setIsMounted(false), []);
+  if (isOpen && !isMounted) setIsMounted(true);
+
+  if (!isMounted) return null;
+  return (
+    <Portal>
+      <SheetOverlay {...props} isTopSheet={isTopSheet} onExited={unmountOverlay} />
+    </Portal>
+  );
+}
