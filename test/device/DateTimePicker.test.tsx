@@ -29,7 +29,8 @@ if (Platform.OS === 'ios') {
 }
 
 if (Platform.OS === 'android') {
-  const { open: openDialog, dismiss: dismissDialog } = DateTimePickerAndroid;
+  const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockReturnValue(undefined);
+  const dismissDialog = jest.spyOn(DateTimePickerAndroid, 'dismiss');
 
   beforeEach(() => jest.clearAllMocks());
 

@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 
 // jest-expo mocks Expo's native modules. These libraries ship mocks of their own.
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -12,10 +13,10 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// Importing the Android dialogs requires their native modules.
-jest.mock('@react-native-community/datetimepicker/src/DateTimePickerAndroid', () => ({
-  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
-}));
+// On Android, importing the date picker requires these native modules.
+for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker']) {
+  NativeModules[name] = { open: jest.fn(), dismiss: jest.fn() };
+}
 
 // React Native loads its modules lazily, so a first render can include transforming them.
 configure({ asyncUtilTimeout: 20_000 });
