@@ -11,6 +11,7 @@ import { ApiError } from './http/ApiError';
 import { handleError } from './http/handleError';
 import { parseJsonBody } from './http/input';
 import { createRequestLogger } from './logging';
+import { createSyncRouter } from './sync/router';
 
 /** Keeps tokens and account data out of proxies' and phones' HTTP caches. */
 const preventCaching: RequestHandler = (_request, response, next) => {
@@ -35,6 +36,7 @@ export function createApp(context: ServerContext, middleware: RequestHandler[]):
   app.use(createAuthRouter(context));
   app.use(createAccountRouter(context));
   app.use(createAttachmentsRouter(context));
+  app.use(createSyncRouter(context));
 
   app.use((_request, _response, next) => next(new ApiError('not_found')));
   app.use(handleError);

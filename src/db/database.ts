@@ -6,7 +6,8 @@ import { migrateDatabase } from './migrate';
 import { runInTransaction } from './runInTransaction';
 
 export type Db = SqliteRemoteDatabase;
-export type WriteOrigin = 'user' | 'sync';
+/** Only a `user` write starts a sync and refreshes the screen at once. */
+export type WriteOrigin = 'user' | 'draft' | 'sync';
 
 interface WriteEnvironment {
   userId: string;

@@ -46,7 +46,7 @@ export function storeDraft({ database }: AccountContext, draft: EntryDraft): Pro
     const ownerId = getDraftOwnerId(draft);
     await deleteDrafts(tx, [ownerId], draft.photos);
     if (hasDraftChanges(draft)) await tx.db.insert(entryDrafts).values({ ownerId, draft, updatedAt: tx.now });
-  });
+  }, 'draft');
 }
 
 export function discardDraft({ database }: AccountContext, target: DraftTarget): Promise<void> {

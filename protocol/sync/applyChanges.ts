@@ -1,0 +1,65 @@
+import { clamp, mapValues } from 'es-toolkit';
+import { applyDeletion } from './applyDeletion';
+import { APPLIED, applyWrite } from './applyWrite';
+import type { ChangeResult, PushRequest } from './messages';
+import type { ServerRecord } from './serverRecord';
+import { AUTOMATIC_EDIT_TIME } from './stamps';
+import { createRefusal, validateChange, type ValidChange } from './validateChange';
+import { isDeletion, loadWorkingSet, type RecordStore, type WorkingSet } from './workingSet';
+
+export interface PushOutcome {
+  results: ChangeResult[];
+  /** To be stored under new versions, in this order. */
+  writtenRecords: ServerRecord[];
+  /** To be stored in the same transaction. */
+  appliedChangeIds: string[];
+  /** The written records equal the sender's own, so it need not pull them. */
+  isKnownToSender: boolean;
+}
+
+/** Dates new stamps by the server's clock. No stamp is left in the future. */
+function resolveStampTimes(change: ValidChange, sentAt: number, now: number): ValidChange {
+  const editTime = clamp(now - (sentAt - change.createdAt), AUTOMATIC_EDIT_TIME + 1, now);
+  const stamps = mapValues(change.stamps, (stamp) => ({
+    ...stamp,
+    time: Math.min(stamp.time ?? editTime, now),
+  }));
+  return { ...change, stamps };
+}
+
+function applyChange(workingSet: WorkingSet, change: ValidChange): ChangeResult {
+  const current = workingSet.getRecord(change.recordId);
+  if (current && current.table !== change.table) return createRefusal('invalid_change');
+  if (!isDeletion(change)) return applyWrite(workingSet, change);
+  applyDeletion(workingSet, change);
+  return APPLIED;
+}
+
+/** Works out the effect of a push. It writes nothing: the caller stores the outcome under the account's lock. */
+export async function applyChanges(
+  store: RecordStore,
+  request: PushRequest,
+  now: number,
+): Promise<PushOutcome> {
+  const changesAndRefusals = request.changes.map(validateChange);
+  const changes = changesAndRefusals.filter((item) => 'id' in item);
+  const seenChangeIds = new Set(await store.findAppliedChangeIds(changes.map((change) => change.id)));
+  const workingSet = await loadWorkingSet(store, changes, now);
+  const isKnownToSender = changes.every(
+    ({ operation, recordId, stamps }) =>
+      operation === 'put' && !workingSet.getRecord(recordId) && Object.keys(stamps).length === 0,
+  );
+
+  const appliedChangeIds: string[] = [];
+  const results = changesAndRefusals.map((item) => {
+    if ('status' in item) return item;
+    if (seenChangeIds.has(item.id)) return APPLIED;
+    const result = applyChange(workingSet, resolveStampTimes(item, request.sentAt, now));
+    if (result.status === 'applied') {
+      seenChangeIds.add(item.id);
+      appliedChangeIds.push(item.id);
+    }
+    return result;
+  });
+  return { results, writtenRecords: workingSet.getWrittenRecords(), appliedChangeIds, isKnownToSender };
+}

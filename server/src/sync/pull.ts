@@ -1,0 +1,56 @@
+import { sql } from 'drizzle-orm';
+import { formatCursor, type Cursor } from '../../../protocol/sync/cursor';
+import type { Database } from '../db/connection';
+import { ApiError } from '../http/ApiError';
+import { isCursorInHistory } from './history';
+import { syncHeads, syncRecords } from './schema';
+
+const MAX_PAGE_RECORDS = 2500;
+const MAX_PAGE_BYTES = 1024 * 1024;
+
+/** One row per table in the page. An empty page gives one row without `items`. */
+type PageRow = {
+  isInHistory: boolean;
+  headVersion: string | null;
+  headToken: string | null;
+  /** `null` for the tombstones. */
+  table: string | null;
+  /** Comma-separated JSON objects. */
+  items: string | null;
+  lastVersion: string | null;
+};
+
+/** One statement, so that the head and the page come from one snapshot. */
+async function selectPage(db: Database, userId: string, cursor: Cursor): Promise<PageRow[]> {
+  const { rows } = await db.execute<PageRow>(sql`
+    with candidates as (
+      select version, json, case when not is_deleted then table_name end as "table",
+        sum(octet_length(json)) over (order by version) - octet_length(json) as preceding_bytes
+      from ${syncRecords}
+      where user_id = ${userId} and version > ${cursor.position}
+      order by version limit ${MAX_PAGE_RECORDS}
+    ), page as (
+      select "table", string_agg(json, ',') as items, max(version) as "lastVersion"
+      from candidates where preceding_bytes < ${MAX_PAGE_BYTES} group by "table"
+    )
+    select history."isInHistory", head.version as "headVersion", head.token as "headToken", page.*
+    from (select ${isCursorInHistory(userId, cursor)} as "isInHistory") history
+    left join ${syncHeads} head on head.user_id = ${userId}
+    left join page on true`);
+  return rows;
+}
+
+/** Returns the JSON text of a `PullResponse`. */
+export async function pullChanges(db: Database, userId: string, cursor: Cursor): Promise<string> {
+  const rows = await selectPage(db, userId, cursor);
+  const [firstRow] = rows;
+  if (!firstRow?.isInHistory) throw new ApiError('history_changed');
+
+  const position = Math.max(cursor.position, ...rows.map((row) => Number(row.lastVersion)));
+  const commitVersion = Number(firstRow.headVersion);
+  const nextCursor = formatCursor({ position, commitVersion, commitToken: firstRow.headToken ?? '' });
+  const records = rows.filter((row) => row.table).map((row) => `"${row.table}":[${row.items}]`);
+  const tombstones = rows.find((row) => !row.table)?.items ?? '';
+  const hasMore = position < commitVersion;
+  return `{"records":{${records.join()}},"tombstones":[${tombstones}],"cursor":"${nextCursor}","hasMore":${hasMore}}`;
+}

@@ -1,0 +1,24 @@
+import { Router } from 'express';
+import { parseCursor } from '../../../protocol/sync/cursor';
+import { pullQuerySchema, pushRequestSchema } from '../../../protocol/sync/messages';
+import { getUserId } from '../auth/authentication';
+import type { ServerContext } from '../context';
+import { parseInput } from '../http/input';
+import { pullChanges } from './pull';
+import { pushChanges } from './push';
+
+export function createSyncRouter(context: ServerContext): Router {
+  const router = Router();
+
+  router.get('/sync/changes', async (request, response) => {
+    const { cursor } = parseInput(pullQuerySchema, request.query);
+    response.type('json').send(await pullChanges(context.db, getUserId(response), parseCursor(cursor)));
+  });
+
+  router.post('/sync/changes', async (request, response) => {
+    const pushRequest = parseInput(pushRequestSchema, request.body);
+    response.json(await pushChanges(context, getUserId(response), pushRequest));
+  });
+
+  return router;
+}

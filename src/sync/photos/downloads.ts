@@ -1,0 +1,77 @@
+import { Semaphore } from 'async-mutex';
+import { and, desc, eq, isNotNull, isNull } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { findRows, getRow, RecordNotFoundError } from '../../db/readRecords';
+import { attachments, entries, projects, tasks } from '../../db/schema/syncedTables';
+import { hasErrorCode } from '../../services/api/errors';
+import { createThumbnail, deletePhotoFiles, getPhotoPath } from '../../services/photos/photoFiles';
+import type { SyncContext } from '../syncContext';
+
+const MAX_PARALLEL_DOWNLOADS = 3;
+
+async function downloadIfMissing({ account, storage, authorize }: SyncContext, id: string): Promise<void> {
+  const [attachment] = await account.database.read((db) => findRows(db, 'attachments', [id]));
+  if (attachment?.localUri !== null) return;
+
+  const localUri = getPhotoPath(account.userId, id, 'full');
+  account.recentPhotoIds.add(id);
+  try {
+    await authorize((accessToken) => storage.downloadAttachment(accessToken, id, localUri));
+    await createThumbnail(account, id);
+    await account.database.write(async (tx) => {
+      // Throws if the attachment was deleted during the download.
+      await getRow(tx.db, 'attachments', id);
+      await tx.db
+        .update(attachments)
+        .set({ localUri, needsVerification: true })
+        .where(eq(attachments.id, id));
+    }, 'sync');
+  } catch (error) {
+    await deletePhotoFiles(account, [id]);
+    if (!(error instanceof RecordNotFoundError)) throw error;
+  }
+}
+
+/** Newest first. */
+function listMissingActivePhotos(db: Db) {
+  return db
+    .select({ id: attachments.id })
+    .from(attachments)
+    .innerJoin(entries, eq(entries.id, attachments.entryId))
+    .innerJoin(tasks, eq(tasks.id, entries.taskId))
+    .innerJoin(projects, eq(projects.id, tasks.projectId))
+    .where(and(isNull(attachments.localUri), isNotNull(attachments.remotePath), eq(projects.archived, false)))
+    .orderBy(desc(entries.createdAt));
+}
+
+export function createPhotoDownloader(context: SyncContext) {
+  const downloadById = new Map<string, Promise<void>>();
+  const semaphore = new Semaphore(MAX_PARALLEL_DOWNLOADS);
+  let requestCount = 0;
+
+  /** Downloads the photo unless it is on this device. Concurrent calls share one download. */
+  function downloadPhoto(attachmentId: string): Promise<void> {
+    // The latest request has priority, since it is for what is on screen now.
+    requestCount += 1;
+    const download =
+      downloadById.get(attachmentId) ??
+      semaphore
+        .runExclusive(() => downloadIfMissing(context, attachmentId), 1, requestCount)
+        .finally(() => downloadById.delete(attachmentId));
+    downloadById.set(attachmentId, download);
+    return download;
+  }
+
+  /** Downloads the photos of active projects, one at a time, so that they are available offline. */
+  async function prefetchPhotos(): Promise<void> {
+    for (const { id } of await context.account.database.read(listMissingActivePhotos)) {
+      try {
+        await downloadPhoto(id);
+      } catch (error) {
+        if (!hasErrorCode(error, 'not_found')) throw error;
+      }
+    }
+  }
+
+  return { downloadPhoto, prefetchPhotos };
+}

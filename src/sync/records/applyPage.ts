@@ -1,0 +1,68 @@
+import { isNull } from 'drizzle-orm';
+import { TABLE_NAMES } from '../../../protocol/records/metadata';
+import type { PullResponse } from '../../../protocol/sync/messages';
+import type { Db, Transaction } from '../../db/database';
+import { outbox, users } from '../../db/schema/localTables';
+import { removeTombstones, storeRows } from '../../db/storeRows';
+import { findPendingDeletion } from '../../services/deletion/undoableDeletion';
+import { enforceRules } from '../../services/enforceRules';
+import {
+  applyTombstones,
+  findIdsWithAncestors,
+  findRefusedRecordIds,
+  releaseRetainedRecords,
+} from './remoteDeletions';
+import { writeCursor } from './syncCursor';
+
+function getRecordIds(page: PullResponse): string[] {
+  return Object.values(page.records).flatMap((records) => records.map((record) => record.id));
+}
+
+async function findPendingRecordIds(db: Db): Promise<string[]> {
+  const rows = await db.select({ id: outbox.recordId }).from(outbox).where(isNull(outbox.refusal));
+  return rows.map((row) => row.id);
+}
+
+/** Whether the page would overwrite a record with a pending change, or delete one of its ancestors. */
+async function affectsPendingRecords(db: Db, page: PullResponse, pendingIds: string[]): Promise<boolean> {
+  if (pendingIds.length === 0) return false;
+  const changedIds = new Set(pendingIds);
+  const ancestorIds = await findIdsWithAncestors(db, pendingIds);
+  return (
+    getRecordIds(page).some((id) => changedIds.has(id)) ||
+    page.tombstones.some(({ id }) => changedIds.has(id) || ancestorIds.has(id))
+  );
+}
+
+/** Tables and fields that this app does not know are ignored. */
+async function storeRecords(tx: Transaction, page: PullResponse): Promise<void> {
+  // A record with a refused change keeps the user's version until they retry or discard it.
+  const refusedIds = new Set(await findRefusedRecordIds(tx.db));
+  for (const table of TABLE_NAMES) {
+    const records = page.records[table]?.filter((record) => !refusedIds.has(record.id)) ?? [];
+    await storeRows(tx, table, records);
+  }
+  await removeTombstones(tx, getRecordIds(page));
+}
+
+/**
+ * Stores a pulled page together with its cursor. Only the server merges, so a page that predates a local
+ * write is not stored. The result is then false, and the caller pushes before it pulls again.
+ */
+export async function applyPage(tx: Transaction, page: PullResponse): Promise<boolean> {
+  const pendingIds = await findPendingRecordIds(tx.db);
+  if ((await findPendingDeletion(tx.db)) || (await affectsPendingRecords(tx.db, page, pendingIds)))
+    return false;
+
+  const hasRecords = Object.keys(page.records).length > 0;
+  await applyTombstones(tx, page.tombstones);
+  if (hasRecords) await storeRecords(tx, page);
+  await writeCursor(tx, page.cursor);
+  if (page.hasMore) return true;
+
+  // The rules need a complete copy, which only the last page gives.
+  if (pendingIds.length === 0) await releaseRetainedRecords(tx);
+  if (hasRecords || page.tombstones.length > 0) await enforceRules(tx);
+  await tx.db.update(users).set({ lastSyncedAt: tx.now });
+  return true;
+}

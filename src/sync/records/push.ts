@@ -1,0 +1,75 @@
+import { eq, isNull } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
+import { LIMITS } from '../../../protocol/limits';
+import type { ChangeResult } from '../../../protocol/sync/messages';
+import { isInList } from '../../db/bulkSql';
+import type { Db, Transaction } from '../../db/database';
+import { outbox } from '../../db/schema/localTables';
+import { findPendingDeletion } from '../../services/deletion/undoableDeletion';
+import type { SyncContext } from '../syncContext';
+import { enqueueRescue } from './resend';
+import { readCursor, writeCursor } from './syncCursor';
+
+type OutboxRow = typeof outbox.$inferSelect;
+
+/** A UTF-16 code unit takes at most three bytes of UTF-8, so a batch stays within the body limit. */
+const MAX_BATCH_LENGTH = LIMITS.jsonBodyBytes / 4;
+
+async function readBatch(db: Db): Promise<OutboxRow[]> {
+  const rows = await db
+    .select()
+    .from(outbox)
+    .where(isNull(outbox.refusal))
+    .orderBy(outbox.sequence)
+    .limit(LIMITS.changesPerPush);
+
+  const batch: OutboxRow[] = [];
+  let batchLength = 0;
+  for (const row of rows) {
+    if (batchLength > MAX_BATCH_LENGTH) break;
+    batch.push(row);
+    batchLength += JSON.stringify(row).length;
+  }
+  return batch;
+}
+
+async function storeResults(tx: Transaction, batch: OutboxRow[], results: ChangeResult[]): Promise<void> {
+  // A rescue reads local rows, so it waits while an undoable deletion hides some of them.
+  const canRescue = !(await findPendingDeletion(tx.db));
+  const settledSequences: number[] = [];
+  const rescueIds: string[] = [];
+
+  for (const [index, { sequence, recordId }] of batch.entries()) {
+    const result = results[index];
+    if (!result) throw new Error(`The push returned ${results.length} results for ${batch.length} changes`);
+    if (result.status === 'refused') {
+      const refusal = { code: result.code, message: result.message };
+      await tx.db.update(outbox).set({ refusal }).where(eq(outbox.sequence, sequence));
+    } else if (result.status === 'applied') {
+      settledSequences.push(sequence);
+    } else if (canRescue) {
+      settledSequences.push(sequence);
+      rescueIds.push(recordId);
+    }
+  }
+  await tx.db.delete(outbox).where(isInList(outbox.sequence, settledSequences));
+  if (rescueIds.length > 0) await enqueueRescue(tx, rescueIds);
+}
+
+/** Sends the oldest changes of the outbox. Returns false if there were none. */
+export async function pushBatch({ account, storage, authorize }: SyncContext): Promise<boolean> {
+  const { database, clock } = account;
+  const batch = await database.read(readBatch);
+  if (batch.length === 0) return false;
+
+  const cursor = await database.read(readCursor);
+  const changes = batch.map((row) => omit(row, ['sequence', 'refusal']));
+  const response = await authorize((accessToken) =>
+    storage.pushChanges(accessToken, { cursor, sentAt: clock.now(), changes }),
+  );
+  await database.write(async (tx) => {
+    await storeResults(tx, batch, response.results);
+    await writeCursor(tx, response.cursor);
+  }, 'sync');
+  return true;
+}

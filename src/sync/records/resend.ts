@@ -1,0 +1,77 @@
+import { and, eq, gt, isNotNull, sql } from 'drizzle-orm';
+import { getParentFields, TABLE_NAMES } from '../../../protocol/records/metadata';
+import { isInList } from '../../db/bulkSql';
+import type { Transaction } from '../../db/database';
+import { createDeletionChange, createWholeChange, enqueueChanges, type NewChange } from '../../db/outbox';
+import { findWithAncestors, flattenRows, selectRows } from '../../db/readRecords';
+import { SYNCED_TABLES } from '../../db/rows';
+import { outbox, tombstones } from '../../db/schema/localTables';
+import { attachments } from '../../db/schema/syncedTables';
+import { removeTombstones } from '../../db/storeRows';
+import { writeCursor } from './syncCursor';
+
+const PAGE_SIZE = 2000;
+
+const IS_LOCAL_AND_UPLOADED = and(isNotNull(attachments.localUri), eq(attachments.uploadState, 'uploaded'));
+
+/** Queues the records and their ancestors whole, so that the server restores any that it has deleted. */
+export async function enqueueRescue(tx: Transaction, recordIds: string[]): Promise<void> {
+  const rows = flattenRows(await findWithAncestors(tx.db, recordIds));
+  const ids = rows.map(({ row }) => row.id);
+  const changes = rows.map(({ table, row }) => createWholeChange('rescue', table, row));
+
+  // The server drops a new tag link under a deleted entry. Restoring the entry must restore it too.
+  for (const table of TABLE_NAMES) {
+    for (const field of getParentFields(table).filter((parent) => parent.onUnseenDelete === 'cascade')) {
+      const children = await selectRows(tx.db, table, isInList(sql.identifier(field.name), ids));
+      children.forEach((child) => changes.push(createWholeChange('put', table, child)));
+    }
+  }
+
+  await tx.db.delete(outbox).where(and(isNotNull(outbox.refusal), isInList(outbox.recordId, ids)));
+  await removeTombstones(tx, ids);
+  await enqueueChanges(tx, changes);
+  await tx.db
+    .update(attachments)
+    .set({ needsVerification: true })
+    .where(and(IS_LOCAL_AND_UPLOADED, isInList(attachments.id, ids)));
+}
+
+async function enqueueInPages(tx: Transaction, loadPage: (afterId: string) => Promise<NewChange[]>) {
+  let afterId: string | undefined = '';
+  while (afterId !== undefined) {
+    const changes = await loadPage(afterId);
+    await enqueueChanges(tx, changes);
+    afterId = changes.at(-1)?.recordId;
+  }
+}
+
+/** Offers a server that was restored from a backup every record, deletion and photo of this device. */
+export async function enqueueFullResend(tx: Transaction): Promise<void> {
+  for (const table of TABLE_NAMES) {
+    const { id } = SYNCED_TABLES[table];
+    await enqueueInPages(tx, async (afterId) => {
+      const rows = await tx.db
+        .select()
+        .from(SYNCED_TABLES[table])
+        .where(gt(id, afterId))
+        .orderBy(id)
+        .limit(PAGE_SIZE);
+      return rows.map((row) => createWholeChange('put', table, row));
+    });
+  }
+  for (const table of [...TABLE_NAMES].reverse()) {
+    await enqueueInPages(tx, async (afterId) => {
+      const isInPage = and(eq(tombstones.table, table), gt(tombstones.id, afterId));
+      const rows = await tx.db
+        .select()
+        .from(tombstones)
+        .where(isInPage)
+        .orderBy(tombstones.id)
+        .limit(PAGE_SIZE);
+      return rows.map((tombstone) => createDeletionChange('tombstone', tombstone));
+    });
+  }
+  await tx.db.update(attachments).set({ needsVerification: true }).where(IS_LOCAL_AND_UPLOADED);
+  await writeCursor(tx, null);
+}

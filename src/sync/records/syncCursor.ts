@@ -1,0 +1,30 @@
+import { getFields, TABLE_NAMES } from '../../../protocol/records/metadata';
+import { formatCursor, parseCursor } from '../../../protocol/sync/cursor';
+import type { Db, LocalDatabase, Transaction } from '../../db/database';
+import { users } from '../../db/schema/localTables';
+
+const SYNCED_FIELDS = TABLE_NAMES.map((table) => `${table}:${Object.keys(getFields(table)).join()}`).join(
+  ' ',
+);
+
+export async function readCursor(db: Db): Promise<string | null> {
+  const [user] = await db.select({ cursor: users.syncCursor }).from(users);
+  return user?.cursor ?? null;
+}
+
+export async function writeCursor(tx: Transaction, syncCursor: string | null): Promise<void> {
+  await tx.db.update(users).set({ syncCursor });
+}
+
+/** Makes the next sync pull every record again. A sync in progress cannot overwrite this request. */
+export async function requestFullPull(tx: Transaction): Promise<void> {
+  await tx.db.update(users).set({ syncedFields: null });
+}
+
+/** Rewinds the cursor on request, and after an app update that knows fields which earlier pulls ignored. */
+export async function rewindCursorIfNeeded(database: LocalDatabase): Promise<void> {
+  const [user] = await database.read((db) => db.select().from(users));
+  if (user?.syncedFields === SYNCED_FIELDS) return;
+  const syncCursor = user?.syncCursor ? formatCursor({ ...parseCursor(user.syncCursor), position: 0 }) : null;
+  await database.write((tx) => tx.db.update(users).set({ syncCursor, syncedFields: SYNCED_FIELDS }), 'sync');
+}
