@@ -1,0 +1,80 @@
+import type { ExpoConfig } from 'expo/config';
+import englishTexts from './locales/en.json';
+import packageJson from './package.json';
+
+const APPLICATION_ID = 'app.benchtag';
+const DARK_PAGE_COLOR = '#1a1533';
+const LIGHT_PAGE_COLOR = '#fcf7ee';
+
+/** Expo sets NODE_ENV to production for `expo export` and when Xcode or Gradle bundles a release. */
+function readApiUrl(): string | undefined {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL?.trim() || undefined;
+  const isHttps = apiUrl !== undefined && URL.canParse(apiUrl) && apiUrl.startsWith('https://');
+  if (process.env.NODE_ENV === 'production' && !isHttps) {
+    throw new Error(
+      `A release build requires an https:// URL in EXPO_PUBLIC_API_URL, but it is ${apiUrl ?? 'not set'}`,
+    );
+  }
+  return apiUrl;
+}
+
+export default function createConfig(): ExpoConfig {
+  const iosFirebaseFile = process.env.GOOGLE_SERVICES_PLIST || undefined;
+  const androidFirebaseFile = process.env.GOOGLE_SERVICES_JSON || undefined;
+  // These plugins fail when the platform's Google services file is missing.
+  const firebasePlugins =
+    iosFirebaseFile || androidFirebaseFile
+      ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
+      : [];
+
+  return {
+    name: 'Benchtag',
+    slug: 'benchtag',
+    version: packageJson.version,
+    // Printed labels contain this scheme, so it can never change.
+    scheme: 'fixlog',
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: './assets/icon.png',
+    locales: { en: './locales/en.json' },
+    extra: { apiUrl: readApiUrl() },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      supportsTablet: true,
+      googleServicesFile: iosFirebaseFile,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { ...englishTexts.ios },
+    },
+    android: {
+      package: APPLICATION_ID,
+      googleServicesFile: androidFirebaseFile,
+      // Auto Backup stops at 25 MB, which a few dozen photos exceed. A new phone restores from the server.
+      allowBackup: false,
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+      adaptiveIcon: {
+        foregroundImage: './assets/android-icon-foreground.png',
+        monochromeImage: './assets/android-icon-monochrome.png',
+        backgroundColor: DARK_PAGE_COLOR,
+      },
+    },
+    plugins: [
+      ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
+      ['expo-image-picker', { microphonePermission: false }],
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: './assets/splash-icon.png',
+          imageWidth: 160,
+          backgroundColor: LIGHT_PAGE_COLOR,
+          dark: { backgroundColor: DARK_PAGE_COLOR },
+        },
+      ],
+      // The Firebase pods are linked with or without their plugins, and require dynamic frameworks.
+      ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+      'expo-localization',
+      ...firebasePlugins,
+    ],
+  };
+}
