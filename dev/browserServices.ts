@@ -1,0 +1,34 @@
+import { imageResizer } from '../src/services/device/imageResizer';
+import { networkMonitor } from '../src/services/device/networkMonitor';
+import { preferenceStore } from '../src/services/device/preferenceStore';
+import { randomSource } from '../src/services/device/randomSource';
+import { sqliteDriver } from '../src/services/device/sqliteDriver';
+import { systemClock } from '../src/services/device/systemClock';
+import type { AppServices } from '../src/types/services';
+import { consoleCrashReporter } from './standIns/consoleCrashReporter';
+import { DateTimeInput } from './standIns/DateTimeInput';
+import { downloadSharer } from './standIns/downloadSharer';
+import { iframePrinter } from './standIns/iframePrinter';
+import { indexedDbFileStore } from './standIns/indexedDbFileStore';
+import { localSecureStore } from './standIns/localSecureStore';
+import { switchablePhotoPicker } from './standIns/switchablePhotoPicker';
+import { showSystemSettingsNotice } from './standIns/systemSettings';
+
+/** The phone's own services where they work in a browser, and stand-ins where they do not. */
+export const browserServices: Omit<AppServices, 'auth' | 'storage'> = {
+  sqlite: sqliteDriver,
+  preferences: preferenceStore,
+  clock: systemClock,
+  random: randomSource,
+  images: imageResizer,
+  network: networkMonitor,
+
+  files: indexedDbFileStore,
+  secureStore: localSecureStore,
+  photoPicker: switchablePhotoPicker,
+  printer: iframePrinter,
+  sharer: downloadSharer,
+  crashReporter: consoleCrashReporter,
+  DateTimePicker: DateTimeInput,
+  openSystemSettings: showSystemSettingsNotice,
+};

@@ -1,0 +1,4 @@
+declare module '*.wasm' {
+  const assetModule: string;
+  export default assetModule;
+}

@@ -1,0 +1,5 @@
+import type { CrashReporter } from '../../src/types/device';
+
+export const consoleCrashReporter: CrashReporter = {
+  reportError: (error) => console.warn('Crash report:', error),
+};

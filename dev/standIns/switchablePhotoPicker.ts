@@ -1,0 +1,13 @@
+import { photoPicker } from '../../src/services/device/photoPicker';
+import type { PhotoPicker } from '../../src/types/device';
+import { readDeviceSwitch } from './deviceSwitches';
+
+/** The real picker, which a browser always permits, with a switch that denies each source. */
+export const switchablePhotoPicker: PhotoPicker = {
+  ...photoPicker,
+
+  async pickPhotos(source, maxCount) {
+    if (readDeviceSwitch(source) === 'denied') return { status: 'denied' };
+    return photoPicker.pickPhotos(source, maxCount);
+  },
+};
