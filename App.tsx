@@ -1,0 +1,24 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { CrashBoundary } from './src/components/account/CrashBoundary';
+import { SessionProvider } from './src/components/account/SessionProvider';
+import { UiProvider } from './src/components/UiProvider';
+import { ServicesContext } from './src/hooks/useServices';
+import { SessionRouter } from './src/navigation/SessionRouter';
+import type { AppServices } from './src/types/services';
+
+// The first screen hides the splash screen with `useHideSplashScreen`.
+void preventAutoHideAsync();
+
+export function App({ services }: { services: AppServices }) {
+  return (
+    <ServicesContext value={services}>
+      <SessionProvider>
+        <UiProvider>
+          <CrashBoundary>
+            <SessionRouter />
+          </CrashBoundary>
+        </UiProvider>
+      </SessionProvider>
+    </ServicesContext>
+  );
+}

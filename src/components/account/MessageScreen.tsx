@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHideSplashScreen } from '../../hooks/useHideSplashScreen';
+import { ButtonRow } from '../ButtonRow';
+import { EmptyState } from '../EmptyState';
+import type { IconName } from '../Icon';
+import { Screen } from '../Screen';
+
+interface MessageScreenProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  /** The buttons that lead out of this state. */
+  children: ReactNode;
+}
+
+/** A full-screen state that blocks the app until the user acts. It needs no navigator. */
+export function MessageScreen({ children, ...content }: MessageScreenProps) {
+  useHideSplashScreen();
+  useAnnouncement(content.title);
+
+  return (
+    <Screen footer={<ButtonRow>{children}</ButtonRow>}>
+      <EmptyState tone="danger" {...content} />
+    </Screen>
+  );
+}

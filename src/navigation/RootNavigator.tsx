@@ -1,0 +1,43 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { CrashBoundary } from '../components/account/CrashBoundary';
+import { useHideSplashScreen } from '../hooks/useHideSplashScreen';
+import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
+import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { useNavigationTheme } from '../theme';
+import type { RootStackParamList } from '../types/navigation';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** The first screen of each group is its initial route. */
+export function RootNavigator({ hasAccount }: { hasAccount: boolean }) {
+  const theme = useNavigationTheme();
+  useHideSplashScreen();
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children, navigation }) => (
+          <CrashBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+            {children}
+          </CrashBoundary>
+        )}
+      >
+        {hasAccount ? (
+          <Stack.Group>
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          </Stack.Group>
+        ) : (
+          <Stack.Group>
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

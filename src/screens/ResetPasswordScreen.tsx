@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { ResetConfirmationForm } from '../components/account/ResetConfirmationForm';
+import { ResetRequestForm } from '../components/account/ResetRequestForm';
+import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
+import { useServices } from '../hooks/useServices';
+import { useSession } from '../hooks/useSession';
+import type { ScreenProps } from '../types/navigation';
+
+export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPassword'>) {
+  const { auth } = useServices();
+  const session = useSession();
+  const [email, setEmail] = useState(route.params.email);
+  const [step, setStep] = useState<'request' | 'confirmation'>('request');
+  const showRequestStep = () => setStep('request');
+  useAndroidBackButton(step === 'confirmation', showRequestStep);
+
+  function showConfirmationStep(recipient: string): void {
+    setEmail(recipient);
+    setStep('confirmation');
+  }
+
+  return step === 'request' ? (
+    <ResetRequestForm
+      defaultEmail={email}
+      onSendCode={auth.requestPasswordReset}
+      onContinue={showConfirmationStep}
+      onBack={navigation.goBack}
+    />
+  ) : (
+    <ResetConfirmationForm
+      email={email}
+      onSendCode={auth.requestPasswordReset}
+      onConfirm={session.resetPassword}
+      onBack={showRequestStep}
+    />
+  );
+}

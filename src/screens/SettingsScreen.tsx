@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../components/Screen';
+import { AboutSection } from '../components/settings/AboutSection';
+import { AccountActions } from '../components/settings/AccountActions';
+import { AccountSection } from '../components/settings/AccountSection';
+import { ThemeSection } from '../components/settings/ThemeSection';
+import type { ScreenProps } from '../types/navigation';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  const { t } = useTranslation();
+
+  return (
+    <Screen title={t('settings.title')} onBack={navigation.goBack}>
+      <AccountSection />
+      <ThemeSection />
+      <AboutSection />
+      <AccountActions onDeleteAccount={() => navigation.navigate('DeleteAccount')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { RecordNotFoundError } from '../db/readRecords';
+import { i18n } from '../i18n';
+import { en } from '../i18n/locales/en';
+import { ApiError, NetworkError } from './api/errors';
+
+// SQLite's, Android's and iOS's wording. Expo's modules expose no error code for a full disk.
+const STORAGE_FULL_PATTERN = /disk is full|ENOSPC|no space left|out of space|enough space/i;
+
+export function isStorageFullError(error: unknown): boolean {
+  return (
+    STORAGE_FULL_PATTERN.test(String(error)) || (error instanceof Error && isStorageFullError(error.cause))
+  );
+}
+
+/** Returns the translated text to show for any thrown value. */
+export function getErrorMessage(error: unknown): string {
+  return translateExpectedError(error) ?? i18n.t('errors.unexpected');
+}
+
+/** An expected error comes from the network, the server or the device, and not from a defect. */
+export function isExpectedError(error: unknown): boolean {
+  return translateExpectedError(error) !== null;
+}
+
+function translateExpectedError(error: unknown): string | null {
+  if (error instanceof NetworkError) return i18n.t(`errors.network.${error.reason}`);
+  if (error instanceof ApiError) return translateServerError(error);
+  if (error instanceof RecordNotFoundError) return i18n.t('errors.recordNotFound');
+  return isStorageFullError(error) ? i18n.t('errors.storageFull') : null;
+}
+
+/** Falls back to the server's own message for a code that has no translation. */
+export function translateServerError({ code, message }: { code: string; message: string }): string {
+  return hasTranslation(code) ? i18n.t(`errors.server.${code}`) : message;
+}
+
+function hasTranslation(code: string): code is keyof typeof en.errors.server {
+  return code in en.errors.server;
+}
