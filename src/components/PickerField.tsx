@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { useDateFormatters } from '../hooks/useDateFormatters';
 import { useServices } from '../hooks/useServices';
 import { sizes, spacing, usePalette } from '../theme';
@@ -35,13 +35,14 @@ export function PickerField({
   const { formatDay, formatTime } = useDateFormatters();
   const palette = usePalette();
   const [isOpen, setIsOpen] = useState(false);
-  // A stable default: Android's dialog resets its selection whenever `value` changes.
-  const [defaultValue] = useState(() => new Date(clock.now()));
+  const pickerValue = value ?? new Date(clock.now());
   const formatValue = mode === 'date' ? formatDay : formatTime;
   const text = value ? formatValue(value) : (placeholder ?? t('common.fields.notSet'));
 
   function togglePicker(): void {
     Keyboard.dismiss();
+    // The iOS picker preselects today and emits no change event when that day is tapped.
+    if (Platform.OS === 'ios' && !value) onChange(pickerValue);
     setIsOpen(!isOpen);
   }
 
@@ -74,7 +75,7 @@ export function PickerField({
       {isOpen && (
         <DateTimePicker
           mode={mode}
-          value={value ?? defaultValue}
+          value={pickerValue}
           accessibilityLabel={label}
           colorScheme={palette.colorScheme}
           accentColor={palette.accent.text}

@@ -24,10 +24,12 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { t } = useTranslation();
-  const isOverLimit = value.length > characterLimit;
+  // Counts code points, as zod's length checks do.
+  const length = [...value].length;
+  const isOverLimit = length > characterLimit;
   const counter =
-    value.length >= characterLimit * COUNTER_THRESHOLD
-      ? t('common.fields.characterCount', { length: value.length, limit: characterLimit })
+    length >= characterLimit * COUNTER_THRESHOLD
+      ? t('common.fields.characterCount', { length, limit: characterLimit })
       : undefined;
   const Control = isPassword ? PasswordInput : Input;
   return (
