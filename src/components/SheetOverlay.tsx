@@ -16,7 +16,7 @@ interface SheetOverlayProps extends SheetContentProps {
 export function SheetOverlay({ isOpen, isTopSheet, onClose, onExited, ...contentProps }: SheetOverlayProps) {
   const styles = useStyles(createStyles);
   const { top: topInset, bottom: bottomInset } = useSafeAreaInsets();
-  const { dragGesture, scrimStyle, panelStyle, measurePanel } = useSheetAnimation({
+  const { dragGesture, scrimStyle, panelStyle, touchBlockerStyle, measurePanel } = useSheetAnimation({
     isOpen,
     onClose,
     onExited,
@@ -44,6 +44,8 @@ export function SheetOverlay({ isOpen, isTopSheet, onClose, onExited, ...content
         style={[styles.panel, panelStyle, bottomPadding]}
       >
         <SheetContent {...contentProps} isOpen={isOpen} onClose={onClose} dragGesture={dragGesture} />
+        {/* Covers a moving sheet, so a double tap on a menu item cannot accept its confirmation. */}
+        <Animated.View style={[styles.touchBlocker, touchBlockerStyle]} />
       </Animated.View>
     </View>
   );
@@ -60,6 +62,7 @@ function createStyles(palette: Palette) {
     },
     closing: { pointerEvents: 'none' },
     scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
+    touchBlocker: { position: 'absolute', top: 0, left: 0, right: 0 },
     panel: {
       flexShrink: 1,
       width: '100%',

@@ -48,10 +48,11 @@ export function useSheetAnimation({ isOpen, onClose, onExited }: SheetAnimationO
   const panelStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - progress.get()) * panelHeight.get() + dragOffset.get() }],
   }));
+  const touchBlockerStyle = useAnimatedStyle(() => ({ height: progress.get() < 1 ? panelHeight.get() : 0 }));
 
   function measurePanel(event: LayoutChangeEvent): void {
     panelHeight.set(event.nativeEvent.layout.height);
   }
 
-  return { dragGesture, scrimStyle, panelStyle, measurePanel };
+  return { dragGesture, scrimStyle, panelStyle, touchBlockerStyle, measurePanel };
 }
