@@ -68,7 +68,7 @@ function createStyles(palette: Palette) {
       gap: spacing.sm,
       maxWidth: '100%',
       minHeight: sizes.button,
-      paddingHorizontal: spacing.page,
+      paddingHorizontal: spacing.lg,
       paddingVertical: spacing.xs,
       borderRadius: radii.capsule,
     },

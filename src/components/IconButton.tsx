@@ -14,7 +14,7 @@ const ICON_COLORS = {
 
 interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;
-  /** The accessible name. It should state what `badgeCount` counts. */
+  /** The accessible name. With a badge, it must include `badgeCount` and what is counted. */
   label: string;
   variant?: keyof typeof ICON_COLORS;
   iconSize?: number;

@@ -1,6 +1,7 @@
+import { transparentize } from 'color2k';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { radii, spacing, usePalette, type Tone } from '../theme';
+import { radii, sizes, spacing, useToneColors, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -29,11 +30,11 @@ export function Notice({
   icon = DEFAULT_ICONS[tone],
   action,
 }: NoticeProps) {
-  const palette = usePalette();
+  const { tint, text } = useToneColors({ tone });
   const isAlert = tone === 'danger' || tone === 'warning';
   useAnnouncement(isAlert ? message : undefined);
   return (
-    <View style={[styles.notice, { backgroundColor: palette[tone].tint }]}>
+    <View style={[styles.notice, { backgroundColor: tint, borderColor: transparentize(text, 0.7) }]}>
       <Icon name={icon} color={tone} />
       <View style={styles.content}>
         {!!title && <AppText variant="label">{title}</AppText>}
@@ -53,7 +54,13 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: spacing.sm, padding: spacing.inset, borderRadius: radii.field },
+  notice: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    padding: spacing.inset,
+    borderRadius: radii.field,
+    borderWidth: sizes.border,
+  },
   content: { flex: 1, justifyContent: 'center', gap: spacing.xxs },
   action: { justifyContent: 'center', marginTop: -spacing.xs, marginBottom: -spacing.inset },
 });

@@ -41,11 +41,11 @@ function SheetLayout({ title, children, footer, dragGesture, onClose }: SheetLay
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.section}
+        contentContainerStyle={[styles.section, !footer && styles.lastSection]}
       >
         {children}
       </ScrollView>
-      {footer && <View style={styles.section}>{footer}</View>}
+      {footer && <View style={[styles.section, styles.lastSection, styles.footer]}>{footer}</View>}
     </>
   );
 }
@@ -64,6 +64,8 @@ function createStyles(palette: Palette) {
       borderRadius: radii.capsule,
       backgroundColor: palette.border,
     },
-    section: { gap: spacing.md, paddingHorizontal: spacing.page, paddingBottom: spacing.page },
+    section: { gap: spacing.md, paddingHorizontal: spacing.page, paddingBottom: spacing.sm },
+    lastSection: { paddingBottom: spacing.page },
+    footer: { paddingTop: spacing.md },
   });
 }

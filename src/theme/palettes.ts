@@ -32,10 +32,9 @@ export interface Palette extends Record<Tone, ToneColors> {
   onFill: string;
 }
 
-const TINT_WEIGHT = 0.14;
+const TINT_WEIGHTS = { dark: 0.14, light: 0.22 };
 const INK = '#221a38';
-const DARK_CARD = '#252046';
-const LIGHT_CARD = '#ffffff';
+const CARDS = { dark: '#252046', light: '#ffffff' };
 const FILLS = {
   primary: '#ff8a3d',
   accent: '#38e2bd',
@@ -44,18 +43,18 @@ const FILLS = {
   neutral: '#b9b1cc',
 };
 
-export function createTint(fill: string, card: string): string {
-  return toHex(mix(card, fill, TINT_WEIGHT));
+export function createTint(fill: string, colorScheme: ColorScheme): string {
+  return toHex(mix(CARDS[colorScheme], fill, TINT_WEIGHTS[colorScheme]));
 }
 
-function createToneColors(fill: string, text: string, card: string): ToneColors {
-  return { fill, text, tint: createTint(fill, card) };
+function createToneColors(fill: string, text: string, colorScheme: ColorScheme): ToneColors {
+  return { fill, text, tint: createTint(fill, colorScheme) };
 }
 
 export const darkPalette: Palette = {
   colorScheme: 'dark',
   page: '#1a1533',
-  card: DARK_CARD,
+  card: CARDS.dark,
   raised: '#332b5e',
   track: '#3f3a5e',
   border: '#3d385c',
@@ -63,17 +62,17 @@ export const darkPalette: Palette = {
   text: '#fff5e6',
   mutedText: '#b9b1cc',
   onFill: INK,
-  primary: createToneColors(FILLS.primary, '#ff9a52', DARK_CARD),
-  accent: createToneColors(FILLS.accent, '#38e2bd', DARK_CARD),
-  warning: createToneColors(FILLS.warning, '#ffd651', DARK_CARD),
-  danger: createToneColors(FILLS.danger, '#ff7278', DARK_CARD),
-  neutral: createToneColors(FILLS.neutral, '#b9b1cc', DARK_CARD),
+  primary: createToneColors(FILLS.primary, '#ff9a52', 'dark'),
+  accent: createToneColors(FILLS.accent, '#38e2bd', 'dark'),
+  warning: createToneColors(FILLS.warning, '#ffd651', 'dark'),
+  danger: createToneColors(FILLS.danger, '#ff7278', 'dark'),
+  neutral: createToneColors(FILLS.neutral, '#b9b1cc', 'dark'),
 };
 
 export const lightPalette: Palette = {
   colorScheme: 'light',
   page: '#fcf7ee',
-  card: LIGHT_CARD,
+  card: CARDS.light,
   raised: '#f1ecfa',
   track: '#e6e1e4',
   border: '#e0dad9',
@@ -81,11 +80,11 @@ export const lightPalette: Palette = {
   text: INK,
   mutedText: '#625a76',
   onFill: INK,
-  primary: createToneColors(FILLS.primary, '#ad4700', LIGHT_CARD),
-  accent: createToneColors(FILLS.accent, '#00735c', LIGHT_CARD),
-  warning: createToneColors(FILLS.warning, '#7f6000', LIGHT_CARD),
-  danger: createToneColors(FILLS.danger, '#c4212e', LIGHT_CARD),
-  neutral: createToneColors(FILLS.neutral, '#625a76', LIGHT_CARD),
+  primary: createToneColors(FILLS.primary, '#ad4700', 'light'),
+  accent: createToneColors(FILLS.accent, '#00735c', 'light'),
+  warning: createToneColors(FILLS.warning, '#7f6000', 'light'),
+  danger: createToneColors(FILLS.danger, '#c4212e', 'light'),
+  neutral: createToneColors(FILLS.neutral, '#625a76', 'light'),
 };
 
 export type ForegroundColor = Tone | 'default' | 'muted' | 'onFill';

@@ -12,7 +12,7 @@ export interface ToneProps {
 
 /** Mixes `hexColor` with the palette's text colour until it is readable on its tint and on every surface. */
 export function deriveToneColors(palette: Palette, hexColor: string): ToneColors {
-  const tint = createTint(hexColor, palette.card);
+  const tint = createTint(hexColor, palette.colorScheme);
   const backgrounds = [tint, palette.page, palette.card, palette.raised];
   for (let weight = 0; weight < 1; weight += MIX_STEP) {
     const text = toHex(mix(hexColor, palette.text, weight));
