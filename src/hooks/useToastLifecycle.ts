@@ -12,8 +12,8 @@ export function useToastLifecycle(): void {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeoutMs = toast.action || toast.kind === 'error' ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
-    const timer = setTimeout(dismissToast, timeoutMs);
+    const defaultTimeoutMs = toast.action || toast.kind === 'error' ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
+    const timer = setTimeout(dismissToast, toast.timeoutMs ?? defaultTimeoutMs);
     return () => clearTimeout(timer);
   }, [toast]);
 

@@ -4,6 +4,7 @@ export interface Toast {
   message: string;
   kind?: 'success' | 'error' | 'info';
   action?: { label: string; onPress: () => void };
+  timeoutMs?: number;
 }
 
 export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));

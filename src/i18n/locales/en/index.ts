@@ -1,5 +1,6 @@
 import auth from './auth.json';
 import common from './common.json';
+import deletion from './deletion.json';
 import entries from './entries.json';
 import errors from './errors.json';
 import labels from './labels.json';
@@ -16,6 +17,7 @@ import validation from './validation.json';
 export const en = {
   auth,
   common,
+  deletion,
   entries,
   errors,
   labels,
