@@ -1,0 +1,45 @@
+import { registerRootComponent } from 'expo';
+import { openSettings } from 'expo-linking';
+import { createElement } from 'react';
+import { App } from './App';
+import { getApiUrl } from './src/config/apiUrl';
+import { createHttpAuthApi } from './src/services/api/httpAuthApi';
+import { createHttpStorageApi } from './src/services/api/httpStorageApi';
+import { startCrashReporter } from './src/services/device/crashReporter';
+import { DateTimePicker } from './src/services/device/DateTimePicker';
+import { fileSharer } from './src/services/device/fileSharer';
+import { fileStore } from './src/services/device/fileStore';
+import { imageResizer } from './src/services/device/imageResizer';
+import { networkMonitor } from './src/services/device/networkMonitor';
+import { photoPicker } from './src/services/device/photoPicker';
+import { preferenceStore } from './src/services/device/preferenceStore';
+import { printer } from './src/services/device/printer';
+import { randomSource } from './src/services/device/randomSource';
+import { secureStore } from './src/services/device/secureStore';
+import { sqliteDriver } from './src/services/device/sqliteDriver';
+import { systemClock } from './src/services/device/systemClock';
+import type { AppServices } from './src/types/services';
+
+const crashReporter = startCrashReporter();
+const apiUrl = getApiUrl();
+
+const services: AppServices = {
+  auth: createHttpAuthApi(apiUrl),
+  storage: createHttpStorageApi(apiUrl, fileStore),
+  sqlite: sqliteDriver,
+  files: fileStore,
+  secureStore,
+  preferences: preferenceStore,
+  clock: systemClock,
+  random: randomSource,
+  images: imageResizer,
+  photoPicker,
+  printer,
+  sharer: fileSharer,
+  network: networkMonitor,
+  crashReporter,
+  DateTimePicker,
+  openSystemSettings: openSettings,
+};
+
+registerRootComponent(() => createElement(App, { services }));
