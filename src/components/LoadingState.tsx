@@ -8,7 +8,8 @@ export function LoadingState() {
   return (
     <ActivityIndicator
       accessible
-      aria-label={t('common.loading')}
+      // ActivityIndicator does not map aria-label to its native view.
+      accessibilityLabel={t('common.loading')}
       size="large"
       color={palette.accent.text}
       style={styles.spinner}
