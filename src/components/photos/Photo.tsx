@@ -1,0 +1,63 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { Attachment } from '../../db/rows';
+import { usePhotoUri } from '../../hooks/usePhotoUri';
+import type { PhotoSize } from '../../services/photos/photoFiles';
+import { radii, useStyles, type Palette } from '../../theme';
+import type { DraftPhoto } from '../../types/drafts';
+import { PhotoPlaceholder } from './PhotoPlaceholder';
+
+interface PhotoProps {
+  photo: Attachment | DraftPhoto;
+  /** A thumbnail is cropped to fill its frame. A full photo is shown whole. */
+  size: PhotoSize;
+  /** Must give the frame its size. */
+  style: StyleProp<ViewStyle>;
+}
+
+/** Draws every photo in the app. The enclosing control carries the accessible name. */
+export function Photo({ photo, size, style }: PhotoProps) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={[styles.frame, style]}>
+      {'localUri' in photo && photo.localUri === null ? (
+        <PhotoPlaceholder reason={photo.remotePath === null ? 'notUploaded' : 'failed'} size={size} />
+      ) : (
+        <LocalPhoto key={photo.id} photoId={photo.id} size={size} />
+      )}
+    </View>
+  );
+}
+
+function LocalPhoto({ photoId, size }: { photoId: string; size: PhotoSize }) {
+  const { data: uri, isError } = usePhotoUri(photoId, size);
+  const [hasDecodeError, setHasDecodeError] = useState(false);
+  if (isError || hasDecodeError) return <PhotoPlaceholder reason="unreadable" size={size} />;
+  if (!uri) return null;
+  return (
+    <Image
+      testID={`photo-${size}`}
+      accessibilityLabel=""
+      source={{ uri }}
+      contentFit={size === 'full' ? 'contain' : 'cover'}
+      // A disk cache would keep copies after the photo or the account is deleted.
+      cachePolicy="memory"
+      // Zooming needs every pixel of a full photo.
+      allowDownscaling={size === 'thumbnail'}
+      style={StyleSheet.absoluteFill}
+      onError={() => setHasDecodeError(true)}
+    />
+  );
+}
+
+function createStyles(palette: Palette) {
+  return StyleSheet.create({
+    frame: {
+      overflow: 'hidden',
+      borderRadius: radii.thumbnail,
+      backgroundColor: palette.track,
+      pointerEvents: 'box-only',
+    },
+  });
+}

@@ -1,0 +1,52 @@
+import { compact } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { useDateFormatters } from '../../hooks/useDateFormatters';
+import type { TimelineEntry } from '../../services/entries/entryQueries';
+import { formatStepNumber } from '../../services/entries/stepNumbers';
+import { formatShortCode } from '../../services/labels/shortCodes';
+import { countUploadStates } from '../../services/photos/uploadStates';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { UploadSummary } from '../photos/UploadSummary';
+import { RingBadge } from '../RingBadge';
+import { Row } from '../Row';
+import { EntrySummary, getNoteExcerpt } from './EntrySummary';
+import { TimelineRow } from './TimelineRow';
+
+interface EntryRowProps {
+  entry: TimelineEntry;
+  hasNextRow: boolean;
+  onOpen: (entryId: string) => void;
+}
+
+export function EntryRow({ entry, hasNextRow, onOpen }: EntryRowProps) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useDateFormatters();
+  const number = formatStepNumber(entry);
+  const accessibleName = compact([
+    t('entries.step', { number }),
+    getNoteExcerpt(entry.note),
+    ...entry.tags.map((tag) => tag.name),
+    entry.photos.length > 0 && t('photos.count', { count: entry.photos.length }),
+    ...countUploadStates(entry.photos).map(({ state, count }) =>
+      t(`photos.uploadCounts.${state}`, { count }),
+    ),
+  ]).join(', ');
+
+  return (
+    <TimelineRow marker={<RingBadge label={number} />} hasNextRow={hasNextRow}>
+      <Card aria-label={accessibleName} onPress={() => onOpen(entry.id)}>
+        <EntrySummary content={entry} />
+        {entry.photos.length > 0 && <UploadSummary photos={entry.photos} />}
+        <Row wrap justify="space-between">
+          <AppText variant="mono" color="muted">
+            {formatDateTime(entry.createdAt)}
+          </AppText>
+          <AppText variant="mono" color="muted">
+            {formatShortCode(entry.shortCode)}
+          </AppText>
+        </Row>
+      </Card>
+    </TimelineRow>
+  );
+}
