@@ -17,6 +17,11 @@ export function getErrorMessage(error: unknown): string {
   return translateExpectedError(error) ?? i18n.t('errors.unexpected');
 }
 
+/** Sync runs only while the device is online, so an unreachable server does not mean "You are offline". */
+export function getSyncErrorMessage(error: unknown): string {
+  return error instanceof NetworkError ? i18n.t('errors.serverUnreachable') : getErrorMessage(error);
+}
+
 /** An expected error comes from the network, the server or the device, and not from a defect. */
 export function isExpectedError(error: unknown): boolean {
   return translateExpectedError(error) !== null;

@@ -6,6 +6,7 @@ import { OpenAccountContext } from '../../hooks/useAccount';
 import { useAccountLifecycle } from '../../hooks/useAccountLifecycle';
 import { useErrorToast } from '../../hooks/useErrorHandlers';
 import { useSession } from '../../hooks/useSession';
+import { SyncEngineContext } from '../../hooks/useSyncEngine';
 import { isStorageFullError } from '../../services/errorMessages';
 import { Button } from '../Button';
 import { LoadingState } from '../LoadingState';
@@ -26,10 +27,12 @@ export function AccountProvider({ user, children }: PropsWithChildren<{ user: Us
     );
   }
 
-  const { account, queryClient } = lifecycle.runtime;
+  const { account, queryClient, syncEngine } = lifecycle.runtime;
   return (
     <OpenAccountContext value={account}>
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      <SyncEngineContext value={syncEngine}>
+        <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      </SyncEngineContext>
     </OpenAccountContext>
   );
 }

@@ -93,10 +93,12 @@ function getAttachmentRoute(attachmentId: string): string {
   return `/attachments/${encodeURIComponent(attachmentId)}`;
 }
 
+export function hasJpegSignature(bytes: Uint8Array): boolean {
+  return JPEG_SIGNATURE.every((byte, index) => bytes[index] === byte);
+}
+
 async function readJpeg(response: Response): Promise<Uint8Array> {
   const bytes = new Uint8Array(await response.arrayBuffer());
-  if (!JPEG_SIGNATURE.every((byte, index) => bytes[index] === byte)) {
-    throw new Error('The response body is not a JPEG');
-  }
+  if (!hasJpegSignature(bytes)) throw new Error('The response body is not a JPEG');
   return bytes;
 }
