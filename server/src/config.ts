@@ -6,6 +6,7 @@ const GIGABYTE = 1024 ** 3;
 
 const settingsSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
+  DATABASE_POOL_SIZE: z.coerce.number('must be an integer from 1 to 100').int().min(1).max(100).default(10),
   SMTP_URL: z.url({ protocol: /^smtps?$/, hostname: /./, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z
     .string()
@@ -35,6 +36,7 @@ export interface S3Config {
 
 export interface Config {
   databaseUrl: string;
+  databasePoolSize: number;
   smtpUrl: string;
   mailFrom: string;
   mediaDirectory: string;
@@ -55,6 +57,7 @@ export function loadConfig(env: Environment): Config {
   const hasS3Setting = Object.keys(s3SettingsSchema.shape).some((name) => name in values);
   return {
     databaseUrl: settings.DATABASE_URL,
+    databasePoolSize: settings.DATABASE_POOL_SIZE,
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,
     mediaDirectory: path.resolve(settings.MEDIA_DIR),

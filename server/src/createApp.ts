@@ -9,8 +9,9 @@ import type { ServerContext } from './context';
 import { createHealthRouter } from './health/router';
 import { ApiError } from './http/ApiError';
 import { handleError } from './http/handleError';
-import { parseJsonBody } from './http/input';
+import { limitContentLength, parseJsonBody } from './http/input';
 import { createRequestLogger } from './logging';
+import { createOpenApiRouter } from './openapi/router';
 import { createSyncRouter } from './sync/router';
 
 /** Keeps tokens and account data out of proxies' and phones' HTTP caches. */
@@ -30,9 +31,10 @@ export function createApp(context: ServerContext, middleware: RequestHandler[]):
   app.use(strictTransportSecurity({ includeSubDomains: false }), xContentTypeOptions());
   app.use(preventCaching, compression());
   app.use(['/account', '/attachments', '/sync'], createAuthenticator(context));
-  app.use(parseJsonBody);
+  app.use(limitContentLength, parseJsonBody);
 
   app.use(createHealthRouter(context));
+  app.use(createOpenApiRouter());
   app.use(createAuthRouter(context));
   app.use(createAccountRouter(context));
   app.use(createAttachmentsRouter(context));

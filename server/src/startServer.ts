@@ -10,11 +10,9 @@ import { migrateDatabase } from './db/migrate';
 import { startHttpServer } from './http/httpServer';
 import { serializeError } from './logging';
 import type { Mailer } from './mail/mailer';
-import { createDiskMediaStore } from './media/diskMediaStore';
+import { openMediaStore } from './media/openMediaStore';
 import { createStagingDirectory } from './media/staging';
-
-const POOL_SIZE = 10;
-const MEDIA_POOL_SIZE = 5;
+import { scheduleSweeps } from './sweep/sweep';
 
 export interface ServerOptions {
   config: Config;
@@ -36,14 +34,15 @@ export interface RunningServer {
 /** Migrates the database and listens. A failure names the setting that it concerns. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { config, middleware = [] } = options;
-  const context = createContext(options);
+  const context = await createContext(options);
   try {
-    await createStagingDirectory(config.mediaDirectory).catch(rethrowAs('Cannot write to MEDIA_DIR'));
     await migrateDatabase(context.db).catch(rethrowAs('Cannot migrate the database at DATABASE_URL'));
     const httpServer = await startHttpServer(createApp(context, middleware), config.host, config.port).catch(
       rethrowAs('Cannot listen on HOST and PORT'),
     );
+    const cancelSweeps = scheduleSweeps(context);
     const close = once(async () => {
+      cancelSweeps();
       await httpServer.close();
       await closeContext(context);
     });
@@ -54,16 +53,19 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   }
 }
 
-function createContext({ config, mailer, logger: baseLogger, clock = Date }: ServerOptions): ServerContext {
-  const logger = baseLogger.child({}, { serializers: { err: serializeError } });
+async function createContext(options: ServerOptions): Promise<ServerContext> {
+  const { config, mailer, clock = Date } = options;
+  const logger = options.logger.child({}, { serializers: { err: serializeError } });
+  await createStagingDirectory(config.mediaDirectory).catch(rethrowAs('Cannot write to MEDIA_DIR'));
+  const mediaStore = await openMediaStore(config).catch(rethrowAs('Cannot open S3_BUCKET at S3_ENDPOINT'));
   return {
     config,
     mailer,
     logger,
     clock,
-    db: openDatabase(config.databaseUrl, POOL_SIZE, logger),
-    mediaDb: openDatabase(config.databaseUrl, MEDIA_POOL_SIZE, logger),
-    mediaStore: createDiskMediaStore(config.mediaDirectory),
+    db: openDatabase(config.databaseUrl, config.databasePoolSize, logger),
+    mediaDb: openDatabase(config.databaseUrl, Math.ceil(config.databasePoolSize / 2), logger),
+    mediaStore,
     backgroundTasks: createBackgroundTasks(logger),
   };
 }

@@ -7,6 +7,8 @@ export interface TestDatabase {
   url: string;
   /** Runs one statement on a connection of its own and returns the rows. */
   query<Row = any>(statement: string, values?: unknown[]): Promise<Row[]>;
+  /** Runs one statement in a transaction that holds its locks until `commit`. */
+  beginTransaction(statement: string, values?: unknown[]): Promise<{ commit(): Promise<void> }>;
   drop(): Promise<void>;
 }
 
@@ -18,6 +20,12 @@ export async function createTestDatabase(): Promise<TestDatabase> {
     name,
     url: getDatabaseUrl(name).href,
     query: (statement, values) => runStatement(name, statement, values),
+    async beginTransaction(statement, values) {
+      const client = await connectClient(name);
+      await client.query('begin');
+      await client.query(statement, values);
+      return { commit: () => client.query('commit').then(() => client.end()) };
+    },
     async drop() {
       await runStatement('postgres', `drop database if exists ${name} with (force)`);
     },
@@ -31,13 +39,18 @@ function getDatabaseUrl(databaseName: string): URL {
   return url;
 }
 
-async function runStatement(databaseName: string, statement: string, values?: unknown[]) {
+async function connectClient(databaseName: string): Promise<Client> {
   const url = getDatabaseUrl(databaseName);
   const client = new Client({ connectionString: url.href });
   await client.connect().catch((error) => {
     const message = `Cannot connect to PostgreSQL at ${url.host} (${error.message || error.code}): start it, or set DATABASE_URL.`;
     throw Object.assign(new Error(message), { stack: message });
   });
+  return client;
+}
+
+async function runStatement(databaseName: string, statement: string, values?: unknown[]) {
+  const client = await connectClient(databaseName);
   try {
     return (await client.query(statement, values)).rows;
   } finally {

@@ -24,7 +24,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const mails: Mail[] = [];
   const logLines: string[] = [];
   const serverOptions: ServerOptions = {
-    config: { ...loadConfig(storage.env), ...options.config },
+    // A small pool keeps parallel test files within PostgreSQL's default of 100 connections.
+    config: { ...loadConfig(storage.env), databasePoolSize: 4, ...options.config },
     mailer: options.mailer ?? { send: async (mail) => void mails.push(mail) },
     logger: pino({}, { write: (line) => logLines.push(line) }),
     middleware: options.middleware,

@@ -21,5 +21,16 @@ export function openDatabase(databaseUrl: string, poolSize: number, logger: Logg
     client.on('error', (error) => logger.warn({ err: error }, 'database connection lost'));
   });
   pool.on('error', noop);
-  return drizzle({ client: pool, casing: 'snake_case' });
+
+  const db = drizzle({ client: pool, casing: 'snake_case' });
+  // Drizzle 0.45 does not release the client when BEGIN fails, so outages would exhaust the pool.
+  db.transaction = async (callback, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle({ client, casing: 'snake_case' }).transaction(callback, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
 }

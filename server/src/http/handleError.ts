@@ -20,6 +20,8 @@ export const handleError: ErrorRequestHandler = (error, _request, response, _nex
 
 function toApiError(error: Error): ApiError {
   if (error instanceof ApiError) return error;
+  // Express throws this for a path with invalid percent-encoding.
+  if (error instanceof URIError) return new ApiError('invalid_request');
   return new ApiError(isOutage(error) ? 'unavailable' : 'internal_error');
 }
 

@@ -3,6 +3,8 @@ import type { z } from 'zod';
 import { LIMITS } from '../../../protocol/limits';
 import { ApiError } from './ApiError';
 
+const MAX_CONTENT_LENGTH = 2 * LIMITS.photoBytes;
+
 const LABEL_BY_FIELD = new Map([
   ['', 'The request body'],
   ['email', 'The e-mail address'],
@@ -11,6 +13,17 @@ const LABEL_BY_FIELD = new Map([
 ]);
 
 const jsonParser = express.json({ limit: LIMITS.jsonBodyBytes });
+
+/**
+ * The parsers read an oversized body to its end before they refuse it, because some clients report
+ * an early response as a network error. This refuses a body that is too large for that at once.
+ */
+export const limitContentLength: RequestHandler = (request, _response, next) => {
+  if (Number(request.headers['content-length']) > MAX_CONTENT_LENGTH) {
+    throw new ApiError(request.is('multipart') ? 'photo_too_large' : 'body_too_large');
+  }
+  next();
+};
 
 /** Inflates a compressed body. The size limit applies to the inflated bytes. */
 export const parseJsonBody: RequestHandler = (request, response, next) => {

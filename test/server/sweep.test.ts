@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { runSweep } from '../../server/src/sweep/sweep';
+import { startPartialUpload } from '../support/partialUpload';
+import { createApi } from '../support/serverRequests';
+import { dumpRows, listMediaFiles } from '../support/serverState';
+import { setUpTestServer } from './setUpTestServer';
+
+const DAY_MS = 24 * 60 * 60_000;
+
+const server = setUpTestServer();
+const attachmentId = randomUUID();
+let account;
+let api;
+let remotePath;
+
+beforeEach(async () => {
+  account = await server.registerAccount();
+  api = createApi(server, account);
+  ({ remotePath } = (await api.uploadPhoto(attachmentId)).body);
+});
+
+async function sweepAfter(durationMs) {
+  server.clock.advance(durationMs);
+  await runSweep(server.context);
+}
+
+test('deletes expired sign-ins, reset codes and rate limit counters', async () => {
+  await api.requestReset(account);
+  await server.readResetCode(account.email);
+  await sweepAfter(180 * DAY_MS);
+  expect((await dumpRows(server)).filter((row) => /^(sign_ins|reset_codes|rate_limits) /.test(row))).toEqual(
+    [],
+  );
+});
+
+test('keeps a sign-in whose refresh token is valid', async () => {
+  await sweepAfter(179 * DAY_MS);
+  await api.refresh(account).expect(200);
+});
+
+test('removes a half-written upload', async () => {
+  await writeFile(path.join(server.mediaDirectory, 'staging/partial'), 'partial');
+  await sweepAfter(DAY_MS);
+  expect(await listMediaFiles(server)).not.toContain('staging/partial');
+});
+
+test('keeps an upload in progress', async () => {
+  const upload = await startPartialUpload(server, account);
+  await sweepAfter(0);
+  expect(await upload.finish()).toBe(201);
+});
+
+test('completes an interrupted account deletion', async () => {
+  jest.spyOn(server.context.mediaStore, 'removeDirectory').mockRejectedValueOnce(new Error('EIO'));
+  await api.deleteAccount().expect(500);
+  await sweepAfter(0);
+  expect([...(await dumpRows(server)), ...(await listMediaFiles(server))].join()).not.toContain(
+    account.user.id,
+  );
+});
+
+test('keeps a photo that has no sync record', async () => {
+  await sweepAfter(1000 * DAY_MS);
+  expect(await listMediaFiles(server)).toContain(remotePath);
+});
