@@ -3,6 +3,7 @@ import { computeDigest } from '../../server/src/auth/secrets';
 import { startPartialUpload } from '../support/partialUpload';
 import { createApi } from '../support/serverRequests';
 import { dumpRows, listMediaFiles, waitForBlockedQuery } from '../support/serverState';
+import { createPhotoChanges } from '../support/syncChanges';
 import { setUpTestServer } from './setUpTestServer';
 
 const server = setUpTestServer();
@@ -16,6 +17,7 @@ beforeEach(async () => {
 });
 
 test('no row that identifies the account remains', async () => {
+  await api.pushChanges(createPhotoChanges()).expect(200);
   await api.logIn({ ...account, password: 'wrong' });
   await api.requestReset(account);
   await server.readResetCode(account.email);

@@ -3,6 +3,7 @@ import http from 'node:http';
 import { gzipSync } from 'node:zlib';
 import { LIMITS } from '../../protocol/limits';
 import { createApi } from '../support/serverRequests';
+import { createPhotoChanges } from '../support/syncChanges';
 import { setUpTestServer } from './setUpTestServer';
 
 const server = setUpTestServer();
@@ -58,4 +59,24 @@ test('sends no CORS header and none that only HTML needs', async () => {
 
 test('compresses a large response', async () => {
   await createApi(server).agent.get('/openapi.json').expect('Content-Encoding', 'gzip');
+});
+
+test("an idle sync takes under 1 KB with a phone's request headers", async () => {
+  const account = await server.registerAccount();
+  const { body } = await createApi(server, account).pushChanges(createPhotoChanges());
+  const request = http.get(`${server.url}/sync/changes?cursor=${body.cursor}`, {
+    agent: new http.Agent({ keepAlive: true }),
+    headers: {
+      Authorization: `Bearer ${account.accessToken}`,
+      Accept: 'application/json',
+      'Accept-Encoding': 'gzip, deflate, br',
+      'Accept-Language': 'en-GB,en;q=0.9',
+      'User-Agent': 'Benchtag/1 CFNetwork/1568.100.1 Darwin/24.0.0',
+    },
+  });
+  const [response] = await once(request, 'response');
+  const { socket } = response;
+  await once(response.resume(), 'end');
+  expect(response.statusCode).toBe(200);
+  expect(socket.bytesWritten + socket.bytesRead).toBeLessThan(1000);
 });

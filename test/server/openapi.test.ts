@@ -1,5 +1,7 @@
+import { z } from 'zod';
 import { createApp } from '../../server/src/createApp';
 import { createApi } from '../support/serverRequests';
+import { createChange, createPhotoChanges } from '../support/syncChanges';
 import { setUpTestServer } from './setUpTestServer';
 
 const server = setUpTestServer();
@@ -24,4 +26,12 @@ test('documents exactly the routes that the server has', () => {
 test('takes the limits from the validation schemas', () => {
   const { schema } = document.paths['/auth/register'].post.requestBody.content['application/json'];
   expect(schema.properties.password).toEqual({ type: 'string', minLength: 8, maxLength: 128 });
+});
+
+test('a pulled page matches its documented schema', async () => {
+  const api = createApi(server, await server.registerAccount());
+  await api.pushChanges([...createPhotoChanges(), createChange('delete', 'tags', 'deleted')]);
+  const { schema } = document.paths['/sync/changes'].get.responses[200].content['application/json'];
+  const { body } = await api.pullChanges();
+  expect(z.fromJSONSchema(schema).parse(body)).toEqual(body);
 });

@@ -5,6 +5,7 @@ import { runSweep } from '../../server/src/sweep/sweep';
 import { startPartialUpload } from '../support/partialUpload';
 import { createApi } from '../support/serverRequests';
 import { dumpRows, listMediaFiles } from '../support/serverState';
+import { createChange, createPhotoChanges } from '../support/syncChanges';
 import { setUpTestServer } from './setUpTestServer';
 
 const DAY_MS = 24 * 60 * 60_000;
@@ -64,4 +65,32 @@ test('completes an interrupted account deletion', async () => {
 test('keeps a photo that has no sync record', async () => {
   await sweepAfter(1000 * DAY_MS);
   expect(await listMediaFiles(server)).toContain(remotePath);
+});
+
+test('keeps the photo of a live record', async () => {
+  await api.pushChanges(createPhotoChanges(attachmentId));
+  await sweepAfter(1000 * DAY_MS);
+  expect(await listMediaFiles(server)).toContain(remotePath);
+});
+
+describe('a photo whose id has a tombstone', () => {
+  const deletion = createChange('delete', 'attachments', attachmentId);
+
+  test('is removed', async () => {
+    await api.pushChanges([...createPhotoChanges(attachmentId), deletion]);
+    await sweepAfter(31 * DAY_MS);
+    expect(await listMediaFiles(server)).not.toContain(remotePath);
+  });
+
+  test('is kept for 30 days after its upload', async () => {
+    await api.pushChanges([deletion]);
+    await sweepAfter(29 * DAY_MS);
+    expect(await listMediaFiles(server)).toContain(remotePath);
+  });
+
+  test('is kept if the tombstone is in another account', async () => {
+    await createApi(server, await server.registerAccount()).pushChanges([deletion]);
+    await sweepAfter(31 * DAY_MS);
+    expect(await listMediaFiles(server)).toContain(remotePath);
+  });
 });

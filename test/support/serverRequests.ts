@@ -24,6 +24,9 @@ export function createApi({ url }: { url: string }, { accessToken }: { accessTok
     deletePhoto: (attachmentId: string) => agent.delete(`/attachments/${attachmentId}`),
     findMissingPhotos: (attachmentIds: string[] = []) =>
       agent.post('/attachments/missing').send({ attachmentIds }),
+    pullChanges: (cursor?: string) => agent.get('/sync/changes').query({ cursor }),
+    pushChanges: (changes: unknown[], cursor: string | null = null) =>
+      agent.post('/sync/changes').send({ cursor, sentAt: 0, changes }),
     checkHealth: () => agent.get('/health'),
   };
 }

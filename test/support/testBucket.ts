@@ -2,20 +2,18 @@ import { randomUUID } from 'node:crypto';
 import type { S3Config } from '../../server/src/config';
 import { createS3Client } from '../../server/src/media/s3MediaStore';
 
-const { TEST_S3_ENDPOINT = '', TEST_S3_ACCESS_KEY_ID = '', TEST_S3_SECRET_ACCESS_KEY = '' } = process.env;
-
-export const hasTestObjectStore = TEST_S3_ENDPOINT !== '';
+export const hasTestObjectStore = Boolean(process.env.TEST_S3_ENDPOINT);
 
 /** Creates an empty bucket in the object store that the TEST_S3_* variables name. */
 export async function createTestBucket() {
   if (!hasTestObjectStore) throw new Error('TEST_S3_ENDPOINT is not set');
   const Bucket = `benchtag-test-${randomUUID()}`;
   const config: S3Config = {
-    endpoint: TEST_S3_ENDPOINT,
+    endpoint: process.env.TEST_S3_ENDPOINT ?? '',
     bucket: Bucket,
     region: 'us-east-1',
-    accessKeyId: TEST_S3_ACCESS_KEY_ID,
-    secretAccessKey: TEST_S3_SECRET_ACCESS_KEY,
+    accessKeyId: process.env.TEST_S3_ACCESS_KEY_ID ?? '',
+    secretAccessKey: process.env.TEST_S3_SECRET_ACCESS_KEY ?? '',
   };
   const client = createS3Client(config);
   await client.createBucket({ Bucket });

@@ -43,26 +43,25 @@ export function savePhoto(
 }
 
 /**
- * Returns whether a photo was deleted. With `uploadedBefore`, keeps a photo uploaded since then.
+ * Throws `not_found` if there is no such photo. With `uploadedBefore`, keeps a photo uploaded since then.
  * Removes the file before the transaction commits, so that an interruption leaves no untracked file.
  */
 export function deletePhoto(
   { mediaDb, mediaStore }: ServerContext,
   photoId: PhotoId,
   uploadedBefore?: Date,
-): Promise<boolean> {
+): Promise<void> {
   const key = getPhotoKey(photoId);
   return mediaDb.transaction(async (tx) => {
     const usedBytes = await lockPhotoUsage(tx, photoId.userId);
     const [photo] = await tx.select().from(photos).where(matchPhoto(photoId));
-    if (photo && uploadedBefore && photo.uploadedAt >= uploadedBefore) return false;
+    if (photo && uploadedBefore && photo.uploadedAt >= uploadedBefore) return;
     // After a database restore, a file can exist without its row.
-    if (!photo && !(await mediaStore.hasFile(key))) return false;
+    if (!photo && !(await mediaStore.hasFile(key))) throw new ApiError('not_found');
 
     await tx.delete(photos).where(matchPhoto(photoId));
     await setPhotoUsage(tx, photoId.userId, usedBytes - (photo?.byteCount ?? 0));
     await mediaStore.removeFile(key);
-    return true;
   });
 }
 

@@ -45,8 +45,7 @@ export function createAttachmentsRouter(context: ServerContext): Router {
   });
 
   router.delete('/attachments/:id', async (request, response) => {
-    const wasDeleted = await deletePhoto(context, parsePhotoId(request, response));
-    if (!wasDeleted) throw new ApiError('not_found');
+    await deletePhoto(context, parsePhotoId(request, response));
     response.status(204).end();
   });
 

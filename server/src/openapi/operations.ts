@@ -9,6 +9,8 @@ import {
   resetRequestSchema,
 } from '../../../protocol/auth';
 import type { ErrorCode } from '../../../protocol/errors';
+import { pullQuerySchema, pushResponseSchema } from '../../../protocol/sync/messages';
+import { documentedPushRequestSchema, pullResponseSchema } from './syncSchemas';
 
 export interface Body {
   schema: z.ZodType;
@@ -128,6 +130,26 @@ export const OPERATIONS: Operation[] = [
     pathParameters: attachmentPathSchema,
     successStatuses: [204],
     errorCodes: ['not_found'],
+  },
+  {
+    method: 'get',
+    path: '/sync/changes',
+    summary: 'Pull a page of the records changed since the cursor',
+    requiresToken: true,
+    queryParameters: pullQuerySchema,
+    successStatuses: [200],
+    response: { schema: pullResponseSchema },
+    errorCodes: ['invalid_request', 'history_changed'],
+  },
+  {
+    method: 'post',
+    path: '/sync/changes',
+    summary: 'Push a batch of changes, each applied at most once',
+    requiresToken: true,
+    request: { schema: documentedPushRequestSchema },
+    successStatuses: [200],
+    response: { schema: pushResponseSchema },
+    errorCodes: ['history_changed'],
   },
   {
     method: 'get',

@@ -1,15 +1,23 @@
-import { lte } from 'drizzle-orm';
+import { and, eq, lt, lte, sql } from 'drizzle-orm';
 import { removeAccountFiles } from '../account/deletion';
 import { pendingAccountDeletions } from '../account/schema';
+import { deletePhoto } from '../attachments/photos';
+import { photos } from '../attachments/schema';
 import { resetCodes, signIns } from '../auth/schema';
 import type { ServerContext } from '../context';
+import { ApiError } from '../http/ApiError';
 import { removeStagedFiles } from '../media/staging';
 import { rateLimits } from '../rateLimits/schema';
+import { syncRecords } from '../sync/schema';
 
 const HOUR_MS = 60 * 60_000;
 const SWEEP_INTERVAL_MS = HOUR_MS;
 /** Far longer than the 5 minutes that Node allows a request. */
 const STAGED_FILE_MAX_AGE_MS = HOUR_MS;
+/** A device that restores a deleted record may upload its photo long before it pushes the record. */
+const UPLOAD_GRACE_PERIOD_MS = 30 * 24 * HOUR_MS;
+/** Bounds how long a sweep can delay a shutdown. */
+const MAX_PHOTOS_PER_SWEEP = 1000;
 
 /** Sweeps now and at every interval. Returns a function that cancels the schedule. */
 export function scheduleSweeps(context: ServerContext): () => void {
@@ -25,6 +33,7 @@ export async function runSweep(context: ServerContext): Promise<void> {
   await deleteExpiredRows(context);
   await removeStagedFiles(config.mediaDirectory, new Date(clock.now() - STAGED_FILE_MAX_AGE_MS));
   await completeAccountDeletions(context);
+  await completePhotoDeletions(context);
 }
 
 async function deleteExpiredRows({ db, clock }: ServerContext): Promise<void> {
@@ -36,6 +45,36 @@ async function deleteExpiredRows({ db, clock }: ServerContext): Promise<void> {
 
 async function completeAccountDeletions(context: ServerContext): Promise<void> {
   for (const { userId } of await context.db.select().from(pendingAccountDeletions)) {
-    await removeAccountFiles(context, userId);
+    await removeAccountFiles(context, userId).catch((error) => logFailure(context, error));
   }
+}
+
+/** Requires a tombstone. A photo without any sync record is kept: its record may still be on a phone. */
+async function completePhotoDeletions(context: ServerContext): Promise<void> {
+  const uploadedBefore = new Date(context.clock.now() - UPLOAD_GRACE_PERIOD_MS);
+  const photoIds = await context.db
+    .select({ userId: photos.userId, attachmentId: photos.attachmentId })
+    .from(photos)
+    .innerJoin(
+      syncRecords,
+      and(eq(syncRecords.userId, photos.userId), eq(syncRecords.id, sql`${photos.attachmentId}::text`)),
+    )
+    .where(
+      and(
+        eq(syncRecords.tableName, 'attachments'),
+        eq(syncRecords.isDeleted, true),
+        lt(photos.uploadedAt, uploadedBefore),
+      ),
+    )
+    .limit(MAX_PHOTOS_PER_SWEEP);
+  for (const photoId of photoIds) {
+    await deletePhoto(context, photoId, uploadedBefore).catch((error) => logFailure(context, error));
+  }
+}
+
+/** One failed deletion must not block the others. The next sweep retries it. */
+function logFailure({ logger }: ServerContext, error: unknown): void {
+  // An `ApiError` means that another process has already deleted the photo or its account.
+  if (error instanceof ApiError) return;
+  logger.error({ err: error }, 'sweep could not complete a deletion');
 }
