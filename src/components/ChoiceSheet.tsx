@@ -3,7 +3,7 @@ import { ChoiceRow, type ChoiceOption } from './ChoiceRow';
 import { ListGroup } from './ListGroup';
 import { Sheet, type SheetProps } from './Sheet';
 
-interface ChoiceSheetProps<Value> extends Pick<SheetProps, 'title' | 'isOpen' | 'onClose'> {
+interface ChoiceSheetProps<Value> extends Pick<SheetProps, 'title' | 'isOpen' | 'onClose' | 'footer'> {
   options: readonly ChoiceOption<Value>[];
   value: Value;
   onChange: (value: Value) => void;

@@ -8,8 +8,12 @@ export function formatDuration(durationMs: number): string {
 
 /** Formats as h:mm:ss, by the rules of `formatDuration`. */
 export function formatDurationWithSeconds(durationMs: number): string {
-  const seconds = millisecondsToSeconds(Math.max(0, durationMs)) % 60;
-  return `${formatDuration(durationMs)}:${padTwoDigits(seconds)}`;
+  return formatDuration(durationMs) + formatSecondsSuffix(durationMs);
+}
+
+/** Formats as the :ss that follows `formatDuration`. */
+export function formatSecondsSuffix(durationMs: number): string {
+  return `:${padTwoDigits(millisecondsToSeconds(Math.max(0, durationMs)) % 60)}`;
 }
 
 function padTwoDigits(value: number): string {

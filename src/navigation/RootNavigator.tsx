@@ -3,9 +3,15 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CrashBoundary } from '../components/account/CrashBoundary';
 import { useHideSplashScreen } from '../hooks/useHideSplashScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
+import { ProjectDetailScreen } from '../screens/ProjectDetailScreen';
+import { ProjectFormScreen } from '../screens/ProjectFormScreen';
+import { ProjectsScreen } from '../screens/ProjectsScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
+import { TaskDetailScreen } from '../screens/TaskDetailScreen';
+import { TaskFormScreen } from '../screens/TaskFormScreen';
+import { TimeSessionFormScreen } from '../screens/TimeSessionFormScreen';
 import { useNavigationTheme } from '../theme';
 import type { RootStackParamList } from '../types/navigation';
 
@@ -28,6 +34,12 @@ export function RootNavigator({ hasAccount }: { hasAccount: boolean }) {
       >
         {hasAccount ? (
           <Stack.Group>
+            <Stack.Screen name="Projects" component={ProjectsScreen} />
+            <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
+            <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
+            <Stack.Screen name="TaskForm" component={TaskFormScreen} />
+            <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+            <Stack.Screen name="TimeSessionForm" component={TimeSessionFormScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           </Stack.Group>

@@ -1,14 +1,23 @@
+import type { ComponentType } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useManualSync } from '../../hooks/useManualSync';
 import { usePalette } from '../../theme';
 
+interface SyncRefreshControlProps extends Partial<RefreshControlProps> {
+  /** On Android, Gesture Handler's lists yield the pull only to that library's own `RefreshControl`. */
+  component?: ComponentType<RefreshControlProps>;
+}
+
 /** Pull to sync: `refreshControl={<SyncRefreshControl />}`. On Android the list passes itself in `props`. */
-export function SyncRefreshControl(props: Partial<RefreshControlProps>) {
+export function SyncRefreshControl({
+  component: Control = RefreshControl,
+  ...props
+}: SyncRefreshControlProps) {
   const palette = usePalette();
   const { isSyncing, startSync } = useManualSync();
 
   return (
-    <RefreshControl
+    <Control
       {...props}
       refreshing={isSyncing}
       onRefresh={startSync}

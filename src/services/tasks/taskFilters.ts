@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { isEqual, orderBy } from 'es-toolkit';
 import { TASK_PRIORITIES, type TaskPriority, type TaskStatus } from '../../../protocol/records/tables';
 import type { Task } from '../../db/rows';
 import type { CalendarDay } from '../../utils/calendarDay';
@@ -17,6 +17,10 @@ export interface TaskFilters {
 }
 
 export const EMPTY_TASK_FILTERS: TaskFilters = { statuses: [], priorities: [], dueWindow: null, tagIds: [] };
+
+export function hasTaskFilters(filters: TaskFilters): boolean {
+  return !isEqual(filters, EMPTY_TASK_FILTERS);
+}
 
 type ListedTask = Pick<Task, 'id' | 'status' | 'priority' | 'dueDate' | 'sortIndex'>;
 

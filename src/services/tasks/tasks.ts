@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { getRecordSchema } from '../../../protocol/records/metadata';
 import type { Transaction } from '../../db/database';
 import { getRow } from '../../db/readRecords';
-import type { Project, Task } from '../../db/rows';
+import type { Project, Task, TimeSession } from '../../db/rows';
 import { projects, tasks } from '../../db/schema/syncedTables';
 import { insertRecords, updateRecord } from '../../db/writeRecords';
 import type { AccountContext } from '../accountContext';
@@ -78,21 +78,39 @@ export function createTask(
   });
 }
 
-/** `baseline` is the task when the form was opened. Only fields that differ from it are written. */
+async function applyTaskEdit(
+  tx: Transaction,
+  baseline: Task,
+  values: Partial<TaskFormValues>,
+): Promise<TimeSession | null> {
+  await updateRecord(tx, 'tasks', baseline, { ...values, updatedAt: tx.now });
+
+  // The rules apply to the stored task, which sync may have changed since `baseline`.
+  const task = await getRow(tx.db, 'tasks', baseline.id);
+  await updateRecord(tx, 'tasks', task, getCompletionValues(task, tx.now));
+  const timer = await findRunningTimer(tx.db);
+  return task.status === 'done' && timer?.task.id === task.id ? closeSession(tx, timer.session) : null;
+}
+
+/**
+ * `baseline` is the task when the form was opened. Only fields that differ from it are written.
+ * Returns the session that completing the task closed, if any.
+ */
 export function updateTask(
   { database }: AccountContext,
   baseline: Task,
   values: Partial<TaskFormValues>,
-): Promise<void> {
-  return database.write(async (tx) => {
-    await updateRecord(tx, 'tasks', baseline, { ...values, updatedAt: tx.now });
+): Promise<TimeSession | null> {
+  return database.write((tx) => applyTaskEdit(tx, baseline, values));
+}
 
-    // The rules apply to the stored task, which sync may have changed since `baseline`.
-    const task = await getRow(tx.db, 'tasks', baseline.id);
-    await updateRecord(tx, 'tasks', task, getCompletionValues(task, tx.now));
-    const timer = await findRunningTimer(tx.db);
-    if (task.status === 'done' && timer?.task.id === task.id) await closeSession(tx, timer.session);
-  });
+/** Returns the session that completing the task closed, if any. */
+export function setTaskStatus(
+  { database }: AccountContext,
+  taskId: string,
+  status: Task['status'],
+): Promise<TimeSession | null> {
+  return database.write(async (tx) => applyTaskEdit(tx, await getRow(tx.db, 'tasks', taskId), { status }));
 }
 
 export async function markTaskUpdated(tx: Transaction, taskId: string): Promise<void> {

@@ -2,6 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { desc, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { timestampSchema } from '../../../protocol/records/fields';
+import { findRows } from '../../db/readRecords';
 import type { TimeSession } from '../../db/rows';
 import { timeSessions } from '../../db/schema/syncedTables';
 import { insertRecords, updateRecord } from '../../db/writeRecords';
@@ -28,6 +29,14 @@ export function createTimeRangeSchema(clock: Clock) {
       path: ['endedAt'],
       error: 'time.errors.tooLong',
     });
+}
+
+export async function findTimeSession(
+  { database }: AccountContext,
+  sessionId: string,
+): Promise<TimeSession | null> {
+  const [session] = await database.read((db) => findRows(db, 'timeSessions', [sessionId]));
+  return session ?? null;
 }
 
 /** Newest first. */

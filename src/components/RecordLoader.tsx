@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorState';
+import { LoadingState } from './LoadingState';
+import { Screen } from './Screen';
+
+interface RecordLoaderProps<Data> {
+  /** Resolves to `null` if the record does not exist. */
+  query: UseQueryResult<Data | null>;
+  /** The locale file whose `missing` strings describe a deleted record. */
+  subject: 'projects' | 'tasks' | 'time';
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders a record's screen, or a loading, error or deleted screen with a way back. */
+export function RecordLoader<Data>({ query, subject, children }: RecordLoaderProps<Data>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (query.data && !query.isPlaceholderData) return children(query.data);
+
+  function renderState(): ReactNode {
+    if (query.isError) return <ErrorState onRetry={query.refetch} />;
+    // A cached `null` may predate an undo.
+    if (!query.isFetchedAfterMount) return <LoadingState />;
+    return (
+      <EmptyState
+        icon="trash-outline"
+        tone="neutral"
+        title={t(`${subject}.missing.title`)}
+        message={t(`${subject}.missing.message`)}
+        action={{ variant: 'secondary', label: t('common.close'), onPress: () => navigation.goBack() }}
+      />
+    );
+  }
+
+  return <Screen onBack={navigation.goBack}>{renderState()}</Screen>;
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { Project } from '../../db/rows';
+import { useAccountMutation } from '../../hooks/useAccountMutation';
+import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
+import { setProjectArchived } from '../../services/projects/projects';
+import { showToast } from '../../stores/toastStore';
+import type { RootNavigation } from '../../types/navigation';
+import { MenuSheet, type MenuItem } from '../MenuSheet';
+import type { SheetProps } from '../Sheet';
+
+interface ProjectMenuProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
+  project: Pick<Project, 'id' | 'name' | 'archived'>;
+}
+
+export function ProjectMenu({ project, ...sheetProps }: ProjectMenuProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
+  const deleteProject = useConfirmedDeletion('projects');
+  const { mutate: setArchived } = useAccountMutation(async (account, archived: boolean) => {
+    await setProjectArchived(account, project.id, archived);
+    showToast({ message: t(archived ? 'projects.actions.archived' : 'projects.actions.unarchived') });
+  });
+
+  const items: MenuItem[] = [
+    {
+      icon: 'create-outline',
+      label: t('common.edit'),
+      onPress: () => navigation.navigate('ProjectForm', { projectId: project.id }),
+    },
+    {
+      icon: project.archived ? 'arrow-undo-outline' : 'archive-outline',
+      label: t(project.archived ? 'projects.actions.unarchive' : 'projects.actions.archive'),
+      onPress: () => setArchived(!project.archived),
+    },
+    {
+      icon: 'trash-outline',
+      label: t('projects.delete.action'),
+      isDestructive: true,
+      onPress: () => deleteProject(project.id, project.name),
+    },
+  ];
+
+  return <MenuSheet title={project.name} items={items} {...sheetProps} />;
+}

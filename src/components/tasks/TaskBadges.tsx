@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Task } from '../../db/rows';
+import { useToday } from '../../hooks/useToday';
+import { spacing } from '../../theme';
+import { Badge } from '../Badge';
+import { Chip } from '../Chip';
+import { Row } from '../Row';
+import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { PRIORITY_TONES, STATUS_APPEARANCES } from './taskAppearance';
+import { TaskStatusSheet } from './TaskStatusSheet';
+import { useDueDateLabel } from './useDueDateLabel';
+
+/** Status, priority and dates. The status opens a sheet that changes it. */
+export function TaskBadges({ task }: { task: Task }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useDateFormatters();
+  const due = useDueDateLabel(task, useToday());
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const statusLabel = t(`tasks.statuses.${task.status}`);
+
+  return (
+    <Row wrap style={styles.row}>
+      <Chip
+        isSelected
+        tone={STATUS_APPEARANCES[task.status].tone}
+        label={statusLabel}
+        aria-label={t('common.fields.labelWithValue', {
+          label: t('tasks.fields.status'),
+          value: statusLabel,
+        })}
+        trailingIcon="chevron-down"
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <Badge tone={PRIORITY_TONES[task.priority]} label={t(`tasks.priorities.${task.priority}`)} />
+      <Badge tone={due.tone} label={due.label} />
+      {task.completedAt !== null && (
+        <Badge tone="accent" label={t('tasks.completedAt', { dateTime: formatDateTime(task.completedAt) })} />
+      )}
+      <TaskStatusSheet task={task} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { rowGap: spacing.xxs, marginTop: -spacing.xs } });

@@ -1,0 +1,33 @@
+import type { Tag } from '../db/rows';
+import { listProjectTags } from '../services/tags/tags';
+import type { TaskFilters, TaskSort } from '../services/tasks/taskFilters';
+import { listTasks } from '../services/tasks/taskList';
+import { updateTaskListSettings, useTaskListSettings } from '../stores/taskListStore';
+import { useAccountQuery } from './useAccountQuery';
+import { useToday } from './useToday';
+
+/** A tag that was deleted, merged or unlinked has no checkbox left to clear it. */
+function omitUnavailableTags(filters: TaskFilters, tags: Tag[]): TaskFilters {
+  return { ...filters, tagIds: filters.tagIds.filter((id) => tags.some((tag) => tag.id === id)) };
+}
+
+export function useTaskList(projectId: string) {
+  const today = useToday();
+  const settings = useTaskListSettings(projectId);
+  const query = useAccountQuery(['tasks', projectId, settings, today], async (account) => {
+    const tags = await listProjectTags(account, projectId);
+    const filters = omitUnavailableTags(settings.filters, tags);
+    return { tags, tasks: await listTasks(account, projectId, { filters, sort: settings.sort, today }) };
+  });
+  const tags = query.data?.tags ?? [];
+
+  return {
+    query,
+    today,
+    tags,
+    filters: omitUnavailableTags(settings.filters, tags),
+    sort: settings.sort,
+    setFilters: (filters: TaskFilters) => updateTaskListSettings(projectId, { filters }),
+    setSort: (sort: TaskSort) => updateTaskListSettings(projectId, { sort }),
+  };
+}

@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../components/EmptyState';
+import { ErrorState } from '../components/ErrorState';
+import { FloatingAddButton } from '../components/FloatingAddButton';
+import { IconButton } from '../components/IconButton';
+import { LoadingState } from '../components/LoadingState';
+import { NoResultsState } from '../components/NoResultsState';
+import { ProjectMenu } from '../components/projects/ProjectMenu';
+import { ProjectOverview } from '../components/projects/ProjectOverview';
+import { RecordLoader } from '../components/RecordLoader';
+import { Screen } from '../components/Screen';
+import { SegmentedSwitch } from '../components/SegmentedSwitch';
+import { TaskFilterBar } from '../components/tasks/TaskFilterBar';
+import { TaskList } from '../components/tasks/TaskList';
+import { RunningTimerBar } from '../components/time/RunningTimerBar';
+import { useAccountQuery } from '../hooks/useAccountQuery';
+import { useTaskList } from '../hooks/useTaskList';
+import { EMPTY_TASK_FILTERS, hasTaskFilters, TASK_SORTS } from '../services/tasks/taskFilters';
+import { findProjectDetail } from '../services/tasks/taskList';
+import type { ScreenProps } from '../types/navigation';
+
+export function ProjectDetailScreen({ navigation, route }: ScreenProps<'ProjectDetail'>) {
+  const { projectId } = route.params;
+  const { t } = useTranslation();
+  const detailQuery = useAccountQuery(['projectDetail', projectId], (account) =>
+    findProjectDetail(account, projectId),
+  );
+  const { query, today, tags, filters, sort, setFilters, setSort } = useTaskList(projectId);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const openNewTask = () => navigation.navigate('TaskForm', { projectId });
+
+  function renderEmptyState(taskCount: number) {
+    if (query.isError) return <ErrorState onRetry={query.refetch} />;
+    if (taskCount === 0) {
+      return (
+        <EmptyState
+          icon="list"
+          title={t('tasks.empty.title')}
+          message={t('tasks.empty.message')}
+          action={{ icon: 'add', label: t('tasks.empty.action'), onPress: openNewTask }}
+        />
+      );
+    }
+    if (query.isPlaceholderData || !hasTaskFilters(filters)) return <LoadingState />;
+    return (
+      <NoResultsState message={t('tasks.filters.noResults')} onClear={() => setFilters(EMPTY_TASK_FILTERS)} />
+    );
+  }
+
+  return (
+    <RecordLoader query={detailQuery} subject="projects">
+      {(detail) => (
+        <Screen
+          title={detail.project.name}
+          onBack={navigation.goBack}
+          headerRight={
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={t('common.moreActions')}
+              onPress={() => setIsMenuOpen(true)}
+            />
+          }
+          floating={
+            <>
+              <RunningTimerBar />
+              <FloatingAddButton label={t('tasks.add')} onPress={openNewTask} />
+            </>
+          }
+          renderList={(listProps) => (
+            <TaskList
+              {...listProps}
+              projectId={projectId}
+              storedTasks={query.data?.tasks}
+              today={today}
+              isReorderable={sort === 'manual'}
+              ListEmptyComponent={renderEmptyState(detail.taskCount)}
+            />
+          )}
+        >
+          <ProjectOverview detail={detail} />
+          {detail.taskCount > 0 && (
+            <>
+              <TaskFilterBar filters={filters} tags={tags} onChange={setFilters} />
+              <SegmentedSwitch
+                label={t('tasks.sort.title')}
+                options={TASK_SORTS.map((value) => ({ value, label: t(`tasks.sort.${value}`) }))}
+                value={sort}
+                onChange={setSort}
+              />
+            </>
+          )}
+          <ProjectMenu project={detail.project} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
+        </Screen>
+      )}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/Button';
+import { ExpandableText } from '../components/ExpandableText';
+import { IconButton } from '../components/IconButton';
+import { RecordLoader } from '../components/RecordLoader';
+import { Screen } from '../components/Screen';
+import { SectionTitle } from '../components/SectionTitle';
+import { SyncRefreshControl } from '../components/sync/SyncRefreshControl';
+import { TaskBadges } from '../components/tasks/TaskBadges';
+import { TaskMenu } from '../components/tasks/TaskMenu';
+import { TimeCard } from '../components/time/TimeCard';
+import { TimelineList } from '../components/timeline/TimelineList';
+import { useAccountQuery } from '../hooks/useAccountQuery';
+import { findTaskDetail } from '../services/tasks/tasks';
+import type { ScreenProps } from '../types/navigation';
+
+export function TaskDetailScreen({ navigation, route }: ScreenProps<'TaskDetail'>) {
+  const { taskId } = route.params;
+  const { t } = useTranslation();
+  const query = useAccountQuery(['taskDetail', taskId], (account) => findTaskDetail(account, taskId));
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const openEntryEditor = () => navigation.navigate('EntryEditor', { taskId });
+
+  return (
+    <RecordLoader query={query} subject="tasks">
+      {(detail) => (
+        <Screen
+          title={detail.task.title}
+          onBack={navigation.goBack}
+          headerRight={
+            <>
+              <IconButton
+                icon="create-outline"
+                label={t('common.edit')}
+                onPress={() => navigation.navigate('TaskForm', { projectId: detail.project.id, taskId })}
+              />
+              <IconButton
+                icon="ellipsis-horizontal"
+                label={t('common.moreActions')}
+                onPress={() => setIsMenuOpen(true)}
+              />
+            </>
+          }
+          footer={<Button icon="camera" label={t('tasks.addEntry')} onPress={openEntryEditor} />}
+          renderList={(listProps) => (
+            <TimelineList
+              {...listProps}
+              taskId={taskId}
+              onOpenEntry={(entryId) => navigation.navigate('EntryDetail', { entryId })}
+              onOpenDraft={openEntryEditor}
+              refreshControl={<SyncRefreshControl />}
+            />
+          )}
+        >
+          <TaskBadges task={detail.task} />
+          {!!detail.task.notes && <ExpandableText text={detail.task.notes} />}
+          <TimeCard detail={detail} />
+          <SectionTitle title={t('tasks.timeline')} />
+          <TaskMenu detail={detail} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
+        </Screen>
+      )}
+    </RecordLoader>
+  );
+}

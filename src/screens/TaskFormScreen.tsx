@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { pick } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { SubmitFooter } from '../components/account/SubmitFooter';
+import { IconButton } from '../components/IconButton';
+import { RecordLoader } from '../components/RecordLoader';
+import { Screen } from '../components/Screen';
+import { TaskFormFields } from '../components/tasks/TaskFormFields';
+import type { Task } from '../db/rows';
+import { useAccount } from '../hooks/useAccount';
+import { useAccountSnapshot } from '../hooks/useAccountQuery';
+import { useConfirmedDeletion } from '../hooks/useConfirmedDeletion';
+import { useFormSubmission } from '../hooks/useFormSubmission';
+import { useLongSessionPrompt } from '../hooks/useTimerActions';
+import { useUnsavedChangesGuard } from '../hooks/useUnsavedChangesGuard';
+import { useValidatedForm } from '../hooks/useValidatedForm';
+import {
+  createTask,
+  DEFAULT_TASK_VALUES,
+  findTaskDetail,
+  taskFormSchema,
+  updateTask,
+  type TaskFormValues,
+} from '../services/tasks/tasks';
+import type { RootNavigation, ScreenProps } from '../types/navigation';
+
+export function TaskFormScreen({ route }: ScreenProps<'TaskForm'>) {
+  const { projectId, taskId } = route.params;
+  return taskId ? <StoredTaskForm taskId={taskId} /> : <TaskForm projectId={projectId} />;
+}
+
+function StoredTaskForm({ taskId }: { taskId: string }) {
+  const query = useAccountSnapshot((account) => findTaskDetail(account, taskId));
+  return (
+    <RecordLoader query={query} subject="tasks">
+      {({ task }) => <TaskForm projectId={task.projectId} task={task} />}
+    </RecordLoader>
+  );
+}
+
+function TaskForm({ projectId, task }: { projectId: string; task?: Task }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
+  const account = useAccount();
+  const initialValues = pick(task ?? DEFAULT_TASK_VALUES, taskFormSchema.keyof().options);
+  const form = useValidatedForm(taskFormSchema, initialValues);
+  const { disableGuard } = useUnsavedChangesGuard(form.formState.isDirty);
+  const deleteTask = useConfirmedDeletion('tasks', disableGuard);
+  const confirmCorrection = useLongSessionPrompt();
+
+  async function saveNewTask(values: TaskFormValues): Promise<void> {
+    const taskId = await createTask(account, projectId, values);
+    disableGuard();
+    navigation.replace('TaskDetail', { taskId });
+  }
+
+  async function saveChanges(baseline: Task, values: TaskFormValues): Promise<void> {
+    const closedSession = await updateTask(account, baseline, values);
+    disableGuard();
+    if (closedSession && (await confirmCorrection(closedSession))) {
+      navigation.replace('TimeSessionForm', { taskId: baseline.id, sessionId: closedSession.id });
+    } else if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  const submission = useFormSubmission(form, (values) =>
+    task ? saveChanges(task, values) : saveNewTask(values),
+  );
+
+  return (
+    <Screen
+      title={t(task ? 'tasks.form.editTitle' : 'tasks.form.newTitle')}
+      onClose={navigation.goBack}
+      headerRight={
+        task && (
+          <IconButton
+            icon="trash-outline"
+            label={t('tasks.delete.action')}
+            onPress={() => deleteTask(task.id, task.title)}
+          />
+        )
+      }
+      footer={<SubmitFooter submission={submission} icon="checkmark" label={t('common.save')} />}
+    >
+      <TaskFormFields control={form.control} isNew={!task} />
+    </Screen>
+  );
+}
