@@ -12,6 +12,7 @@ import { SignInScreen } from '../screens/SignInScreen';
 import { TaskDetailScreen } from '../screens/TaskDetailScreen';
 import { TaskFormScreen } from '../screens/TaskFormScreen';
 import { TimeSessionFormScreen } from '../screens/TimeSessionFormScreen';
+import { SyncIssuesScreen } from '../screens/SyncIssuesScreen';
 import { useNavigationTheme } from '../theme';
 import type { RootStackParamList } from '../types/navigation';
 
@@ -41,6 +42,7 @@ export function RootNavigator({ hasAccount }: { hasAccount: boolean }) {
             <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
             <Stack.Screen name="TimeSessionForm" component={TimeSessionFormScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="SyncIssues" component={SyncIssuesScreen} />
             <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           </Stack.Group>
         ) : (

@@ -3,6 +3,7 @@ import { Screen } from '../components/Screen';
 import { AboutSection } from '../components/settings/AboutSection';
 import { AccountActions } from '../components/settings/AccountActions';
 import { AccountSection } from '../components/settings/AccountSection';
+import { SyncSection } from '../components/settings/SyncSection';
 import { ThemeSection } from '../components/settings/ThemeSection';
 import type { ScreenProps } from '../types/navigation';
 
@@ -12,6 +13,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   return (
     <Screen title={t('settings.title')} onBack={navigation.goBack}>
       <AccountSection />
+      <SyncSection onOpenIssues={() => navigation.navigate('SyncIssues')} />
       <ThemeSection />
       <AboutSection />
       <AccountActions onDeleteAccount={() => navigation.navigate('DeleteAccount')} />

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../hooks/useAccount';
+import { useErrorToast } from '../../hooks/useErrorHandlers';
+import { dismissRescue, type Rescue } from '../../sync/issues/rescues';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
+import { IssueCard } from './IssueCard';
+
+export function RescueCard({ rescue, onOpen }: { rescue: Rescue; onOpen: () => void }) {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const showError = useErrorToast();
+
+  return (
+    <IssueCard
+      location={rescue.location}
+      badge={<Badge tone="accent" icon="shield-checkmark-outline" label={t('sync.rescue.badge')} />}
+    >
+      <AppText variant="caption" color="muted">
+        {t('sync.rescue.message')}
+      </AppText>
+      <ButtonRow>
+        <Button variant="secondary" label={t('sync.issues.open')} onPress={onOpen} />
+        <Button
+          variant="accent"
+          label={t('sync.rescue.acknowledge')}
+          onPress={() => dismissRescue(account, rescue).catch(showError)}
+        />
+      </ButtonRow>
+    </IssueCard>
+  );
+}
