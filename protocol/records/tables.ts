@@ -63,6 +63,8 @@ export const TABLES = {
     createdAt,
     updatedAt,
     note: defineLongText(LIMITS.entryNoteLength),
+    /** When the entry's label was first sent to a printer. */
+    printedAt: defineField('integer', timestampSchema.nullable()),
   },
   attachments: {
     entryId: defineParent('entries'),

@@ -38,7 +38,17 @@ async function insertEntry(tx: Transaction, { taskId, note }: EntryDraft): Promi
   const stepNumber = await allocateStepNumber(tx, taskId);
   const shortCode = await createShortCode(tx);
   await insertRecords(tx, 'entries', [
-    { id, taskId, note, stepNumber, stepSuffix: 0, shortCode, createdAt: tx.now, updatedAt: tx.now },
+    {
+      id,
+      taskId,
+      note,
+      stepNumber,
+      stepSuffix: 0,
+      shortCode,
+      printedAt: null,
+      createdAt: tx.now,
+      updatedAt: tx.now,
+    },
   ]);
   return id;
 }
