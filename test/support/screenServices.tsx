@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+import { createFakeBackend } from '../../dev/fakes/fakeBackend';
+import type { Clock } from '../../src/types/device';
+import type { AppServices } from '../../src/types/services';
+import type { KeyValueStore } from '../../src/types/storage';
+import { createNodeServices } from './nodeServices';
+
+function createMemoryStore(): KeyValueStore {
+  const values = new Map<string, string>();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+  };
+}
+
+/** Pick a value with `fireEvent(screen.getByTestId('date-time-picker'), 'change', date)`. */
+function TestDateTimePicker() {
+  return <View testID="date-time-picker" />;
+}
+
+/** Real SQLite and files under `directory`, the in-memory backend, and Jest mocks for system dialogs. */
+export function createScreenServices(directory: string, clock?: Clock) {
+  const nodeServices = createNodeServices(directory, clock);
+  const backend = createFakeBackend(nodeServices);
+  const services: AppServices = {
+    ...nodeServices,
+    auth: backend.auth,
+    storage: backend.createStorageApi(nodeServices.files),
+    network: backend.network,
+    secureStore: createMemoryStore(),
+    preferences: createMemoryStore(),
+    photoPicker: {
+      pickPhotos: jest.fn().mockResolvedValue({ status: 'cancelled' }),
+      takePendingPhotoUris: jest.fn().mockResolvedValue([]),
+    },
+    printer: { printHtml: jest.fn().mockResolvedValue('submitted') },
+    sharer: { shareFile: jest.fn().mockResolvedValue(undefined) },
+    crashReporter: { reportError: jest.fn() },
+    DateTimePicker: TestDateTimePicker,
+    openSystemSettings: jest.fn().mockResolvedValue(undefined),
+  };
+  return { services, backend };
+}
