@@ -5,6 +5,7 @@ import { randomSource } from '../src/services/device/randomSource';
 import { sqliteDriver } from '../src/services/device/sqliteDriver';
 import { systemClock } from '../src/services/device/systemClock';
 import type { AppServices } from '../src/types/services';
+import './standIns/appearancePolyfill';
 import { consoleCrashReporter } from './standIns/consoleCrashReporter';
 import { DateTimeInput } from './standIns/DateTimeInput';
 import { downloadSharer } from './standIns/downloadSharer';

@@ -31,7 +31,7 @@ export function AppearanceProvider({ children }: PropsWithChildren) {
 
   useEffect(() => {
     // Keyboards, pickers and share sheets follow this override.
-    if (appearance) Appearance.setColorScheme?.(appearance === 'system' ? 'unspecified' : appearance);
+    if (appearance) Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
   }, [appearance]);
 
   useEffect(() => {
