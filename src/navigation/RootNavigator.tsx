@@ -3,10 +3,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CrashBoundary } from '../components/account/CrashBoundary';
 import { useHideSplashScreen } from '../hooks/useHideSplashScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
+import { LabelScreen } from '../screens/LabelScreen';
+import { LabelSelectionScreen } from '../screens/LabelSelectionScreen';
 import { ProjectDetailScreen } from '../screens/ProjectDetailScreen';
 import { ProjectFormScreen } from '../screens/ProjectFormScreen';
 import { ProjectsScreen } from '../screens/ProjectsScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
+import { ScannerScreen } from '../screens/ScannerScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { TaskDetailScreen } from '../screens/TaskDetailScreen';
@@ -41,6 +44,9 @@ export function RootNavigator({ hasAccount }: { hasAccount: boolean }) {
             <Stack.Screen name="TaskForm" component={TaskFormScreen} />
             <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
             <Stack.Screen name="TimeSessionForm" component={TimeSessionFormScreen} />
+            <Stack.Screen name="Label" component={LabelScreen} />
+            <Stack.Screen name="LabelSelection" component={LabelSelectionScreen} />
+            <Stack.Screen name="Scanner" component={ScannerScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="SyncIssues" component={SyncIssuesScreen} />
             <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

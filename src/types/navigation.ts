@@ -12,7 +12,8 @@ export type RootStackParamList = {
   EntryEditor: { taskId: string; entryId?: string };
   EntryDetail: { entryId: string };
   PhotoViewer: { entryId: string; attachmentId: string };
-  Label: { entryId: string };
+  Label: { entryId: string } | { entryIds: string[] };
+  LabelSelection: { projectId: string } | { taskId: string };
   Scanner: undefined;
   Settings: undefined;
   TagManager: undefined;

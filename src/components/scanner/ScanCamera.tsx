@@ -1,0 +1,25 @@
+import { useIsFocused } from '@react-navigation/native';
+import { CameraView, type BarcodeSettings, type CameraViewProps } from 'expo-camera';
+import { StyleSheet } from 'react-native';
+
+const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr'] };
+
+interface ScanCameraProps extends CameraViewProps {
+  /** Called for every frame that holds a QR code. Pass `handleScan` of `useScanHandler`. */
+  onScan: (text: string) => void;
+}
+
+/** Mounted only while its screen is in focus, which frees the camera for photos and saves the battery. */
+export function ScanCamera({ onScan, ...cameraProps }: ScanCameraProps) {
+  const isFocused = useIsFocused();
+  if (!isFocused) return null;
+  return (
+    <CameraView
+      facing="back"
+      barcodeScannerSettings={BARCODE_SETTINGS}
+      onBarcodeScanned={({ data }) => onScan(data)}
+      style={StyleSheet.absoluteFill}
+      {...cameraProps}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import { eq } from 'drizzle-orm';
+import { sortBy } from 'es-toolkit';
+import { isInList } from '../../db/bulkSql';
+import { findRows } from '../../db/readRecords';
+import { entries, tasks } from '../../db/schema/syncedTables';
+import { updateRecords } from '../../db/writeRecords';
+import { i18n } from '../../i18n';
+import type { AccountContext } from '../accountContext';
+import { selectEntriesWithParents, type EntryWithParents } from '../entries/entryQueries';
+import { formatStepNumber } from '../entries/stepNumbers';
+import { createLabelPayload } from './labelCodes';
+import type { LabelContent } from './labelLayout';
+import { truncateText } from './labelText';
+
+const NOTE_EXCERPT_LENGTH = 40;
+
+export function getNoteExcerpt({ note }: { note: string }): string {
+  return truncateText(note, NOTE_EXCERPT_LENGTH);
+}
+
+export function createEntryLabel({ entry, task, project }: EntryWithParents): LabelContent {
+  return {
+    payload: createLabelPayload(entry.id),
+    shortCode: entry.shortCode,
+    title: i18n.t('labels.step', { step: formatStepNumber(entry) }),
+    projectName: project.name,
+    taskTitle: task.title,
+    note: getNoteExcerpt(entry),
+  };
+}
+
+/** Tasks in their manual order, then steps. */
+function sortForPrinting(rows: EntryWithParents[]): EntryWithParents[] {
+  return sortBy(rows, [
+    ({ task }) => task.sortIndex,
+    ({ task }) => task.id,
+    ({ entry }) => entry.stepNumber,
+    ({ entry }) => entry.stepSuffix,
+  ]);
+}
+
+/** Omits deleted entries. */
+export async function listEntryLabels(
+  { database }: AccountContext,
+  entryIds: string[],
+): Promise<LabelContent[]> {
+  const rows = await database.read((db) => selectEntriesWithParents(db, isInList(entries.id, entryIds)));
+  return sortForPrinting(rows).map(createEntryLabel);
+}
+
+export async function listPrintableEntries(
+  { database }: AccountContext,
+  scope: { projectId: string } | { taskId: string },
+): Promise<EntryWithParents[]> {
+  const condition = 'taskId' in scope ? eq(tasks.id, scope.taskId) : eq(tasks.projectId, scope.projectId);
+  return sortForPrinting(await database.read((db) => selectEntriesWithParents(db, condition)));
+}
+
+/** Returns the ids of the entries that changed, which is what an undo must change back. */
+export function setEntriesPrinted(
+  { database }: AccountContext,
+  entryIds: string[],
+  isPrinted: boolean,
+): Promise<string[]> {
+  return database.write(async (tx) => {
+    const rows = await findRows(tx.db, 'entries', entryIds);
+    const changedRows = rows.filter((entry) => (entry.printedAt !== null) !== isPrinted);
+    const values = { printedAt: isPrinted ? tx.now : null };
+    await updateRecords(
+      tx,
+      'entries',
+      changedRows.map((baseline) => ({ baseline, values })),
+    );
+    return changedRows.map((entry) => entry.id);
+  });
+}

@@ -1,0 +1,26 @@
+import type { Clock } from '../../types/device';
+
+/** Longer than a camera takes to focus, so a blurred frame does not count as the code leaving the view. */
+export const OUT_OF_VIEW_TIMEOUT_MS = 2500;
+
+/** A camera reports a code in every frame. The filter accepts it once each time it comes into view. */
+export function createScanFilter(clock: Clock) {
+  const lastSeenAtByText = new Map<string, number>();
+
+  return {
+    acceptScan(text: string): boolean {
+      const now = clock.now();
+      for (const [seenText, lastSeenAt] of lastSeenAtByText) {
+        if (now - lastSeenAt >= OUT_OF_VIEW_TIMEOUT_MS) lastSeenAtByText.delete(seenText);
+      }
+      const isNew = !lastSeenAtByText.has(text);
+      lastSeenAtByText.set(text, now);
+      return isNew;
+    },
+
+    /** Call when scanning resumes: the codes that were in view before the pause may still be. */
+    restartTimeouts(): void {
+      for (const text of lastSeenAtByText.keys()) lastSeenAtByText.set(text, clock.now());
+    },
+  };
+}
