@@ -11,6 +11,7 @@ import { ProjectOverview } from '../components/projects/ProjectOverview';
 import { RecordLoader } from '../components/RecordLoader';
 import { Screen } from '../components/Screen';
 import { SegmentedSwitch } from '../components/SegmentedSwitch';
+import { TextConflictNotice } from '../components/sync/TextConflictNotice';
 import { TaskFilterBar } from '../components/tasks/TaskFilterBar';
 import { TaskList } from '../components/tasks/TaskList';
 import { RunningTimerBar } from '../components/time/RunningTimerBar';
@@ -79,6 +80,7 @@ export function ProjectDetailScreen({ navigation, route }: ScreenProps<'ProjectD
           )}
         >
           <ProjectOverview detail={detail} />
+          <TextConflictNotice recordId={projectId} />
           {detail.taskCount > 0 && (
             <>
               <TaskFilterBar filters={filters} tags={tags} onChange={setFilters} />

@@ -7,6 +7,7 @@ import { ProjectFilterBar } from '../components/projects/ProjectFilterBar';
 import { ProjectListEmptyState } from '../components/projects/ProjectListEmptyState';
 import { ProjectMenu } from '../components/projects/ProjectMenu';
 import { Screen } from '../components/Screen';
+import { SyncBanner } from '../components/sync/SyncBanner';
 import { SyncRefreshControl } from '../components/sync/SyncRefreshControl';
 import { RunningTimerBar } from '../components/time/RunningTimerBar';
 import { useItemSheet } from '../hooks/useItemSheet';
@@ -65,6 +66,7 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>) {
         />
       )}
     >
+      <SyncBanner />
       {!!query.data?.totalCount && <ProjectFilterBar options={options} onChange={updateOptions} />}
       {menu.item && <ProjectMenu project={menu.item} {...menu.sheetProps} />}
     </Screen>

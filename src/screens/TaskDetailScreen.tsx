@@ -7,6 +7,7 @@ import { RecordLoader } from '../components/RecordLoader';
 import { Screen } from '../components/Screen';
 import { SectionTitle } from '../components/SectionTitle';
 import { SyncRefreshControl } from '../components/sync/SyncRefreshControl';
+import { TextConflictNotice } from '../components/sync/TextConflictNotice';
 import { TaskBadges } from '../components/tasks/TaskBadges';
 import { TaskMenu } from '../components/tasks/TaskMenu';
 import { TimeCard } from '../components/time/TimeCard';
@@ -55,6 +56,7 @@ export function TaskDetailScreen({ navigation, route }: ScreenProps<'TaskDetail'
         >
           <TaskBadges task={detail.task} />
           {!!detail.task.notes && <ExpandableText text={detail.task.notes} />}
+          <TextConflictNotice recordId={taskId} />
           <TimeCard detail={detail} />
           <SectionTitle title={t('tasks.timeline')} />
           <TaskMenu detail={detail} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />

@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { millisecondsInDay } from 'date-fns/constants';
 import { escapeRegExp } from 'es-toolkit';
 
 interface TaskOptions {
@@ -53,4 +54,19 @@ export async function createTask(page: Page, title: string, options: TaskOptions
 export async function addTaskToList(page: Page, title: string, options?: TaskOptions): Promise<void> {
   await createTask(page, title, options);
   await getButton(page, 'Back').click();
+}
+
+/** Starts on Task detail. `start` and `end` are `YYYY-MM-DD HH:mm`. */
+export async function submitManualTime(page: Page, start: string, end: string): Promise<void> {
+  await getButton(page, 'Add manual time').click();
+  await pickValue(page, 'Start date', start.slice(0, 10));
+  await pickValue(page, 'Start time', start.slice(11));
+  await pickValue(page, 'End date', end.slice(0, 10));
+  await pickValue(page, 'End time', end.slice(11));
+  await getButton(page, 'Save').click();
+}
+
+/** The browser's default time zone in these tests is UTC. */
+export function getUtcDay(dayOffset: number): string {
+  return new Date(Date.now() + dayOffset * millisecondsInDay).toISOString().slice(0, 10);
 }
