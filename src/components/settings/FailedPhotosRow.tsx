@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../hooks/useAccount';
-import { useErrorToast } from '../../hooks/useErrorHandlers';
+import { useAccountMutation } from '../../hooks/useAccountMutation';
 import { translateServerError } from '../../services/errorMessages';
 import { retryFailedPhotos } from '../../sync/photos/queueItems';
 import { AppText } from '../AppText';
@@ -8,8 +7,7 @@ import { ListRow } from '../ListRow';
 
 export function FailedPhotosRow({ count, errorCode }: { count: number; errorCode: string | null }) {
   const { t } = useTranslation();
-  const account = useAccount();
-  const showError = useErrorToast();
+  const retry = useAccountMutation(retryFailedPhotos);
 
   function describeFailure(): string {
     if (errorCode === 'network_error') return t('errors.serverUnreachable');
@@ -28,7 +26,7 @@ export function FailedPhotosRow({ count, errorCode }: { count: number; errorCode
           {t('sync.retry')}
         </AppText>
       }
-      onPress={() => retryFailedPhotos(account).catch(showError)}
+      onPress={() => retry.mutate()}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccountMutation } from '../../hooks/useAccountMutation';
 import { useErrorToast } from '../../hooks/useErrorHandlers';
 import { translateServerError } from '../../services/errorMessages';
 import { requestConfirmation } from '../../stores/confirmationStore';
@@ -22,7 +22,8 @@ const USER_TEXT_FIELDS = ['name', 'title', 'description', 'notes', 'note'];
 
 export function RefusedChangeCard({ change }: { change: RefusedChange }) {
   const { t } = useTranslation();
-  const account = useAccount();
+  const retry = useAccountMutation(retryRefusedChanges);
+  const discard = useAccountMutation(discardRefusedChange);
   const showError = useErrorToast();
   const text = compact(USER_TEXT_FIELDS.map((name) => change.fields[name])).join('\n\n');
 
@@ -38,7 +39,7 @@ export function RefusedChangeCard({ change }: { change: RefusedChange }) {
       confirmLabel: t('sync.refusal.discard'),
       isDestructive: true,
     });
-    if (isConfirmed) await discardRefusedChange(account, change.recordId);
+    if (isConfirmed) discard.mutate(change.recordId);
   }
 
   return (
@@ -63,16 +64,8 @@ export function RefusedChangeCard({ change }: { change: RefusedChange }) {
         </>
       )}
       <ButtonRow>
-        <Button
-          variant="dangerOutline"
-          label={t('sync.refusal.discard')}
-          onPress={() => confirmAndDiscard().catch(showError)}
-        />
-        <Button
-          variant="accent"
-          label={t('sync.refusal.retry')}
-          onPress={() => retryRefusedChanges(account).catch(showError)}
-        />
+        <Button variant="dangerOutline" label={t('sync.refusal.discard')} onPress={confirmAndDiscard} />
+        <Button variant="accent" label={t('sync.refusal.retry')} onPress={() => retry.mutate()} />
       </ButtonRow>
     </IssueCard>
   );

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../hooks/useAccount';
-import { useErrorToast } from '../../hooks/useErrorHandlers';
+import { useAccountMutation } from '../../hooks/useAccountMutation';
 import { dismissRescue, type Rescue } from '../../sync/issues/rescues';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
@@ -10,8 +9,7 @@ import { IssueCard } from './IssueCard';
 
 export function RescueCard({ rescue, onOpen }: { rescue: Rescue; onOpen: () => void }) {
   const { t } = useTranslation();
-  const account = useAccount();
-  const showError = useErrorToast();
+  const dismissal = useAccountMutation(dismissRescue);
 
   return (
     <IssueCard
@@ -26,7 +24,7 @@ export function RescueCard({ rescue, onOpen }: { rescue: Rescue; onOpen: () => v
         <Button
           variant="accent"
           label={t('sync.rescue.acknowledge')}
-          onPress={() => dismissRescue(account, rescue).catch(showError)}
+          onPress={() => dismissal.mutate(rescue)}
         />
       </ButtonRow>
     </IssueCard>

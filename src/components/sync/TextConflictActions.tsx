@@ -1,7 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../hooks/useAccount';
-import { useErrorToast } from '../../hooks/useErrorHandlers';
+import { useAccountMutation } from '../../hooks/useAccountMutation';
 import { requestConfirmation } from '../../stores/confirmationStore';
 import { resolveTextConflict, type TextConflict } from '../../sync/issues/textConflicts';
 import { AppText } from '../AppText';
@@ -16,12 +14,10 @@ interface TextConflictActionsProps {
 
 export function TextConflictActions({ conflict, replaceLabel }: TextConflictActionsProps) {
   const { t } = useTranslation();
-  const account = useAccount();
   const { text, currentText, combinedText } = conflict;
-  const { mutate: keepText } = useMutation({
-    mutationFn: (chosenText: string) => resolveTextConflict(account, conflict, chosenText),
-    onError: useErrorToast(),
-  });
+  const { mutate: keepText } = useAccountMutation((account, chosenText: string) =>
+    resolveTextConflict(account, conflict, chosenText),
+  );
 
   /** Asks first, because the version that is not chosen cannot be recovered. */
   async function keepOneVersion(action: 'use' | 'dismiss', chosenText: string): Promise<void> {
