@@ -56,11 +56,18 @@ export function ProjectDetailScreen({ navigation, route }: ScreenProps<'ProjectD
           title={detail.project.name}
           onBack={navigation.goBack}
           headerRight={
-            <IconButton
-              icon="ellipsis-horizontal"
-              label={t('common.moreActions')}
-              onPress={() => setIsMenuOpen(true)}
-            />
+            <>
+              <IconButton
+                icon="print-outline"
+                label={t('labels.selection.title')}
+                onPress={() => navigation.navigate('LabelSelection', { projectId })}
+              />
+              <IconButton
+                icon="ellipsis-horizontal"
+                label={t('common.moreActions')}
+                onPress={() => setIsMenuOpen(true)}
+              />
+            </>
           }
           floating={
             <>

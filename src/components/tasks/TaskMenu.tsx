@@ -17,6 +17,11 @@ export function TaskMenu({ detail: { task, project }, ...sheetProps }: TaskMenuP
 
   const items: MenuItem[] = [
     {
+      icon: 'print-outline',
+      label: t('labels.selection.title'),
+      onPress: () => navigation.navigate('LabelSelection', { taskId: task.id }),
+    },
+    {
       icon: 'folder-open-outline',
       label: t('tasks.openProject'),
       description: project.name,
