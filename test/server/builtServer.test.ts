@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { startPartialUpload } from '../support/partialUpload';
 import { countStatuses, createApi } from '../support/serverRequests';
 import { dumpRows, waitUntil } from '../support/serverState';
+import { createTestBucket, hasTestObjectStore } from '../support/testBucket';
 import { registerAccount } from '../support/testServer';
 import { setUpDeployment } from './setUpDeployment';
 
@@ -48,4 +50,37 @@ test('SIGTERM refuses new connections, completes a request in flight and exits w
   await expect(createApi(server).checkHealth()).rejects.toThrow(/ECONN|hang up/);
   expect(await upload.finish()).toBe(201);
   expect(await exitCode).toBe(0);
+});
+
+(hasTestObjectStore ? describe : describe.skip)('with S3', () => {
+  let bucket;
+  let env;
+
+  beforeAll(async () => {
+    bucket = await createTestBucket();
+    env = {
+      S3_ENDPOINT: bucket.config.endpoint,
+      S3_BUCKET: bucket.config.bucket,
+      S3_ACCESS_KEY_ID: bucket.config.accessKeyId,
+      S3_SECRET_ACCESS_KEY: bucket.config.secretAccessKey,
+    };
+  });
+  afterAll(() => bucket?.remove());
+
+  test('a process with another MEDIA_DIR serves a photo after its uploader has exited', async () => {
+    const attachmentId = randomUUID();
+    const firstServer = await deployment.startProcess(env);
+    const account = await registerAccount(firstServer.url);
+    await createApi(firstServer, account).uploadPhoto(attachmentId).expect(201);
+    expect(await firstServer.stop()).toBe(0);
+
+    const secondServer = await deployment.startProcess({ ...env, MEDIA_DIR: 'other-media' });
+    await createApi(secondServer, account).downloadPhoto(attachmentId).expect(200);
+  });
+
+  test.each(['S3_BUCKET', 'S3_SECRET_ACCESS_KEY'])('exits at start when %s is wrong', async (name) => {
+    await expect(deployment.startProcess({ ...env, [name]: 'wrong' })).rejects.toThrow(
+      'Cannot open S3_BUCKET',
+    );
+  });
 });
