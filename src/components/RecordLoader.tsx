@@ -11,15 +11,22 @@ interface RecordLoaderProps<Data> {
   /** Resolves to `null` if the record does not exist. */
   query: UseQueryResult<Data | null>;
   /** The locale file whose `missing` strings describe a deleted record. */
-  subject: 'projects' | 'tasks' | 'time';
+  subject: 'projects' | 'tasks' | 'time' | 'entries';
+  /** Shows the previous record while the next one loads, for a screen that pages through records. */
+  keepsPreviousRecord?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders a record's screen, or a loading, error or deleted screen with a way back. */
-export function RecordLoader<Data>({ query, subject, children }: RecordLoaderProps<Data>) {
+export function RecordLoader<Data>({
+  query,
+  subject,
+  keepsPreviousRecord,
+  children,
+}: RecordLoaderProps<Data>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (query.data && !query.isPlaceholderData) return children(query.data);
+  if (query.data && (keepsPreviousRecord || !query.isPlaceholderData)) return children(query.data);
 
   function renderState(): ReactNode {
     if (query.isError) return <ErrorState onRetry={query.refetch} />;

@@ -1,10 +1,14 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CrashBoundary } from '../components/account/CrashBoundary';
+import { InterruptedPickRecovery } from '../components/photos/InterruptedPickRecovery';
 import { useHideSplashScreen } from '../hooks/useHideSplashScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
 import { LabelScreen } from '../screens/LabelScreen';
 import { LabelSelectionScreen } from '../screens/LabelSelectionScreen';
+import { EntryDetailScreen } from '../screens/EntryDetailScreen';
+import { EntryEditorScreen } from '../screens/EntryEditorScreen';
+import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
 import { ProjectDetailScreen } from '../screens/ProjectDetailScreen';
 import { ProjectFormScreen } from '../screens/ProjectFormScreen';
 import { ProjectsScreen } from '../screens/ProjectsScreen';
@@ -12,6 +16,7 @@ import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
 import { ScannerScreen } from '../screens/ScannerScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
+import { TagManagerScreen } from '../screens/TagManagerScreen';
 import { TaskDetailScreen } from '../screens/TaskDetailScreen';
 import { TaskFormScreen } from '../screens/TaskFormScreen';
 import { TimeSessionFormScreen } from '../screens/TimeSessionFormScreen';
@@ -20,6 +25,9 @@ import { useNavigationTheme } from '../theme';
 import type { RootStackParamList } from '../types/navigation';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
+
+// The iOS back swipe would compete with swiping between photos.
+const PHOTO_VIEWER_OPTIONS = { animation: 'fade', gestureEnabled: false } as const;
 
 /** The first screen of each group is its initial route. */
 export function RootNavigator({ hasAccount }: { hasAccount: boolean }) {
@@ -49,6 +57,10 @@ export function RootNavigator({ hasAccount }: { hasAccount: boolean }) {
             <Stack.Screen name="Scanner" component={ScannerScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="SyncIssues" component={SyncIssuesScreen} />
+            <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
+            <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
+            <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={PHOTO_VIEWER_OPTIONS} />
+            <Stack.Screen name="TagManager" component={TagManagerScreen} />
             <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           </Stack.Group>
         ) : (
@@ -58,6 +70,7 @@ export function RootNavigator({ hasAccount }: { hasAccount: boolean }) {
           </Stack.Group>
         )}
       </Stack.Navigator>
+      {hasAccount && <InterruptedPickRecovery />}
     </NavigationContainer>
   );
 }

@@ -23,6 +23,8 @@ export interface EntryDraft extends EntryContent {
   taskId: string;
   /** `null` for a new entry. */
   entryId: string | null;
+  /** Text in the tag input that is not a chip yet. */
+  typedTagName?: string;
   /** The entry when editing began. Saving applies only the difference, so synced edits survive. */
   baseline: EntryContent & { stamps: Stamps };
 }

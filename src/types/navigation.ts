@@ -9,7 +9,7 @@ export type RootStackParamList = {
   TaskForm: { projectId: string; taskId?: string };
   TaskDetail: { taskId: string };
   TimeSessionForm: { taskId: string; sessionId?: string };
-  EntryEditor: { taskId: string; entryId?: string };
+  EntryEditor: { taskId: string; entryId?: string; recoveredPhotoUris?: string[] };
   EntryDetail: { entryId: string };
   PhotoViewer: { entryId: string; attachmentId: string };
   Label: { entryId: string } | { entryIds: string[] };

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Attachment } from '../../db/rows';
+import { usePhotoDownload } from '../../hooks/usePhotoDownload';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
 import type { PhotoSize } from '../../services/photos/photoFiles';
 import { radii, useStyles, type Palette } from '../../theme';
@@ -22,12 +23,16 @@ export function Photo({ photo, size, style }: PhotoProps) {
   return (
     <View style={[styles.frame, style]}>
       {'localUri' in photo && photo.localUri === null ? (
-        <PhotoPlaceholder reason={photo.remotePath === null ? 'notUploaded' : 'failed'} size={size} />
+        <RemotePhoto photo={photo} size={size} />
       ) : (
         <LocalPhoto key={photo.id} photoId={photo.id} size={size} />
       )}
     </View>
   );
+}
+
+function RemotePhoto({ photo, size }: { photo: Attachment; size: PhotoSize }) {
+  return <PhotoPlaceholder reason={usePhotoDownload(photo)} size={size} />;
 }
 
 function LocalPhoto({ photoId, size }: { photoId: string; size: PhotoSize }) {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Attachment } from '../../db/rows';
 import { countUploadStates } from '../../services/photos/uploadStates';
 import { IconLabel } from '../IconLabel';
@@ -8,7 +9,7 @@ import { UPLOAD_STATE_APPEARANCE } from './uploadStateAppearance';
 export function UploadSummary({ photos }: { photos: Attachment[] }) {
   const { t } = useTranslation();
   return (
-    <Row wrap>
+    <Row wrap style={styles.row}>
       {countUploadStates(photos).map(({ state, count }) => (
         <IconLabel
           key={state}
@@ -20,3 +21,5 @@ export function UploadSummary({ photos }: { photos: Attachment[] }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ row: { flexShrink: 1 } });

@@ -13,7 +13,17 @@ export type DraftTarget = Pick<EntryDraft, 'taskId' | 'entryId'>;
 const CONTENT_KEYS = ['note', 'photos', 'tags'] as const;
 
 export function hasDraftChanges(draft: EntryDraft): boolean {
+  if (draft.typedTagName?.trim()) return true;
   return !isEqual(pick(draft, CONTENT_KEYS), pick(draft.baseline, CONTENT_KEYS));
+}
+
+/** Returns a draft without changes. */
+export function resetDraft({
+  taskId,
+  entryId,
+  baseline,
+}: DraftTarget & Pick<EntryDraft, 'baseline'>): EntryDraft {
+  return { taskId, entryId, ...pick(baseline, CONTENT_KEYS), baseline };
 }
 
 async function loadBaseline(db: Db, entryId: string | null): Promise<EntryDraft['baseline']> {
@@ -37,7 +47,7 @@ export async function openDraft(account: AccountContext, target: DraftTarget): P
   const storedDraft = await findStoredDraft(account, target);
   if (storedDraft) return storedDraft;
   const baseline = await account.database.read((db) => loadBaseline(db, target.entryId));
-  return { ...target, ...pick(baseline, CONTENT_KEYS), baseline };
+  return resetDraft({ ...target, baseline });
 }
 
 /** Persists the draft so that it survives the app being killed. An unchanged draft is removed. */

@@ -1,10 +1,10 @@
-import { minBy } from 'es-toolkit';
+import { differenceBy, minBy, sortBy, uniqBy } from 'es-toolkit';
 import type { Transaction } from '../../db/database';
 import { findRows } from '../../db/readRecords';
 import { insertRecords } from '../../db/writeRecords';
 import type { DraftTag } from '../../types/drafts';
-import { foldCase } from '../../utils/foldText';
-import { findTagByName } from './tags';
+import { foldCase, foldSearchText } from '../../utils/foldText';
+import { findTagByName, searchTags, type TagWithUsage } from './tags';
 
 export const TAG_COLORS = [
   '#ffd651',
@@ -17,14 +17,40 @@ export const TAG_COLORS = [
   '#ff5f66',
 ] as const;
 
+const MAX_SUGGESTION_COUNT = 8;
+
+function getFoldedName(tag: DraftTag): string {
+  return foldCase(tag.name);
+}
+
 /** Returns the known tag called `name`, or a new one in the least used colour. */
 export function createDraftTag(name: string, knownTags: DraftTag[]): DraftTag {
   const trimmedName = name.trim();
-  const knownTag = knownTags.find((tag) => foldCase(tag.name) === foldCase(trimmedName));
+  const knownTag = knownTags.find((tag) => getFoldedName(tag) === foldCase(trimmedName));
   if (knownTag) return { id: knownTag.id, name: knownTag.name, color: knownTag.color };
 
   const color = minBy(TAG_COLORS, (candidate) => knownTags.filter((tag) => tag.color === candidate).length);
   return { id: null, name: trimmedName, color };
+}
+
+/** Appends the tag called `name`, unless `name` is blank or already in `selectedTags`. */
+export function addTagByName(selectedTags: DraftTag[], name: string, knownTags: DraftTag[]): DraftTag[] {
+  if (name.trim() === '') return selectedTags;
+  return uniqBy([...selectedTags, createDraftTag(name, [...knownTags, ...selectedTags])], getFoldedName);
+}
+
+/** Lists unselected tags that contain `text`: those that start with it first, then the most used. */
+export function suggestTags(
+  selectedTags: DraftTag[],
+  text: string,
+  knownTags: TagWithUsage[],
+): TagWithUsage[] {
+  const query = foldSearchText(text.trim());
+  const matches = differenceBy(searchTags(knownTags, text), selectedTags, getFoldedName);
+  return sortBy(matches, [
+    (tag) => (foldSearchText(tag.name).startsWith(query) ? 0 : 1),
+    (tag) => -tag.entryCount,
+  ]).slice(0, MAX_SUGGESTION_COUNT);
 }
 
 /** Returns the id of the draft tag's row, which may since have been renamed, merged or deleted. */

@@ -22,6 +22,11 @@ export function sortTagsByName<Item extends Pick<Tag, 'name'>>(items: Item[]): I
   return sortBy(items, [(tag) => foldSearchText(tag.name)]);
 }
 
+export function searchTags<Item extends Pick<Tag, 'name'>>(items: Item[], text: string): Item[] {
+  const query = foldSearchText(text.trim());
+  return items.filter((tag) => foldSearchText(tag.name).includes(query));
+}
+
 export async function findTagByName(db: Db, name: string): Promise<Tag | undefined> {
   const foldedName = foldCase(tagFormSchema.shape.name.parse(name));
   return db.select().from(tags).where(eq(tags.foldedName, foldedName)).get();

@@ -1,0 +1,84 @@
+import { clamp } from 'es-toolkit';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import type { Attachment } from '../../db/rows';
+import { radii, spacing } from '../../theme';
+import { Touchable } from '../Touchable';
+import { GalleryThumbnail } from './GalleryThumbnail';
+import { Photo } from './Photo';
+import { PhotoGrid } from './PhotoGrid';
+
+// A taller frame would push the note off the screen.
+const MIN_ASPECT_RATIO = 1;
+const MAX_ASPECT_RATIO = 16 / 9;
+
+interface PhotoGalleryProps {
+  photos: Attachment[];
+  onOpenPhoto: (attachmentId: string) => void;
+}
+
+export function PhotoGallery({ photos, onOpenPhoto }: PhotoGalleryProps) {
+  const { t } = useTranslation();
+  const pagerRef = useRef<FlatList<Attachment>>(null);
+  const [width, setWidth] = useState(0);
+  const [pageIndex, setPageIndex] = useState(0);
+  const selectedIndex = clamp(pageIndex, 0, photos.length - 1);
+  const tallestRatio = Math.min(...photos.map((photo) => photo.width / photo.height));
+  const aspectRatio = clamp(tallestRatio, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
+
+  return (
+    <View style={styles.gallery}>
+      <View
+        style={[styles.frame, { aspectRatio }]}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      >
+        <FlatList
+          ref={pagerRef}
+          horizontal
+          pagingEnabled
+          showsHorizontalScrollIndicator={false}
+          data={photos}
+          keyExtractor={(photo) => photo.id}
+          getItemLayout={(_photos, index) => ({ index, length: width, offset: width * index })}
+          // Each mounted page holds a decoded photo of about 12 MB.
+          initialNumToRender={1}
+          windowSize={3}
+          onScroll={({ nativeEvent }) =>
+            width > 0 && setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
+          }
+          renderItem={({ item, index }) => (
+            <Touchable
+              aria-label={t('photos.openFullScreen', { number: index + 1 })}
+              onPress={() => onOpenPhoto(item.id)}
+            >
+              <Photo photo={item} size="full" style={[styles.page, { width, aspectRatio }]} />
+            </Touchable>
+          )}
+        />
+      </View>
+      {photos.length > 1 && (
+        <View role="radiogroup" aria-label={t('photos.title')}>
+          <PhotoGrid columnCount={5}>
+            {photos.map((photo, index) => (
+              <GalleryThumbnail
+                key={photo.id}
+                photo={photo}
+                number={index + 1}
+                total={photos.length}
+                isSelected={index === selectedIndex}
+                onPress={() => pagerRef.current?.scrollToIndex({ index, animated: false })}
+              />
+            ))}
+          </PhotoGrid>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  gallery: { gap: spacing.sm },
+  frame: { overflow: 'hidden', borderRadius: radii.card },
+  page: { borderRadius: 0 },
+});

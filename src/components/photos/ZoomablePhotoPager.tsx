@@ -1,0 +1,40 @@
+import { useState, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+import type { Attachment } from '../../db/rows';
+import { spacing } from '../../theme';
+import { Photo } from './Photo';
+
+interface ZoomablePhotoPagerProps {
+  ref: Ref<GalleryRefType>;
+  photos: Attachment[];
+  initialIndex: number;
+  onIndexChange: (index: number) => void;
+  onSwipeDown: () => void;
+}
+
+export function ZoomablePhotoPager({ photos, onSwipeDown, ...galleryProps }: ZoomablePhotoPagerProps) {
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  return (
+    <View style={styles.container} onLayout={(event) => setSize(event.nativeEvent.layout)}>
+      <Gallery
+        {...galleryProps}
+        data={photos}
+        keyExtractor={(photo) => photo.id}
+        windowSize={3}
+        gap={spacing.lg}
+        tapOnEdgeToItem={false}
+        onSwipe={(direction) => direction === 'down' && onSwipeDown()}
+        renderItem={(photo) => (
+          <Photo
+            photo={photo}
+            size="full"
+            style={[styles.photo, fitContainer(photo.width / photo.height, size)]}
+          />
+        )}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 }, photo: { borderRadius: 0 } });

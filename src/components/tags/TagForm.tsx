@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { LIMITS } from '../../../protocol/limits';
+import type { Tag } from '../../db/rows';
+import { useAccount } from '../../hooks/useAccount';
+import { useErrorToast } from '../../hooks/useErrorHandlers';
+import { useFormField } from '../../hooks/useFormField';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { deleteTag, mergeTags, tagFormSchema, updateTag } from '../../services/tags/tags';
+import { requestConfirmation } from '../../stores/confirmationStore';
+import { showToast } from '../../stores/toastStore';
+import { spacing } from '../../theme';
+import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
+import { FormTextField } from '../FormTextField';
+import { Notice } from '../Notice';
+import { TagColorField } from './TagColorField';
+
+export function TagForm({ tag, onDone }: { tag: Tag; onDone: () => void }) {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const showError = useErrorToast();
+  const form = useValidatedForm(tagFormSchema, { name: tag.name, color: tag.color });
+  const colorField = useFormField({ control: form.control, name: 'color', label: t('tags.color') });
+
+  async function confirmMerge(target: Tag): Promise<void> {
+    const names = { source: tag.name, target: target.name };
+    const isConfirmed = await requestConfirmation({
+      title: t('tags.merge.title', names),
+      message: t('tags.merge.message', names),
+      confirmLabel: t('tags.merge.confirm'),
+    });
+    if (!isConfirmed) return;
+    await mergeTags(account, tag.id, target.id);
+    showToast({ message: t('tags.merge.done') });
+    onDone();
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('tags.delete.title', { name: tag.name }),
+      message: t('tags.delete.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    onDone();
+    await deleteTag(account, tag.id);
+    showToast({ message: t('tags.delete.done') });
+  }
+
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmission(form, async (values) => {
+    const result = await updateTag(account, tag, values);
+    if (result.status === 'name_taken') await confirmMerge(result.existingTag);
+    else onDone();
+  });
+
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('tags.name')}
+        characterLimit={LIMITS.tagNameLength}
+        autoCapitalize="none"
+        returnKeyType="done"
+      />
+      <TagColorField value={colorField.value} onChange={colorField.onChange} />
+      {!!errorMessage && <Notice tone="danger" message={errorMessage} />}
+      <View style={styles.actions}>
+        <ButtonRow>
+          <Button
+            variant="dangerOutline"
+            label={t('tags.delete.action')}
+            onPress={() => confirmDeletion().catch(showError)}
+          />
+          <Button icon="checkmark" label={t('common.save')} isLoading={isSubmitting} onPress={submitForm} />
+        </ButtonRow>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { paddingVertical: spacing.md } });
