@@ -4,6 +4,7 @@ import { AboutSection } from '../components/settings/AboutSection';
 import { AccountActions } from '../components/settings/AccountActions';
 import { AccountSection } from '../components/settings/AccountSection';
 import { SyncSection } from '../components/settings/SyncSection';
+import { TagsSection } from '../components/settings/TagsSection';
 import { ThemeSection } from '../components/settings/ThemeSection';
 import type { ScreenProps } from '../types/navigation';
 
@@ -14,6 +15,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     <Screen title={t('settings.title')} onBack={navigation.goBack}>
       <AccountSection />
       <SyncSection onOpenIssues={() => navigation.navigate('SyncIssues')} />
+      <TagsSection onOpenTags={() => navigation.navigate('TagManager')} />
       <ThemeSection />
       <AboutSection />
       <AccountActions onDeleteAccount={() => navigation.navigate('DeleteAccount')} />
