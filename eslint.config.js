@@ -29,6 +29,8 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.cache', 'dev/.data', 'ios', 'android', 'test-results']),
   expoConfig,
   {
+    // Without this, the cycle check parses the declarations of every imported package.
+    settings: { 'import/ignore': ['node_modules', '\\.json$'] },
     rules: {
       'import/no-restricted-paths': ['error', { zones: [...layerZones, ...serverZones] }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
