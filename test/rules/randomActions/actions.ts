@@ -6,7 +6,7 @@ import {
   undoDeletion,
 } from '../../../src/services/deletion/undoableDeletion';
 import { deleteTag, mergeTags, updateTag } from '../../../src/services/tags/tags';
-import { startTimer, stopTimer } from '../../../src/services/time/timer';
+import { getRunningTimer, startTimer, stopTimer } from '../../../src/services/time/timer';
 import { addManualSession, deleteTimeSession } from '../../../src/services/time/timeSessions';
 import { commitExpiredDeletion } from '../../../src/sync/undoExpiry';
 import { addEntry, addTask, editEntry, editTask, readRow, readRows } from '../../support/sampleRecords';
@@ -36,6 +36,7 @@ const ACTIONS = {
     editTask(account, task.id, { progress }),
   ),
   startTimer: createRowAction('tasks', async (account, task) => {
+    if ((await getRunningTimer(account))?.task.id === task.id) return;
     await startTimer(account, task.id);
     const expectedStatus = task.status === 'todo' ? 'in_progress' : task.status;
     expect((await readRow(account, 'tasks', task.id)).status).toBe(expectedStatus);
