@@ -1,5 +1,5 @@
 import { isEqual, pick } from 'es-toolkit';
-import { getParents } from '../records/metadata';
+import { getParents, TABLE_NAMES } from '../records/metadata';
 import { rescueRecord, writeTombstone } from './applyDeletion';
 import { getSupersededConflictIds, mergeFields } from './mergeFields';
 import type { ChangeResult } from './messages';
@@ -34,7 +34,16 @@ function mergeIntoRecord(workingSet: WorkingSet, current: LiveRecord, change: Va
   return APPLIED;
 }
 
+/** A parent's table precedes its child's, which rules out cycles and bounds the depth of a cascade. */
+function hasInvalidParentTable(workingSet: WorkingSet, { table, fields }: ValidChange): boolean {
+  return getParents(table, fields).some(({ id }) => {
+    const parent = workingSet.getRecord(id);
+    return parent && TABLE_NAMES.indexOf(parent.table) >= TABLE_NAMES.indexOf(table);
+  });
+}
+
 function createRecord(workingSet: WorkingSet, change: ValidChange): ChangeResult {
+  if (hasInvalidParentTable(workingSet, change)) return createRefusal('invalid_change');
   const { recordId: id, table, operation, generation, fields } = change;
   const absentParents = getParents(table, fields).filter(
     (parent) => !isLiveRecord(workingSet.getRecord(parent.id)),

@@ -123,6 +123,16 @@ test('a tombstone holds no user text', async () => {
   expect(JSON.stringify(rows)).not.toContain('Confidential');
 });
 
+test('a record whose parent is in its own table is refused', async () => {
+  const parentId = await addTask(phone);
+  const task = await readRow(phone, 'tasks', parentId);
+  await phone.database.write((tx) =>
+    insertRecords(tx, 'tasks', [{ ...task, id: 'child', projectId: parentId }]),
+  );
+  await syncDevices(phone);
+  expect(await listRefusedChanges(phone)).toMatchObject([{ recordId: 'child' }]);
+});
+
 test('an undone deletion reaches no other device', async () => {
   const projectId = await addProject(phone);
   await syncDevices(phone, tablet);
