@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Screen } from '../components/Screen';
 import { AboutSection } from '../components/settings/AboutSection';
 import { AccountActions } from '../components/settings/AccountActions';
@@ -6,6 +7,7 @@ import { AccountSection } from '../components/settings/AccountSection';
 import { SyncSection } from '../components/settings/SyncSection';
 import { TagsSection } from '../components/settings/TagsSection';
 import { ThemeSection } from '../components/settings/ThemeSection';
+import { spacing } from '../theme';
 import type { ScreenProps } from '../types/navigation';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
@@ -18,7 +20,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <TagsSection onOpenTags={() => navigation.navigate('TagManager')} />
       <ThemeSection />
       <AboutSection />
-      <AccountActions onDeleteAccount={() => navigation.navigate('DeleteAccount')} />
+      <View style={styles.accountActions}>
+        <AccountActions onDeleteAccount={() => navigation.navigate('DeleteAccount')} />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ accountActions: { marginTop: spacing.lg } });

@@ -2,17 +2,8 @@ import { View } from 'react-native';
 import { createFakeBackend } from '../../dev/fakes/fakeBackend';
 import type { Clock } from '../../src/types/device';
 import type { AppServices } from '../../src/types/services';
-import type { KeyValueStore } from '../../src/types/storage';
+import { createMemoryKeyValueStore } from './memoryKeyValueStore';
 import { createNodeServices } from './nodeServices';
-
-function createMemoryStore(): KeyValueStore {
-  const values = new Map<string, string>();
-  return {
-    getItem: async (key) => values.get(key) ?? null,
-    setItem: async (key, value) => void values.set(key, value),
-    removeItem: async (key) => void values.delete(key),
-  };
-}
 
 /** Pick a value with `fireEvent(screen.getByTestId('date-time-picker'), 'change', date)`. */
 function TestDateTimePicker() {
@@ -28,8 +19,8 @@ export function createScreenServices(directory: string, clock?: Clock) {
     auth: backend.auth,
     storage: backend.createStorageApi(nodeServices.files),
     network: backend.network,
-    secureStore: createMemoryStore(),
-    preferences: createMemoryStore(),
+    secureStore: createMemoryKeyValueStore(),
+    preferences: createMemoryKeyValueStore(),
     photoPicker: {
       pickPhotos: jest.fn().mockResolvedValue({ status: 'cancelled' }),
       takePendingPhotoUris: jest.fn().mockResolvedValue([]),

@@ -14,7 +14,7 @@ export function BrandHeader() {
   return (
     <View style={styles.header}>
       <View style={[styles.logo, isCompact && styles.compactLogo]}>
-        <AppMark size={isCompact ? 52 : 88} />
+        <AppMark size={isCompact ? 52 : 104} />
         <AppText role="heading" variant="display">
           {t('common.appName')}
         </AppText>
@@ -27,7 +27,14 @@ export function BrandHeader() {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.md },
+  // Takes the spare height, which moves the form down to the thumb.
+  header: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingBottom: spacing.md,
+  },
   logo: { alignItems: 'center', gap: spacing.md },
   compactLogo: { flexDirection: 'row' },
 });

@@ -2,17 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
 import type { SyncState } from '../../sync/syncState';
 import type { Tone } from '../../theme';
-import type { IconName } from '../Icon';
+import { Icon, type IconName } from '../Icon';
 import { ListRow } from '../ListRow';
-import { RingBadge } from '../RingBadge';
 
-const BADGES: Record<SyncState, { icon: IconName; tone: Tone }> = {
-  synced: { icon: 'checkmark', tone: 'accent' },
-  syncing: { icon: 'sync', tone: 'accent' },
-  waiting: { icon: 'hourglass-outline', tone: 'warning' },
-  offline: { icon: 'cloud-offline-outline', tone: 'warning' },
-  incomplete: { icon: 'alert', tone: 'danger' },
-  error: { icon: 'alert', tone: 'danger' },
+const ICONS: Record<SyncState, { name: IconName; color: Tone }> = {
+  synced: { name: 'checkmark-circle', color: 'accent' },
+  syncing: { name: 'sync-circle', color: 'accent' },
+  waiting: { name: 'time', color: 'warning' },
+  offline: { name: 'cloud-offline', color: 'warning' },
+  incomplete: { name: 'alert-circle', color: 'danger' },
+  error: { name: 'alert-circle', color: 'danger' },
 };
 
 export function SyncStatusRow({ state, lastSyncedAt }: { state: SyncState; lastSyncedAt: number | null }) {
@@ -21,7 +20,7 @@ export function SyncStatusRow({ state, lastSyncedAt }: { state: SyncState; lastS
 
   return (
     <ListRow
-      leading={<RingBadge {...BADGES[state]} />}
+      leading={<Icon size={22} {...ICONS[state]} />}
       label={t(`sync.state.${state}`)}
       description={
         lastSyncedAt === null
