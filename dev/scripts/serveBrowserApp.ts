@@ -6,14 +6,14 @@ import open from 'open';
 import { startWebServer } from '../server/startWebServer';
 import { spawnExpo } from './expoCli';
 
-// A browser keeps its storage by port, so each run tries the same ports in the same order.
-const FIRST_PORT = 4300;
-const LAST_PORT = 4399;
+const PORT_COUNT = 100;
 const METRO_POLLING = { delay: 250, retries: 480 };
 
 interface BrowserAppOptions {
   /** The Expo project whose `main` is the browser entry. */
   projectDirectory: string;
+  /** A browser keeps its storage by port, so each run tries the same ports in the same order. */
+  firstPort: number;
   /** The server to mount on the page's origin, if the entry uses one. */
   apiUrl?: string;
   /** Printed under the app's address. */
@@ -21,12 +21,17 @@ interface BrowserAppOptions {
 }
 
 /** Serves the entry with live reload. Resolves after SIGINT, SIGTERM or SIGHUP, with everything stopped. */
-export async function serveBrowserApp({ projectDirectory, apiUrl, instructions }: BrowserAppOptions) {
+export async function serveBrowserApp({
+  projectDirectory,
+  firstPort,
+  apiUrl,
+  instructions,
+}: BrowserAppOptions) {
   const stopSignal = Promise.race(['SIGINT', 'SIGTERM', 'SIGHUP'].map((name) => once(process, name)));
   const metroPort = await getPort();
   const metroUrl = `http://localhost:${metroPort}`;
   const webServer = await startWebServer({
-    port: await getPort({ port: portNumbers(FIRST_PORT, LAST_PORT) }),
+    port: await getPort({ port: portNumbers(firstPort, firstPort + PORT_COUNT - 1) }),
     apiUrl,
     pageHandler: createProxyMiddleware({ target: metroUrl, ws: true }),
   });

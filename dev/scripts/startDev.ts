@@ -10,6 +10,7 @@ async function startDev(): Promise<void> {
     await seedDemoAccount(server.url);
     await serveBrowserApp({
       projectDirectory: path.resolve(__dirname, '..'),
+      firstPort: 4300,
       apiUrl: server.url,
       instructions: `Demo login: ${DEMO_LOGIN.email}, password ${DEMO_LOGIN.password}`,
     });
