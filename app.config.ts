@@ -6,6 +6,13 @@ const APPLICATION_ID = 'app.benchtag';
 const DARK_PAGE_COLOR = '#1a1533';
 const LIGHT_PAGE_COLOR = '#fcf7ee';
 
+/** These fail when the platform's Google services file is missing. */
+const FIREBASE_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
+  // With Swift Package Manager, the symbol upload looks for that file in a directory that Expo does not use.
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+];
+
 /** Expo sets NODE_ENV to production for `expo export` and when Xcode or Gradle bundles a release. */
 function readApiUrl(): string | undefined {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL?.trim() || undefined;
@@ -21,11 +28,6 @@ function readApiUrl(): string | undefined {
 export default function createConfig(): ExpoConfig {
   const iosFirebaseFile = process.env.GOOGLE_SERVICES_PLIST || undefined;
   const androidFirebaseFile = process.env.GOOGLE_SERVICES_JSON || undefined;
-  // These plugins fail when the platform's Google services file is missing.
-  const firebasePlugins =
-    iosFirebaseFile || androidFirebaseFile
-      ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
-      : [];
 
   return {
     name: 'Benchtag',
@@ -74,7 +76,7 @@ export default function createConfig(): ExpoConfig {
       // The Firebase pods are linked with or without their plugins, and require dynamic frameworks.
       ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
       'expo-localization',
-      ...firebasePlugins,
+      ...(iosFirebaseFile || androidFirebaseFile ? FIREBASE_PLUGINS : []),
     ],
   };
 }
