@@ -1,4 +1,4 @@
-import { clamp, mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 import { applyDeletion } from './applyDeletion';
 import { APPLIED, applyWrite } from './applyWrite';
 import type { ChangeResult, PushRequest } from './messages';
@@ -19,11 +19,10 @@ export interface PushOutcome {
 
 /** Dates new stamps by the server's clock. No stamp is left in the future. */
 function resolveStampTimes(change: ValidChange, sentAt: number, now: number): ValidChange {
-  const editTime = clamp(now - (sentAt - change.createdAt), AUTOMATIC_EDIT_TIME + 1, now);
-  const stamps = mapValues(change.stamps, (stamp) => ({
-    ...stamp,
-    time: Math.min(stamp.time ?? editTime, now),
-  }));
+  const stamps = mapValues(change.stamps, ({ time, deviceTime = change.createdAt, lineage }) => {
+    const editTime = Math.max(now - (sentAt - deviceTime), AUTOMATIC_EDIT_TIME + 1);
+    return { time: Math.min(time ?? editTime, now), lineage };
+  });
   return { ...change, stamps };
 }
 

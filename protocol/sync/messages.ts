@@ -10,6 +10,8 @@ export const recordIdSchema = z.string().regex(/^[\w-]{1,160}$/);
 const stampSchema = z.object({
   /** Server time of the edit. `null` until the server has received it; 0 for an automatic edit. */
   time: z.int().nonnegative().nullable(),
+  /** Device time of the edit, while `time` is `null`. Defaults to the change's `createdAt`. */
+  deviceTime: z.int().optional(),
   /** The edit's id, then the ids of the edits it replaced, newest first. */
   lineage: z
     .array(z.string().regex(/^\w{1,16}$/))

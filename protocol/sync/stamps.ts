@@ -8,10 +8,15 @@ export const EDIT_ID_LENGTH = 8;
 /** The time of an edit that a rule made. It loses to any concurrent edit by a user. */
 export const AUTOMATIC_EDIT_TIME = 0;
 
-export function createStamp(field: Field, editId: string, time: Stamp['time'], previous?: Stamp): Stamp {
+export function createStamp(
+  field: Field,
+  editId: string,
+  timing: Omit<Stamp, 'lineage'>,
+  previous?: Stamp,
+): Stamp {
   // A truncated lineage can only cause a needless conflict or rescue, and only in a work field.
   const lineageLength = field.isWork ? MAX_LINEAGE_LENGTH : 3;
-  return { time, lineage: [editId, ...(previous?.lineage ?? [])].slice(0, lineageLength) };
+  return { ...timing, lineage: [editId, ...(previous?.lineage ?? [])].slice(0, lineageLength) };
 }
 
 export function getEditId(stamp: Stamp): string {

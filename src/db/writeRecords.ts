@@ -49,7 +49,7 @@ function createPatch<Table extends TableName>(tx: Transaction, table: Table, edi
   const baselineValues: Change['fields'] = edit.baseline;
   const editedValues: Change['fields'] = edit.values;
   const editId = createBase32Code(tx.random.createBytes(EDIT_ID_LENGTH));
-  const time = edit.isAutomatic ? AUTOMATIC_EDIT_TIME : null;
+  const timing = edit.isAutomatic ? { time: AUTOMATIC_EDIT_TIME } : { time: null, deviceTime: tx.now };
   const fields: Change['fields'] = {};
   const stamps: Stamps = {};
 
@@ -59,7 +59,7 @@ function createPatch<Table extends TableName>(tx: Transaction, table: Table, edi
     if (isEqual(value, baselineValues[name])) continue;
     if (field.merge === 'fixed') throw new Error(`${table}.${name} cannot be edited`);
     fields[name] = value;
-    if (field.merge !== 'max') stamps[name] = createStamp(field, editId, time, edit.baseline.stamps[name]);
+    if (field.merge !== 'max') stamps[name] = createStamp(field, editId, timing, edit.baseline.stamps[name]);
   }
   return { fields, stamps };
 }
