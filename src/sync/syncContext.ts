@@ -7,4 +7,6 @@ export interface SyncContext {
   storage: StorageApi;
   authorize: AuthorizeRequest;
   network: NetworkMonitor;
+  /** Defaults to the most that the server accepts. */
+  changesPerPush?: number;
 }

@@ -15,13 +15,13 @@ type OutboxRow = typeof outbox.$inferSelect;
 /** A UTF-16 code unit takes at most three bytes of UTF-8, so a batch stays within the body limit. */
 const MAX_BATCH_LENGTH = LIMITS.jsonBodyBytes / 4;
 
-async function readBatch(db: Db): Promise<OutboxRow[]> {
+async function readBatch(db: Db, maxChangeCount: number = LIMITS.changesPerPush): Promise<OutboxRow[]> {
   const rows = await db
     .select()
     .from(outbox)
     .where(isNull(outbox.refusal))
     .orderBy(outbox.sequence)
-    .limit(LIMITS.changesPerPush);
+    .limit(maxChangeCount);
 
   const batch: OutboxRow[] = [];
   let batchLength = 0;
@@ -57,9 +57,14 @@ async function storeResults(tx: Transaction, batch: OutboxRow[], results: Change
 }
 
 /** Sends the oldest changes of the outbox. Returns false if there were none. */
-export async function pushBatch({ account, storage, authorize }: SyncContext): Promise<boolean> {
+export async function pushBatch({
+  account,
+  storage,
+  authorize,
+  changesPerPush,
+}: SyncContext): Promise<boolean> {
   const { database, clock } = account;
-  const batch = await database.read(readBatch);
+  const batch = await database.read((db) => readBatch(db, changesPerPush));
   if (batch.length === 0) return false;
 
   const cursor = await database.read(readCursor);
