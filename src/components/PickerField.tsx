@@ -41,8 +41,8 @@ export function PickerField({
 
   function togglePicker(): void {
     Keyboard.dismiss();
-    // The iOS picker preselects today and emits no change event when that day is tapped.
-    if (Platform.OS === 'ios' && !value) onChange(pickerValue);
+    // An inline picker preselects today and emits no change event for it. Android's dialog does.
+    if (Platform.OS !== 'android' && !value) onChange(pickerValue);
     setIsOpen(!isOpen);
   }
 
