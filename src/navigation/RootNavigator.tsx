@@ -49,7 +49,12 @@ export function RootNavigator({ hasAccount }: { hasAccount: boolean }) {
             <Stack.Screen name="Projects" component={ProjectsScreen} />
             <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
             <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
-            <Stack.Screen name="TaskForm" component={TaskFormScreen} />
+            <Stack.Screen
+              name="TaskForm"
+              component={TaskFormScreen}
+              // From iOS 26, swiping anywhere goes back, which would take over a drag of the progress slider.
+              options={{ fullScreenGestureEnabled: false }}
+            />
             <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
             <Stack.Screen name="TimeSessionForm" component={TimeSessionFormScreen} />
             <Stack.Screen name="Label" component={LabelScreen} />

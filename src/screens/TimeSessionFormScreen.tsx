@@ -80,9 +80,9 @@ function SessionForm({ taskId, session }: { taskId: string; session?: TimeSessio
       }
       footer={<SubmitFooter submission={submission} icon="checkmark" label={t('common.save')} />}
     >
-      <DurationCard durationMs={durationMs} onChange={changeDuration} />
       <InstantFields control={form.control} name="startedAt" onChange={changeStart} />
       <InstantFields control={form.control} name="endedAt" onChange={changeEnd} />
+      <DurationCard durationMs={durationMs} onChange={changeDuration} />
     </Screen>
   );
 }

@@ -43,4 +43,4 @@ export function TaskBadges({ task }: { task: Task }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { rowGap: spacing.xxs, marginTop: -spacing.xs } });
+const styles = StyleSheet.create({ row: { marginTop: -spacing.xs } });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { TaskSummary } from '../../services/tasks/taskList';
 import { spacing } from '../../theme';
 import type { RootNavigation } from '../../types/navigation';
@@ -9,12 +9,16 @@ import type { CalendarDay } from '../../utils/calendarDay';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
+import { IconLabel } from '../IconLabel';
 import { RingBadge } from '../RingBadge';
 import { Row } from '../Row';
 import { TotalTimeLabel } from '../time/TotalTimeLabel';
 import { Touchable } from '../Touchable';
 import { PRIORITY_TONES, STATUS_APPEARANCES } from './taskAppearance';
 import { useDueDateLabel } from './useDueDateLabel';
+
+// In a narrower window, a priority badge beside the title would leave it too little room.
+const MIN_WIDE_LAYOUT_WIDTH = 360;
 
 interface TaskRowProps {
   task: TaskSummary;
@@ -35,6 +39,11 @@ export const TaskRow = memo(function TaskRow({
   const navigation = useNavigation<RootNavigation>();
   const due = useDueDateLabel(task, today);
   const hasTime = task.closedMs > 0 || task.runningSince !== null;
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= MIN_WIDE_LAYOUT_WIDTH;
+  const priorityBadge = (
+    <Badge tone={PRIORITY_TONES[task.priority]} label={t(`tasks.priorities.${task.priority}`)} />
+  );
 
   return (
     <Card isHighlighted={isDragged} trailingAction={dragHandle} style={styles.card}>
@@ -49,23 +58,20 @@ export const TaskRow = memo(function TaskRow({
         onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
         style={[styles.body, !dragHandle && styles.bodyAtEdge]}
       >
-        <View style={styles.texts}>
+        <Row justify="space-between">
           <AppText variant="subheading" numberOfLines={3}>
             {task.title}
           </AppText>
-          <Row wrap style={styles.details}>
-            <AppText variant="mono" color="muted">
-              {t(`tasks.statuses.${task.status}`)}
-            </AppText>
-            {task.dueDate !== null && (
-              <AppText variant="mono" color={due.tone}>
-                {due.label}
-              </AppText>
-            )}
-            {hasTime && <TotalTimeLabel time={task} />}
-          </Row>
+          {isWide && priorityBadge}
+        </Row>
+        <View style={styles.details}>
+          <AppText variant="mono" color="muted">
+            {t(`tasks.statuses.${task.status}`)}
+          </AppText>
+          {!isWide && priorityBadge}
+          {task.dueDate !== null && <IconLabel icon={due.icon} label={due.label} color={due.tone} />}
+          {hasTime && <TotalTimeLabel time={task} />}
         </View>
-        <Badge tone={PRIORITY_TONES[task.priority]} label={t(`tasks.priorities.${task.priority}`)} />
       </Touchable>
     </Card>
   );
@@ -74,16 +80,13 @@ export const TaskRow = memo(function TaskRow({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 0, padding: 0 },
   status: { justifyContent: 'center', paddingHorizontal: spacing.md },
-  body: {
-    flex: 1,
+  body: { flex: 1, gap: spacing.xs, paddingVertical: spacing.md },
+  bodyAtEdge: { paddingRight: spacing.md },
+  details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.inset,
+    rowGap: spacing.xs,
+    columnGap: spacing.md,
   },
-  bodyAtEdge: { paddingRight: spacing.md },
-  // Below this width the priority badge wraps under the texts.
-  texts: { flexGrow: 1, flexBasis: 130, gap: spacing.xxs },
-  details: { rowGap: spacing.xxs, columnGap: spacing.md },
 });
