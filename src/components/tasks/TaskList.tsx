@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 import { RefreshControl } from 'react-native-gesture-handler';
 import { useItemSheet } from '../../hooks/useItemSheet';
 import { useTaskOrder } from '../../hooks/useTaskOrder';
 import type { TaskSummary } from '../../services/tasks/taskList';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import type { CalendarDay } from '../../utils/calendarDay';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
@@ -16,8 +16,8 @@ import { DragHandle } from './DragHandle';
 import { TaskRow } from './TaskRow';
 import { TaskStatusSheet } from './TaskStatusSheet';
 
-// Above the platforms' touch slop, so scrolling, refreshing and swiping back win over the list's pan gesture.
-const DRAG_ACTIVATION_DISTANCE = 20;
+// Below the platforms' touch slop, so that a drag from a handle wins over scrolling.
+const DRAG_ACTIVATION_DISTANCE = 4;
 const RENDERED_VIEWPORT_COUNT = 5;
 
 interface TaskListProps extends ScreenListProps {
@@ -28,10 +28,18 @@ interface TaskListProps extends ScreenListProps {
   ListEmptyComponent: ReactElement;
 }
 
+/** From the left edge of the handles to the right edge of the window. */
+function getHandleColumnWidth(windowWidth: number): number {
+  const gutterWidth = Math.max(windowWidth - sizes.maxContentWidth, 0) / 2;
+  return gutterWidth + spacing.page + sizes.border + sizes.touchTarget;
+}
+
 export function TaskList({ projectId, storedTasks, today, isReorderable, ...listProps }: TaskListProps) {
   const { t } = useTranslation();
   const { tasks, moveTask } = useTaskOrder(projectId, storedTasks);
   const [isDragging, setIsDragging] = useState(false);
+  const { width: windowWidth } = useWindowDimensions();
+  const handleColumn = { right: 0, width: isReorderable ? getHandleColumnWidth(windowWidth) : 0 };
   const statusSheet = useItemSheet<TaskSummary>();
   const selectedIndex = tasks.findIndex((task) => task.id === statusSheet.item?.id);
 
@@ -84,7 +92,8 @@ export function TaskList({ projectId, storedTasks, today, isReorderable, ...list
         renderItem={renderTask}
         windowSize={RENDERED_VIEWPORT_COUNT}
         activationDistance={DRAG_ACTIVATION_DISTANCE}
-        // Dragging the first row down must not start Android's pull to refresh.
+        // Elsewhere the list's pan gesture would block scrolling, refreshing and swiping back.
+        dragHitSlop={isDragging ? undefined : handleColumn}
         refreshControl={<SyncRefreshControl component={RefreshControl} enabled={!isDragging} />}
         onDragBegin={() => setIsDragging(true)}
         onRelease={() => setIsDragging(false)}
