@@ -8,6 +8,8 @@ export const LIMITS = {
   entryNoteLength: 10_000,
   tagNameLength: 30,
   photosPerEntry: 10,
+  repeatCount: 999,
+  meterValue: 999_999_999,
   emailLength: 254,
   passwordMinLength: 8,
   passwordMaxLength: 128,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createBase32Pattern } from '../base32';
 import { LIMITS } from '../limits';
+import { recordIdSchema } from '../sync/messages';
 import {
   createTextSchema,
   defineField,
@@ -10,6 +11,7 @@ import {
   timestampSchema,
   type Field,
 } from './fields';
+import { METER_UNITS, meterValueSchema, repeatRuleSchema } from './repeatRule';
 
 export const TASK_STATUSES = ['todo', 'in_progress', 'blocked', 'done'] as const;
 export const TASK_PRIORITIES = ['low', 'medium', 'high', 'critical'] as const;
@@ -27,6 +29,7 @@ export const TABLES = {
     name: defineName(LIMITS.projectNameLength),
     description: defineLongText(LIMITS.projectDescriptionLength),
     archived: defineField('boolean', z.boolean()),
+    meterUnit: defineField('text', z.enum(METER_UNITS).nullable()),
     createdAt,
     updatedAt,
   },
@@ -40,6 +43,16 @@ export const TABLES = {
     progress: defineField('integer', z.int().min(0).max(100)),
     sortIndex: defineField('integer', z.int32()),
     completedAt: defineField('integer', timestampSchema.nullable()),
+    /** The meter reading at which the task is due. */
+    dueMeter: defineField('real', meterValueSchema.nullable()),
+    /** One field, so that concurrent edits never mix the parts of two rules. */
+    repeat: defineField('json', repeatRuleSchema.nullable()),
+    /** The series' day of the month, which a shorter month may have clamped in `dueDate`. */
+    anchorDay: defineField('integer', z.int().min(1).max(31).nullable(), { merge: 'fixed' }),
+    /** The next occurrence was created. Stays set after that task is deleted. */
+    hasRepeated: defineField('boolean', z.boolean(), { merge: 'max', defaultValue: false }),
+    /** The task that this one repeats or copies. Not a parent: it may have been deleted. */
+    earlierTaskId: defineField('text', recordIdSchema.nullable(), { merge: 'fixed' }),
     /** The highest step number ever assigned, so that none is reused after a deletion. */
     lastStepNumber: defineField('integer', z.int32().min(0), { merge: 'max' }),
     createdAt,
@@ -80,6 +93,11 @@ export const TABLES = {
   entryTags: {
     entryId: defineParent('entries', 'cascade'),
     tagId: defineParent('tags'),
+  },
+  meterReadings: {
+    projectId: defineParent('projects'),
+    value: defineField('real', meterValueSchema, { merge: 'fixed' }),
+    createdAt,
   },
   /** A version of a text field that lost to a concurrent edit. Created by the server. */
   textConflicts: {

@@ -19,6 +19,8 @@ const DERIVED_COLUMNS: { [Table in TableName]?: DeriveColumns<Table> } = {
     userId,
     searchText: foldSearchText(`${name}\n${description}`),
   }),
+  tasks: ({ title, notes }) => ({ searchText: foldSearchText(`${title}\n${notes}`) }),
+  entries: ({ note }) => ({ searchText: foldSearchText(note) }),
   tags: ({ name }, userId) => ({ userId, foldedName: foldCase(name) }),
 };
 

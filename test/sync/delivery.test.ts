@@ -42,6 +42,7 @@ function addManyProjects(device: TestDevice, projectCount: number, description =
     name: `Project ${index}`,
     description,
     archived: false,
+    meterUnit: null,
     createdAt: index,
     updatedAt: index,
   }));

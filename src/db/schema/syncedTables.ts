@@ -11,19 +11,39 @@ export const projects = sqliteTable('projects', {
   searchText: text().notNull(),
 });
 
-export const tasks = sqliteTable('tasks', createSyncedColumns('tasks'), (table) => [
-  index('tasksByProject').on(table.projectId, table.status, table.dueDate, table.updatedAt, table.id),
-]);
+export const tasks = sqliteTable(
+  'tasks',
+  { ...createSyncedColumns('tasks'), searchText: text().notNull().default('') },
+  (table) => [
+    index('tasksByProject').on(
+      table.projectId,
+      table.status,
+      table.dueDate,
+      table.dueMeter,
+      table.updatedAt,
+      table.id,
+    ),
+    index('unrepeatedTasks')
+      .on(table.status)
+      .where(sql`${table.repeat} IS NOT NULL AND NOT ${table.hasRepeated}`),
+  ],
+);
 
 export const timeSessions = sqliteTable('timeSessions', createSyncedColumns('timeSessions'), (table) => [
   index('timeSessionsByTask').on(table.taskId, table.startedAt, table.endedAt),
   index('openTimeSessions').on(table.startedAt).where(isNull(table.endedAt)),
 ]);
 
-export const entries = sqliteTable('entries', createSyncedColumns('entries'), (table) => [
-  index('entriesByTask').on(table.taskId, table.stepNumber, table.stepSuffix),
-  index('entriesByShortCode').on(table.shortCode),
-]);
+export const entries = sqliteTable(
+  'entries',
+  { ...createSyncedColumns('entries'), searchText: text().notNull().default('') },
+  (table) => [
+    index('entriesByTask').on(table.taskId, table.stepNumber, table.stepSuffix),
+    index('entriesByShortCode').on(table.shortCode),
+    // Search scans this index alone, newest first, and stops at its limit.
+    index('entriesForSearch').on(table.createdAt, table.searchText),
+  ],
+);
 
 export const attachments = sqliteTable(
   'attachments',
@@ -54,6 +74,10 @@ export const tags = sqliteTable('tags', {
 export const entryTags = sqliteTable('entryTags', createSyncedColumns('entryTags'), (table) => [
   index('entryTagsByEntry').on(table.entryId),
   index('entryTagsByTag').on(table.tagId),
+]);
+
+export const meterReadings = sqliteTable('meterReadings', createSyncedColumns('meterReadings'), (table) => [
+  index('meterReadingsByProject').on(table.projectId, table.createdAt, table.value),
 ]);
 
 export const textConflicts = sqliteTable('textConflicts', createSyncedColumns('textConflicts'));

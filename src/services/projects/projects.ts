@@ -23,7 +23,9 @@ export async function findProject({ database }: AccountContext, projectId: strin
 export function createProject({ database }: AccountContext, values: ProjectFormValues): Promise<string> {
   return database.write(async (tx) => {
     const id = tx.random.createUuid();
-    await insertRecords(tx, 'projects', [{ ...values, id, createdAt: tx.now, updatedAt: tx.now }]);
+    await insertRecords(tx, 'projects', [
+      { ...values, id, meterUnit: null, createdAt: tx.now, updatedAt: tx.now },
+    ]);
     return id;
   });
 }

@@ -32,6 +32,16 @@ export const DEFAULT_TASK_VALUES: TaskFormValues = {
   progress: 0,
 };
 
+/** The fields of a new task that has no steps, does not repeat and follows no other. */
+export const INITIAL_TASK_FIELDS = {
+  lastStepNumber: 0,
+  dueMeter: null,
+  repeat: null,
+  anchorDay: null,
+  hasRepeated: false,
+  earlierTaskId: null,
+};
+
 export interface TaskDetail extends TotalTime {
   task: Task;
   project: Project;
@@ -64,12 +74,12 @@ export function createTask(
     const id = tx.random.createUuid();
     await insertRecords(tx, 'tasks', [
       {
+        ...INITIAL_TASK_FIELDS,
         ...values,
         ...getCompletionValues({ ...values, completedAt: null }, tx.now),
         id,
         projectId,
         sortIndex: (last?.sortIndex ?? -1) + 1,
-        lastStepNumber: 0,
         createdAt: tx.now,
         updatedAt: tx.now,
       },

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+
+export const CALENDAR_UNITS = ['day', 'week', 'month', 'year'] as const;
+export const METER_UNITS = ['hours', 'km', 'miles', 'cycles'] as const;
+export const REPEAT_ORIGINS = ['due', 'completion'] as const;
+
+export type CalendarUnit = (typeof CALENDAR_UNITS)[number];
+export type MeterUnit = (typeof METER_UNITS)[number];
+
+export const meterValueSchema = z.number().min(0).max(LIMITS.meterValue);
+
+/** With both intervals, the task is due at whichever comes first. */
+export const repeatRuleSchema = z
+  .object({
+    origin: z.enum(REPEAT_ORIGINS),
+    calendarInterval: z
+      .object({ count: z.int().min(1).max(LIMITS.repeatCount), unit: z.enum(CALENDAR_UNITS) })
+      .nullable(),
+    meterInterval: z.number().min(1).max(LIMITS.meterValue).nullable(),
+  })
+  .refine((rule) => rule.calendarInterval !== null || rule.meterInterval !== null);
+
+export type RepeatRule = z.infer<typeof repeatRuleSchema>;
