@@ -21,6 +21,7 @@ export const LEDGER_TABLES: Record<TableName, LedgerTable> = {
   attachments: { parents: ['entryId'] },
   tags: { work: ['name'] },
   entryTags: { parents: ['entryId', 'tagId'] },
+  meterReadings: { parents: ['projectId'], settings: ['value'] },
   textConflicts: { parents: ['recordId'], texts: ['text'] },
   rescues: { parents: ['recordId'] },
 };
