@@ -12,6 +12,7 @@ import {
   type Field,
 } from './fields';
 import { METER_UNITS, meterValueSchema, repeatRuleSchema } from './repeatRule';
+import { pointSchema, rotationSchema, torqueSchema } from './partValues';
 
 export const TASK_STATUSES = ['todo', 'in_progress', 'blocked', 'done'] as const;
 export const TASK_PRIORITIES = ['low', 'medium', 'high', 'critical'] as const;
@@ -78,6 +79,10 @@ export const TABLES = {
     note: defineLongText(LIMITS.entryNoteLength),
     /** When the entry's label was first sent to a printer. */
     printedAt: defineField('integer', timestampSchema.nullable()),
+    /** Where the entry's parts are kept. Empty if unknown. */
+    storageLocation: defineField('text', createTextSchema(LIMITS.storageLocationLength), {
+      defaultValue: '',
+    }),
   },
   attachments: {
     entryId: defineParent('entries'),
@@ -85,6 +90,26 @@ export const TABLES = {
     width: defineField('integer', z.int32().min(1), { merge: 'fixed' }),
     height: defineField('integer', z.int32().min(1), { merge: 'fixed' }),
     order: defineField('integer', z.int32().min(0)),
+    /** Applied when the photo is drawn. The file, `width` and `height` never change. */
+    rotation: defineField('integer', rotationSchema, { defaultValue: 0 }),
+  },
+  parts: {
+    entryId: defineParent('entries'),
+    name: defineName(LIMITS.partNameLength),
+    count: defineField('integer', z.int().min(1).max(LIMITS.partCount), { isWork: true }),
+    torque: defineField('json', torqueSchema.nullable(), { isWork: true }),
+    order: defineField('integer', z.int32().min(0), { merge: 'fixed' }),
+  },
+  /** A mark never rescues its photo, whose file is deleted at once. */
+  pins: {
+    attachmentId: defineParent('attachments', 'cascade'),
+    partId: defineParent('parts', 'cascade'),
+    position: defineField('json', pointSchema),
+  },
+  arrows: {
+    attachmentId: defineParent('attachments', 'cascade'),
+    tail: defineField('json', pointSchema),
+    head: defineField('json', pointSchema),
   },
   tags: {
     name: defineName(LIMITS.tagNameLength),

@@ -12,4 +12,5 @@ export type Task = Row<'tasks'>;
 export type TimeSession = Row<'timeSessions'>;
 export type Entry = Row<'entries'>;
 export type Attachment = Row<'attachments'>;
+export type Part = Row<'parts'>;
 export type Tag = Row<'tags'>;

@@ -40,6 +40,7 @@ export const entries = sqliteTable(
   (table) => [
     index('entriesByTask').on(table.taskId, table.stepNumber, table.stepSuffix),
     index('entriesByShortCode').on(table.shortCode),
+    index('entriesByStorageLocation').on(table.storageLocation, table.updatedAt),
     // Search scans this index alone, newest first, and stops at its limit.
     index('entriesForSearch').on(table.createdAt, table.searchText),
   ],
@@ -64,6 +65,19 @@ export const attachments = sqliteTable(
       .where(sql`${table.needsVerification}`),
   ],
 );
+
+export const parts = sqliteTable('parts', createSyncedColumns('parts'), (table) => [
+  index('partsByEntry').on(table.entryId),
+]);
+
+export const pins = sqliteTable('pins', createSyncedColumns('pins'), (table) => [
+  index('pinsByAttachment').on(table.attachmentId),
+  index('pinsByPart').on(table.partId),
+]);
+
+export const arrows = sqliteTable('arrows', createSyncedColumns('arrows'), (table) => [
+  index('arrowsByAttachment').on(table.attachmentId),
+]);
 
 export const tags = sqliteTable('tags', {
   ...createSyncedColumns('tags'),

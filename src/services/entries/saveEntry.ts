@@ -46,6 +46,7 @@ async function insertEntry(tx: Transaction, { taskId, note }: EntryDraft): Promi
       stepSuffix: 0,
       shortCode,
       printedAt: null,
+      storageLocation: '',
       createdAt: tx.now,
       updatedAt: tx.now,
     },
@@ -77,6 +78,7 @@ async function savePhotos(tx: Transaction, entryId: string, draft: EntryDraft): 
     order: photoIds.indexOf(photo.id),
     localUri: getPhotoPath(tx.userId, photo.id, 'full'),
     remotePath: null,
+    rotation: 0 as const,
   }));
   await insertRecords(tx, 'attachments', addedPhotos);
   await enqueueUploads(tx, addedPhotos.map(getPhotoId));
