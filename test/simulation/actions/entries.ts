@@ -1,4 +1,4 @@
-import { differenceBy, pick } from 'es-toolkit';
+import { differenceBy } from 'es-toolkit';
 import { LIMITS } from '../../../protocol/limits';
 import { discardDraft, openDraft, storeDraft, type DraftTarget } from '../../../src/services/entries/drafts';
 import { saveEntry } from '../../../src/services/entries/saveEntry';
@@ -66,7 +66,7 @@ export async function saveDraft(context: ActionContext, draft: EntryDraft): Prom
   // The use case decides which tag a name stands for, so tags and links are read back.
   const isTagOrLink = (row: Row) => row.table === 'tags' || row.table === 'entryTags';
   for (const row of differenceBy(rows, previousCopy.rows, getId).filter(isTagOrLink)) {
-    context.recordCreation(pick(row, ['table', 'id', 'name', 'entryId', 'tagId']));
+    context.recordCreation(row);
   }
   const removedLinks = differenceBy(previousCopy.rows, rows, getId).filter(isTagOrLink);
   for (const removed of [...differenceBy(baseline.photos, draft.photos, getId), ...removedLinks]) {

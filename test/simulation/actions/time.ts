@@ -15,7 +15,7 @@ export async function recordTimerChanges(context: ActionContext, operation: () =
   await operation();
   for (const session of readRows(context.device, ['timeSessions'])) {
     const previous = previousSessions.find(({ id }) => id === session.id);
-    if (!previous) context.recordCreation(pick(session, ['table', 'id', 'taskId', 'startedAt']));
+    if (!previous) context.recordCreation(session);
     else if (previous.endedAt !== session.endedAt) context.recordEdit(previous, pick(session, ['endedAt']));
   }
 }
