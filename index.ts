@@ -7,6 +7,7 @@ import { createHttpAuthApi } from './src/services/api/httpAuthApi';
 import { createHttpStorageApi } from './src/services/api/httpStorageApi';
 import { startCrashReporter } from './src/services/device/crashReporter';
 import { DateTimePicker } from './src/services/device/DateTimePicker';
+import { filePicker } from './src/services/device/filePicker';
 import { fileSharer } from './src/services/device/fileSharer';
 import { fileStore } from './src/services/device/fileStore';
 import { imageResizer } from './src/services/device/imageResizer';
@@ -18,6 +19,7 @@ import { randomSource } from './src/services/device/randomSource';
 import { secureStore } from './src/services/device/secureStore';
 import { sqliteDriver } from './src/services/device/sqliteDriver';
 import { systemClock } from './src/services/device/systemClock';
+import { deleteStaleTemporaryFiles, temporaryFileStore } from './src/services/device/temporaryFileStore';
 import type { AppServices } from './src/types/services';
 
 const crashReporter = startCrashReporter();
@@ -28,6 +30,8 @@ const services: AppServices = {
   storage: createHttpStorageApi(apiUrl, fileStore),
   sqlite: sqliteDriver,
   files: fileStore,
+  temporaryFiles: temporaryFileStore,
+  filePicker,
   secureStore,
   preferences: preferenceStore,
   clock: systemClock,
@@ -41,5 +45,11 @@ const services: AppServices = {
   DateTimePicker,
   openSystemSettings: openSettings,
 };
+
+try {
+  deleteStaleTemporaryFiles();
+} catch (error) {
+  crashReporter.reportError(error);
+}
 
 registerRootComponent(() => createElement(App, { services }));

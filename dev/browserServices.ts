@@ -6,11 +6,13 @@ import { sqliteDriver } from '../src/services/device/sqliteDriver';
 import { systemClock } from '../src/services/device/systemClock';
 import type { AppServices } from '../src/types/services';
 import './standIns/appearancePolyfill';
+import { blobTemporaryFileStore } from './standIns/blobTemporaryFileStore';
 import { consoleCrashReporter } from './standIns/consoleCrashReporter';
 import { DateTimeInput } from './standIns/DateTimeInput';
 import { downloadSharer } from './standIns/downloadSharer';
 import { iframePrinter } from './standIns/iframePrinter';
 import { indexedDbFileStore } from './standIns/indexedDbFileStore';
+import { inputFilePicker } from './standIns/inputFilePicker';
 import { localSecureStore } from './standIns/localSecureStore';
 import { switchablePhotoPicker } from './standIns/switchablePhotoPicker';
 import { showSystemSettingsNotice } from './standIns/systemSettings';
@@ -25,6 +27,8 @@ export const browserServices: Omit<AppServices, 'auth' | 'storage'> = {
   network: networkMonitor,
 
   files: indexedDbFileStore,
+  temporaryFiles: blobTemporaryFileStore,
+  filePicker: inputFilePicker,
   secureStore: localSecureStore,
   photoPicker: switchablePhotoPicker,
   printer: iframePrinter,

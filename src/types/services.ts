@@ -10,6 +10,7 @@ import type {
   Printer,
   RandomSource,
 } from './device';
+import type { FilePicker, TemporaryFileStore } from './files';
 import type { FileStore, KeyValueStore, SqliteDriver } from './storage';
 
 /** Everything outside the app's own code. An entry point builds it and passes it to `App`. */
@@ -18,6 +19,8 @@ export interface AppServices {
   storage: StorageApi;
   sqlite: SqliteDriver;
   files: FileStore;
+  temporaryFiles: TemporaryFileStore;
+  filePicker: FilePicker;
   secureStore: KeyValueStore;
   preferences: KeyValueStore;
   clock: Clock;

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import type { Clock } from '../../src/types/device';
 import { createNodeFileStore } from './nodeFileStore';
 import { createNodeSqliteDriver } from './nodeSqliteDriver';
+import { createNodeTemporaryFileStore } from './nodeTransferFiles';
 import { createSharpImageResizer } from './sharpImageResizer';
 
 /** Returns the services that `openAccount` needs, with all files under `directory`. */
@@ -11,6 +12,7 @@ export function createNodeServices(directory: string, clock: Clock = Date) {
     clock,
     sqlite: createNodeSqliteDriver(join(directory, 'databases')),
     files: createNodeFileStore(join(directory, 'documents')),
+    temporaryFiles: createNodeTemporaryFileStore(join(directory, 'temporary')),
     images: createSharpImageResizer(directory),
     random: {
       createUuid: (): string => randomUUID(),

@@ -26,6 +26,7 @@ export function createScreenServices(directory: string, clock?: Clock) {
       takePendingPhotoUris: jest.fn().mockResolvedValue([]),
     },
     printer: { printHtml: jest.fn().mockResolvedValue('submitted') },
+    filePicker: { pickFile: jest.fn().mockResolvedValue(null) },
     sharer: { shareFile: jest.fn().mockResolvedValue(undefined) },
     crashReporter: { reportError: jest.fn() },
     DateTimePicker: TestDateTimePicker,

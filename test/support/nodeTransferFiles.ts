@@ -1,0 +1,38 @@
+import { mkdir, mkdtemp, open, rm } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import type { PickedFile, TemporaryFileStore } from '../../src/types/files';
+import { sanitizeFileName } from '../../src/utils/sanitizeFileName';
+
+/** Its URIs are absolute paths. */
+export function createNodeTemporaryFileStore(rootDirectory: string): TemporaryFileStore {
+  return {
+    async writeFile(fileName, writeContent) {
+      await mkdir(rootDirectory, { recursive: true });
+      const directory = await mkdtemp(join(rootDirectory, 'file-'));
+      const path = join(directory, sanitizeFileName(fileName));
+      const handle = await open(path, 'a');
+      try {
+        await writeContent((bytes) => handle.appendFile(bytes)).finally(() => handle.close());
+        return path;
+      } catch (error) {
+        await rm(directory, { recursive: true });
+        throw error;
+      }
+    },
+  };
+}
+
+/** Opens `path` as if the user had picked it. */
+export async function openPickedFile(path: string): Promise<PickedFile> {
+  const handle = await open(path);
+  const { size } = await handle.stat();
+  return {
+    name: basename(path),
+    byteCount: size,
+    async readBytes(offset, byteCount) {
+      const { buffer, bytesRead } = await handle.read(new Uint8Array(byteCount), 0, byteCount, offset);
+      return buffer.subarray(0, bytesRead);
+    },
+    close: () => handle.close(),
+  };
+}
