@@ -19,7 +19,7 @@ export function AppText({ variant = 'body', color = 'default', align, style, ...
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       style={[
         typography[variant],
-        { color: getForegroundColor(palette, color), textAlign: align, flexShrink: 1 },
+        { color: getForegroundColor(palette, color), textAlign: align, flexShrink: 1, minWidth: 0 },
         style,
       ]}
       {...textProps}
