@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { listTags } from '../services/tags/tags';
 import { setAddedEntryId } from '../stores/addedEntryStore';
 import type { EntryContent, EntryDraft } from '../types/drafts';
-import { useAccountQuery } from './useAccountQuery';
+import { useAccountSnapshot } from './useAccountQuery';
 import { useEntryDraft } from './useEntryDraft';
 import { useErrorMessage } from './useErrorHandlers';
 import { usePhotoImport } from './usePhotoImport';
@@ -18,7 +18,8 @@ export interface EntryEditorOptions {
 
 export function useEntryEditor({ initialDraft, initialPhotoUris = [], onSaved }: EntryEditorOptions) {
   const describeError = useErrorMessage();
-  const knownTags = useAccountQuery(['tags'], listTags).data ?? [];
+  // A live query would count every tag's links again after each autosave.
+  const knownTags = useAccountSnapshot(listTags).data ?? [];
   const { form, writer, hasChanges, storeResult, storeDraft } = useEntryDraft(initialDraft, knownTags);
   const photoImport = usePhotoImport({
     target: initialDraft,

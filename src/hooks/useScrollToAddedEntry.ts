@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { FlatList, ViewToken } from 'react-native';
 import type { TimelineEntry } from '../services/entries/entryQueries';
 import { setAddedEntryId, useAddedEntryStore } from '../stores/addedEntryStore';
@@ -16,17 +16,20 @@ function stopScrollingIfVisible({ viewableItems }: { viewableItems: ViewToken<Ti
 /** Returns the list props that bring the user's new entry into view. An entry from sync moves nothing. */
 export function useScrollToAddedEntry(lastEntryId: string | undefined) {
   const listRef = useRef<FlatList<TimelineEntry>>(null);
+  const contentHeightRef = useRef(0);
   const shouldScroll = useAddedEntryStore((state) => state.entryId === lastEntryId);
 
-  const scrollIfNeeded = useCallback(() => {
-    if (shouldScroll) listRef.current?.scrollToEnd({ animated: false });
+  useEffect(() => {
+    if (shouldScroll) listRef.current?.scrollToOffset({ offset: contentHeightRef.current, animated: false });
   }, [shouldScroll]);
-  useEffect(scrollIfNeeded, [scrollIfNeeded]);
 
   return {
     ref: listRef,
-    // A virtualized list grows as it measures rows, so one scroll may not reach the end.
-    onContentSizeChange: scrollIfNeeded,
+    // `scrollToEnd` estimates unmeasured rows and stops short, so this follows the content as it grows.
+    onContentSizeChange(_width: number, height: number): void {
+      contentHeightRef.current = height;
+      if (shouldScroll) listRef.current?.scrollToOffset({ offset: height, animated: false });
+    },
     onScrollBeginDrag: stopScrolling,
     onViewableItemsChanged: stopScrollingIfVisible,
     viewabilityConfig: VIEWABILITY_CONFIG,

@@ -26,6 +26,8 @@ export function EntryEditorScreen({ navigation, route }: ScreenProps<'EntryEdito
   }
 
   function handleSaved(savedId: string, action: SaveAction): void {
+    // The user can leave while the save waits for photos.
+    if (!navigation.isFocused()) return;
     if (action === 'save') return navigation.goBack();
     setLastSavedId(savedId);
     showStepNumber(savedId).catch(showError);

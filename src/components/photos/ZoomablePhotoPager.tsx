@@ -1,6 +1,6 @@
-import { useState, type Ref } from 'react';
+import { useCallback, useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+import { fitContainer, Gallery, type GalleryRefType, type SwipeDirection } from 'react-native-zoom-toolkit';
 import type { Attachment } from '../../db/rows';
 import { spacing } from '../../theme';
 import { Photo } from './Photo';
@@ -15,6 +15,11 @@ interface ZoomablePhotoPagerProps {
 
 export function ZoomablePhotoPager({ photos, onSwipeDown, ...galleryProps }: ZoomablePhotoPagerProps) {
   const [size, setSize] = useState({ width: 0, height: 0 });
+  // A new handler would rebuild the gestures, even in the middle of one.
+  const handleSwipe = useCallback(
+    (direction: SwipeDirection) => direction === 'down' && onSwipeDown(),
+    [onSwipeDown],
+  );
   return (
     <View style={styles.container} onLayout={(event) => setSize(event.nativeEvent.layout)}>
       <Gallery
@@ -24,7 +29,7 @@ export function ZoomablePhotoPager({ photos, onSwipeDown, ...galleryProps }: Zoo
         windowSize={3}
         gap={spacing.lg}
         tapOnEdgeToItem={false}
-        onSwipe={(direction) => direction === 'down' && onSwipeDown()}
+        onSwipe={handleSwipe}
         renderItem={(photo) => (
           <Photo
             photo={photo}
