@@ -6,10 +6,10 @@ import { ApiError, NetworkError } from './api/errors';
 // SQLite's, Android's and iOS's wording. Expo's modules expose no error code for a full disk.
 const STORAGE_FULL_PATTERN = /disk is full|ENOSPC|no space left|out of space|enough space/i;
 
+/** Reads only the innermost cause, because a query error's own message quotes the user's text. */
 export function isStorageFullError(error: unknown): boolean {
-  return (
-    STORAGE_FULL_PATTERN.test(String(error)) || (error instanceof Error && isStorageFullError(error.cause))
-  );
+  if (error instanceof Error && error.cause) return isStorageFullError(error.cause);
+  return STORAGE_FULL_PATTERN.test(String(error));
 }
 
 /** Returns the translated text to show for any thrown value. */
