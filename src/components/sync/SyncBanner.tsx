@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useSessionState } from '../../hooks/useSession';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
 import { useSyncStatusStore } from '../../stores/syncStatusStore';
 import type { RootNavigation } from '../../types/navigation';
@@ -12,7 +13,8 @@ export function SyncBanner() {
   const navigation = useNavigation<RootNavigation>();
   const { phase, downloadProgress } = useSyncStatusStore();
   const summary = useSyncSummary();
-  if (!summary) return null;
+  const isSignedIn = useSessionState((state) => state.status === 'signedIn');
+  if (!summary || !isSignedIn) return null;
 
   // Until the first sync has finished, an empty list does not mean that the account is empty.
   const isDownloading = downloadProgress !== null || summary.lastSyncedAt === null;
