@@ -21,6 +21,7 @@ const DERIVED_COLUMNS: { [Table in TableName]?: DeriveColumns<Table> } = {
   }),
   tasks: ({ title, notes }) => ({ searchText: foldSearchText(`${title}\n${notes}`) }),
   entries: ({ note }) => ({ searchText: foldSearchText(note) }),
+  parts: ({ name }) => ({ searchText: foldSearchText(name) }),
   tags: ({ name }, userId) => ({ userId, foldedName: foldCase(name) }),
 };
 

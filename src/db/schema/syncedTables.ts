@@ -66,9 +66,11 @@ export const attachments = sqliteTable(
   ],
 );
 
-export const parts = sqliteTable('parts', createSyncedColumns('parts'), (table) => [
-  index('partsByEntry').on(table.entryId),
-]);
+export const parts = sqliteTable(
+  'parts',
+  { ...createSyncedColumns('parts'), searchText: text().notNull().default('') },
+  (table) => [index('partsByEntry').on(table.entryId)],
+);
 
 export const pins = sqliteTable('pins', createSyncedColumns('pins'), (table) => [
   index('pinsByAttachment').on(table.attachmentId),

@@ -1,0 +1,1 @@
+ALTER TABLE `parts` ADD `searchText` text DEFAULT '' NOT NULL;
