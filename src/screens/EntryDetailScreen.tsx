@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../components/AppText';
+import { Card } from '../components/Card';
 import { Breadcrumb } from '../components/entries/Breadcrumb';
 import { EntryFooter } from '../components/entries/EntryFooter';
 import { EntryPhotos } from '../components/entries/EntryPhotos';
@@ -7,6 +8,7 @@ import { EntryTimes } from '../components/entries/EntryTimes';
 import { ShortCodeChip } from '../components/entries/ShortCodeChip';
 import { IconButton } from '../components/IconButton';
 import { Notice } from '../components/Notice';
+import { PartList } from '../components/parts/PartList';
 import { RecordLoader } from '../components/RecordLoader';
 import { Row } from '../components/Row';
 import { Screen } from '../components/Screen';
@@ -91,7 +93,12 @@ function LoadedEntry({ navigation, entry, task, project, previousEntry, nextEntr
       <EntryPhotos entry={entry} />
       {entry.note !== '' && <AppText selectable>{entry.note}</AppText>}
       <TextConflictNotice recordId={entry.id} />
-      <TagBadges tags={entry.tags} />
+      <TagBadges tags={entry.tags} storageLocation={entry.storageLocation} />
+      {entry.parts.length > 0 && (
+        <Card>
+          <PartList parts={entry.parts} />
+        </Card>
+      )}
       <EntryTimes entry={entry} />
     </Screen>
   );

@@ -1,9 +1,22 @@
+import type { TorqueUnit } from '../../protocol/records/partValues';
 import type { Stamps } from '../../protocol/sync/messages';
+import type { PhotoWithMarks } from './marks';
 
-export interface DraftPhoto {
+export type DraftPhoto = PhotoWithMarks;
+
+/** `count` and `torque` are the text as it was typed. */
+export interface DraftPart {
   id: string;
-  width: number;
-  height: number;
+  name: string;
+  count: string;
+  torque: string;
+  torqueUnit: TorqueUnit;
+}
+
+/** What marking one photo can change. */
+export interface MarkupContent {
+  photo: DraftPhoto;
+  parts: DraftPart[];
 }
 
 export interface DraftTag {
@@ -17,6 +30,8 @@ export interface EntryContent {
   note: string;
   photos: DraftPhoto[];
   tags: DraftTag[];
+  parts: DraftPart[];
+  storageLocation: string;
 }
 
 export interface EntryDraft extends EntryContent {

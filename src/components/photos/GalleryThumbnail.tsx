@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Attachment } from '../../db/rows';
+import type { EntryPhoto } from '../../services/entries/entryQueries';
 import { getUploadState } from '../../services/photos/uploadStates';
 import { radii, spacing, useStyles, type Palette } from '../../theme';
 import { Icon } from '../Icon';
@@ -9,7 +9,7 @@ import { Photo } from './Photo';
 import { UPLOAD_STATE_APPEARANCE } from './uploadStateAppearance';
 
 interface GalleryThumbnailProps {
-  photo: Attachment;
+  photo: EntryPhoto;
   number: number;
   total: number;
   isSelected: boolean;

@@ -1,23 +1,24 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Attachment } from '../../db/rows';
 import { usePhotoDownload } from '../../hooks/usePhotoDownload';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
+import type { EntryPhoto } from '../../services/entries/entryQueries';
 import type { PhotoSize } from '../../services/photos/photoFiles';
 import { radii, useStyles, type Palette } from '../../theme';
-import type { DraftPhoto } from '../../types/drafts';
+import type { MarkedPhoto } from '../../types/marks';
+import { MarkedImage } from '../marks/MarkedImage';
 import { PhotoPlaceholder } from './PhotoPlaceholder';
 
 interface PhotoProps {
-  photo: Attachment | DraftPhoto;
-  /** A thumbnail is cropped to fill its frame. A full photo is shown whole. */
+  photo: EntryPhoto | MarkedPhoto;
+  /** A thumbnail without marks is cropped to fill its frame. A full photo is shown whole. */
   size: PhotoSize;
   /** Must give the frame its size. */
   style: StyleProp<ViewStyle>;
 }
 
-/** Draws every photo in the app. The enclosing control carries the accessible name. */
+/** Draws every photo in the app, rotated and with its marks. The enclosing control carries the accessible name. */
 export function Photo({ photo, size, style }: PhotoProps) {
   const styles = useStyles(createStyles);
   return (
@@ -25,7 +26,7 @@ export function Photo({ photo, size, style }: PhotoProps) {
       {'localUri' in photo && photo.localUri === null ? (
         <RemotePhoto photo={photo} size={size} />
       ) : (
-        <LocalPhoto key={photo.id} photoId={photo.id} size={size} />
+        <LocalPhoto key={photo.id} photo={photo} size={size} />
       )}
     </View>
   );
@@ -35,22 +36,22 @@ function RemotePhoto({ photo, size }: { photo: Attachment; size: PhotoSize }) {
   return <PhotoPlaceholder reason={usePhotoDownload(photo)} size={size} />;
 }
 
-function LocalPhoto({ photoId, size }: { photoId: string; size: PhotoSize }) {
-  const { data: uri, isError } = usePhotoUri(photoId, size);
+function LocalPhoto({ photo, size }: { photo: MarkedPhoto; size: PhotoSize }) {
+  const { data: uri, isError } = usePhotoUri(photo.id, size);
   const [hasDecodeError, setHasDecodeError] = useState(false);
   if (isError || hasDecodeError) return <PhotoPlaceholder reason="unreadable" size={size} />;
   if (!uri) return null;
   return (
-    <Image
+    <MarkedImage
+      photo={photo}
+      isThumbnail={size === 'thumbnail'}
       testID={`photo-${size}`}
       accessibilityLabel=""
       source={{ uri }}
-      contentFit={size === 'full' ? 'contain' : 'cover'}
       // A disk cache would keep copies after the photo or the account is deleted.
       cachePolicy="memory"
       // Zooming needs every pixel of a full photo.
       allowDownscaling={size === 'thumbnail'}
-      style={StyleSheet.absoluteFill}
       onError={() => setHasDecodeError(true)}
     />
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Attachment } from '../../db/rows';
 import type { DraftPhoto } from '../../types/drafts';
+import type { MarkedPhoto } from '../../types/marks';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { Sheet } from '../Sheet';
@@ -11,7 +11,7 @@ interface PhotoEditSheetProps {
   photos: DraftPhoto[];
   /** `null` closes the sheet. */
   selectedId: string | null;
-  resolvePhoto: (photo: DraftPhoto) => Attachment | DraftPhoto;
+  resolvePhoto: (photo: DraftPhoto) => MarkedPhoto;
   onChange: (photos: DraftPhoto[]) => void;
   onClose: () => void;
 }

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { LIMITS } from '../../../protocol/limits';
@@ -9,8 +10,10 @@ import { useErrorToast } from '../../hooks/useErrorHandlers';
 import { useFormField } from '../../hooks/useFormField';
 import type { PhotoImport } from '../../hooks/usePhotoImport';
 import { useServices } from '../../hooks/useServices';
+import { numberPins } from '../../services/marks/markShapes';
 import { radii, usePalette, useStyles, type Palette } from '../../theme';
 import type { DraftPhoto } from '../../types/drafts';
+import type { MarkedPhoto } from '../../types/marks';
 import { Field } from '../Field';
 import { Notice } from '../Notice';
 import { Touchable } from '../Touchable';
@@ -36,13 +39,14 @@ export function PhotoField({ control, photoImport, savedPhotos }: PhotoFieldProp
   const showError = useErrorToast();
   const label = t('photos.title');
   const { value: photos, onChange, error } = useFormField({ control, name: 'photos', label });
+  const parts = useWatch({ control, name: 'parts' });
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
   const { pendingCount, activeSource, deniedSource, errorMessage, pickPhotos } = photoImport;
   const photoCount = Math.max(photos.length, Math.min(photos.length + pendingCount, LIMITS.photosPerEntry));
 
-  function resolvePhoto(photo: DraftPhoto): Attachment | DraftPhoto {
-    return savedPhotos.find(({ id }) => id === photo.id) ?? photo;
+  function resolvePhoto(photo: DraftPhoto): MarkedPhoto {
+    return { ...savedPhotos.find(({ id }) => id === photo.id), ...numberPins(photo, parts) };
   }
 
   function getHint(): string | undefined {

@@ -2,7 +2,8 @@ import { clamp } from 'es-toolkit';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import type { Attachment } from '../../db/rows';
+import type { EntryPhoto } from '../../services/entries/entryQueries';
+import { getAspectRatio } from '../../services/marks/photoGeometry';
 import { radii, spacing } from '../../theme';
 import { Touchable } from '../Touchable';
 import { GalleryThumbnail } from './GalleryThumbnail';
@@ -14,17 +15,17 @@ const MIN_ASPECT_RATIO = 1;
 const MAX_ASPECT_RATIO = 16 / 9;
 
 interface PhotoGalleryProps {
-  photos: Attachment[];
+  photos: EntryPhoto[];
   onOpenPhoto: (attachmentId: string) => void;
 }
 
 export function PhotoGallery({ photos, onOpenPhoto }: PhotoGalleryProps) {
   const { t } = useTranslation();
-  const pagerRef = useRef<FlatList<Attachment>>(null);
+  const pagerRef = useRef<FlatList<EntryPhoto>>(null);
   const [width, setWidth] = useState(0);
   const [pageIndex, setPageIndex] = useState(0);
   const selectedIndex = clamp(pageIndex, 0, photos.length - 1);
-  const tallestRatio = Math.min(...photos.map((photo) => photo.width / photo.height));
+  const tallestRatio = Math.min(...photos.map(getAspectRatio));
   const aspectRatio = clamp(tallestRatio, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
 
   return (

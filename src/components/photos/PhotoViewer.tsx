@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
-import type { Attachment } from '../../db/rows';
+import type { EntryPhoto } from '../../services/entries/entryQueries';
 import { getUploadState } from '../../services/photos/uploadStates';
 import { radii, sizes, spacing, useStyles, type Palette } from '../../theme';
 import { AppText } from '../AppText';
@@ -14,7 +14,7 @@ import { UPLOAD_STATE_APPEARANCE } from './uploadStateAppearance';
 import { ZoomablePhotoPager } from './ZoomablePhotoPager';
 
 interface PhotoViewerProps {
-  photos: Attachment[];
+  photos: EntryPhoto[];
   initialPhotoId: string;
   onClose: () => void;
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Attachment } from '../../db/rows';
-import type { DraftPhoto } from '../../types/drafts';
+import type { MarkedPhoto } from '../../types/marks';
 import { AppText } from '../AppText';
 import { Row } from '../Row';
 import { Photo } from './Photo';
@@ -9,7 +8,7 @@ import { Photo } from './Photo';
 const MAX_THUMBNAIL_COUNT = 3;
 
 /** The first photos on one line, followed by the count of the rest. */
-export function ThumbnailRow({ photos }: { photos: (Attachment | DraftPhoto)[] }) {
+export function ThumbnailRow({ photos }: { photos: MarkedPhoto[] }) {
   const { t } = useTranslation();
   const hiddenCount = photos.length - MAX_THUMBNAIL_COUNT;
   return (

@@ -1,13 +1,14 @@
 import { useCallback, useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fitContainer, Gallery, type GalleryRefType, type SwipeDirection } from 'react-native-zoom-toolkit';
-import type { Attachment } from '../../db/rows';
+import type { EntryPhoto } from '../../services/entries/entryQueries';
+import { getAspectRatio } from '../../services/marks/photoGeometry';
 import { spacing } from '../../theme';
 import { Photo } from './Photo';
 
 interface ZoomablePhotoPagerProps {
   ref: Ref<GalleryRefType>;
-  photos: Attachment[];
+  photos: EntryPhoto[];
   initialIndex: number;
   onIndexChange: (index: number) => void;
   onSwipeDown: () => void;
@@ -34,7 +35,7 @@ export function ZoomablePhotoPager({ photos, onSwipeDown, ...galleryProps }: Zoo
           <Photo
             photo={photo}
             size="full"
-            style={[styles.photo, fitContainer(photo.width / photo.height, size)]}
+            style={[styles.photo, fitContainer(getAspectRatio(photo), size)]}
           />
         )}
       />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { numberPins } from '../../services/marks/markShapes';
 import type { EntryDraft } from '../../types/drafts';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -10,6 +11,7 @@ import { TimelineRow } from './TimelineRow';
 
 export function DraftRow({ draft, onOpen }: { draft: EntryDraft; onOpen: () => void }) {
   const { t } = useTranslation();
+  const photos = draft.photos.map((photo) => numberPins(photo, draft.parts));
   return (
     <TimelineRow marker={<RingBadge icon="pencil" tone="primary" />} hasNextRow={false}>
       <Card onPress={() => onOpen()}>
@@ -19,7 +21,7 @@ export function DraftRow({ draft, onOpen }: { draft: EntryDraft; onOpen: () => v
           </AppText>
           <Icon name="chevron-forward" size={18} color="primary" />
         </Row>
-        <EntrySummary content={draft} />
+        <EntrySummary content={{ ...draft, photos }} />
       </Card>
     </TimelineRow>
   );

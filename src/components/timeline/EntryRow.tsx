@@ -27,6 +27,7 @@ export function EntryRow({ entry, hasNextRow, onOpen }: EntryRowProps) {
     t('entries.step', { number }),
     getNoteExcerpt(entry.note),
     ...entry.tags.map((tag) => tag.name),
+    entry.storageLocation,
     entry.photos.length > 0 && t('photos.count', { count: entry.photos.length }),
     ...countUploadStates(entry.photos).map(({ state, count }) =>
       t(`photos.uploadCounts.${state}`, { count }),

@@ -10,7 +10,7 @@ export function getDraftOwnerId({ taskId, entryId }: Pick<EntryDraft, 'taskId' |
   return entryId ?? taskId;
 }
 
-export function getPhotoId(photo: DraftPhoto): string {
+export function getPhotoId(photo: { id: string }): string {
   return photo.id;
 }
 

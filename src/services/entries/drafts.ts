@@ -3,14 +3,15 @@ import { isEqual, pick } from 'es-toolkit';
 import type { Db } from '../../db/database';
 import { getRow } from '../../db/readRecords';
 import { entryDrafts } from '../../db/schema/localTables';
-import type { EntryDraft } from '../../types/drafts';
+import type { DraftPhoto, EntryDraft } from '../../types/drafts';
 import type { AccountContext } from '../accountContext';
+import { toDraftPart } from '../parts/draftParts';
 import { deleteDrafts, getDraftOwnerId } from './draftRows';
-import { loadPhotosAndTags } from './entryQueries';
+import { loadPhotosAndTags, type EntryPhoto } from './entryQueries';
 
 export type DraftTarget = Pick<EntryDraft, 'taskId' | 'entryId'>;
 
-const CONTENT_KEYS = ['note', 'photos', 'tags'] as const;
+const CONTENT_KEYS = ['note', 'photos', 'tags', 'parts', 'storageLocation'] as const;
 
 export function hasDraftChanges(draft: EntryDraft): boolean {
   if (draft.typedTagName?.trim()) return true;
@@ -26,11 +27,22 @@ export function resetDraft({
   return { taskId, entryId, ...pick(baseline, CONTENT_KEYS), baseline };
 }
 
+export function toDraftPhoto(photo: EntryPhoto): DraftPhoto {
+  return {
+    ...pick(photo, ['id', 'width', 'height', 'rotation']),
+    pins: photo.pins.map((pin) => pick(pin, ['id', 'partId', 'position'])),
+    arrows: photo.arrows.map((arrow) => pick(arrow, ['id', 'tail', 'head'])),
+  };
+}
+
 async function loadBaseline(db: Db, entryId: string | null): Promise<EntryDraft['baseline']> {
   const [entry] = entryId ? await loadPhotosAndTags(db, [await getRow(db, 'entries', entryId)]) : [];
-  if (!entry) return { note: '', photos: [], tags: [], stamps: {} };
-  const photos = entry.photos.map((photo) => pick(photo, ['id', 'width', 'height']));
-  return { note: entry.note, photos, tags: entry.tags, stamps: entry.stamps };
+  if (!entry) return { note: '', photos: [], tags: [], parts: [], storageLocation: '', stamps: {} };
+  return {
+    ...pick(entry, ['note', 'tags', 'storageLocation', 'stamps']),
+    photos: entry.photos.map(toDraftPhoto),
+    parts: entry.parts.map(toDraftPart),
+  };
 }
 
 export async function findStoredDraft(

@@ -1,7 +1,9 @@
+import { dropRightWhile } from 'es-toolkit';
 import { z } from 'zod';
 import { LIMITS } from '../../../protocol/limits';
 import { createTextSchema } from '../../../protocol/records/fields';
-import type { DraftPhoto, DraftTag, EntryDraft } from '../../types/drafts';
+import type { DraftPart, DraftPhoto, DraftTag, EntryDraft } from '../../types/drafts';
+import { isUnusedPart } from '../parts/draftParts';
 import { addTagByName } from '../tags/draftTags';
 import { createEntryContentSchema } from './saveEntry';
 
@@ -9,13 +11,16 @@ const inputSchema = z.object({
   note: z.string(),
   photos: z.custom<DraftPhoto[]>(),
   tags: z.custom<DraftTag[]>(),
+  parts: z.custom<DraftPart[]>(),
+  storageLocation: z.string(),
   typedTagName: createTextSchema(LIMITS.tagNameLength),
 });
 
 export type EntryFormValues = z.input<typeof inputSchema>;
 
-export function getEntryFormValues({ note, photos, tags, typedTagName = '' }: EntryDraft): EntryFormValues {
-  return { note, photos, tags, typedTagName };
+export function getEntryFormValues(draft: EntryDraft): EntryFormValues {
+  const { note, photos, tags, parts, storageLocation, typedTagName = '' } = draft;
+  return { note, photos, tags, parts, storageLocation, typedTagName };
 }
 
 /** Turns text left in the tag input into a tag, then applies the rules of an entry. */
@@ -24,6 +29,8 @@ export function createEntryFormSchema(baseline: EntryDraft['baseline'], knownTag
     .transform(({ typedTagName, ...content }) => ({
       ...content,
       tags: addTagByName(content.tags, typedTagName, knownTags),
+      // Dropping an earlier part would shift the errors of later ones to other fields.
+      parts: dropRightWhile(content.parts, (part) => isUnusedPart(part, content.photos, baseline.parts)),
     }))
     .pipe(createEntryContentSchema(baseline));
 }

@@ -2,12 +2,17 @@ import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import { isInList } from '../../db/bulkSql';
 import type { Db } from '../../db/database';
-import type { Attachment, Entry, Project, Tag, Task } from '../../db/rows';
-import { attachments, entries, entryTags, projects, tags, tasks } from '../../db/schema/syncedTables';
+import type { Attachment, Entry, Part, Project, Tag, Task } from '../../db/rows';
+import { attachments, entries, entryTags, parts, projects, tags, tasks } from '../../db/schema/syncedTables';
+import type { MarkedPhoto } from '../../types/marks';
 import type { AccountContext } from '../accountContext';
+import { loadMarks } from '../marks/markQueries';
+import { numberPins } from '../marks/markShapes';
 
 export type EntryTag = Pick<Tag, 'id' | 'name' | 'color'>;
-export type TimelineEntry = Entry & { photos: Attachment[]; tags: EntryTag[] };
+export type EntryPhoto = Attachment & MarkedPhoto;
+/** A part's number is its position in `parts`, from 1. */
+export type TimelineEntry = Entry & { photos: EntryPhoto[]; tags: EntryTag[]; parts: Part[] };
 export type AdjacentEntry = Pick<Entry, 'id' | 'stepNumber' | 'stepSuffix'>;
 
 export interface EntryWithParents {
@@ -46,12 +51,19 @@ export async function loadPhotosAndTags(db: Db, entryRows: Entry[]): Promise<Tim
     .innerJoin(tags, eq(tags.id, entryTags.tagId))
     .where(isInList(entryTags.entryId, entryIds))
     .orderBy(tags.foldedName);
+  const partRows = await db
+    .select()
+    .from(parts)
+    .where(isInList(parts.entryId, entryIds))
+    .orderBy(parts.order, parts.id);
 
-  const photosByEntry = groupBy(photos, (photo) => photo.entryId);
+  const partsByEntry = groupBy(partRows, (part) => part.entryId);
+  const photosByEntry = groupBy(await loadMarks(db, photos), (photo) => photo.entryId);
   const linksByEntry = groupBy(links, (link) => link.entryId);
   return entryRows.map((entry) => ({
     ...entry,
-    photos: photosByEntry[entry.id] ?? [],
+    parts: partsByEntry[entry.id] ?? [],
+    photos: photosByEntry[entry.id]?.map((photo) => numberPins(photo, partsByEntry[entry.id] ?? [])) ?? [],
     tags: linksByEntry[entry.id]?.map((link) => link.tag) ?? [],
   }));
 }

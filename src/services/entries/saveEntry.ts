@@ -9,6 +9,10 @@ import type { DraftPhoto, EntryDraft } from '../../types/drafts';
 import type { AccountContext } from '../accountContext';
 import { deleteRecords } from '../deletion/deleteRecords';
 import { createShortCode } from '../labels/shortCodes';
+import { saveMarks } from '../marks/saveMarks';
+import { validDraftPartSchema } from '../parts/draftParts';
+import { saveParts } from '../parts/saveParts';
+import { storageLocationSchema } from '../parts/storageLocations';
 import { enqueueUploads } from '../photos/enqueuePhotos';
 import { getPhotoPath } from '../photos/photoFiles';
 import { findDraftTagId, findOrCreateTagId } from '../tags/draftTags';
@@ -26,14 +30,16 @@ export function createEntryContentSchema(baseline: EntryDraft['baseline']) {
       note: getRecordSchema('entries').shape.note,
       photos: z.array(z.custom<DraftPhoto>()).max(maxPhotoCount),
       tags: z.array(getRecordSchema('tags').extend({ id: z.string().nullable() })),
+      parts: z.array(validDraftPartSchema),
+      storageLocation: storageLocationSchema,
     })
-    .refine(({ note, photos, tags }) => note !== '' || photos.length > 0 || tags.length > 0, {
+    .refine((content) => Object.values(content).some((value) => value.length > 0), {
       path: ['note'],
       error: 'entries.errors.empty',
     });
 }
 
-async function insertEntry(tx: Transaction, { taskId, note }: EntryDraft): Promise<string> {
+async function insertEntry(tx: Transaction, { taskId, note, storageLocation }: EntryDraft): Promise<string> {
   const id = tx.random.createUuid();
   const stepNumber = await allocateStepNumber(tx, taskId);
   const shortCode = await createShortCode(tx);
@@ -46,7 +52,7 @@ async function insertEntry(tx: Transaction, { taskId, note }: EntryDraft): Promi
       stepSuffix: 0,
       shortCode,
       printedAt: null,
-      storageLocation: '',
+      storageLocation,
       createdAt: tx.now,
       updatedAt: tx.now,
     },
@@ -54,15 +60,16 @@ async function insertEntry(tx: Transaction, { taskId, note }: EntryDraft): Promi
   return id;
 }
 
-async function updateEntry(tx: Transaction, id: string, { taskId, note, baseline }: EntryDraft) {
-  await updateRecord(tx, 'entries', { ...baseline, id }, { note, updatedAt: tx.now });
+async function updateEntry(tx: Transaction, id: string, draft: EntryDraft) {
+  const { taskId, note, storageLocation, baseline } = draft;
+  await updateRecord(tx, 'entries', { ...baseline, id }, { note, storageLocation, updatedAt: tx.now });
   await markTaskUpdated(tx, taskId);
   return id;
 }
 
 async function savePhotos(tx: Transaction, entryId: string, draft: EntryDraft): Promise<void> {
-  if (isEqual(draft.photos, draft.baseline.photos)) return;
   const photoIds = draft.photos.map(getPhotoId);
+  if (isEqual(photoIds, draft.baseline.photos.map(getPhotoId))) return;
 
   const savedPhotos = await findRows(tx.db, 'attachments', photoIds);
   const orderEdits = savedPhotos.map((photo) => ({
@@ -78,7 +85,6 @@ async function savePhotos(tx: Transaction, entryId: string, draft: EntryDraft): 
     order: photoIds.indexOf(photo.id),
     localUri: getPhotoPath(tx.userId, photo.id, 'full'),
     remotePath: null,
-    rotation: 0 as const,
   }));
   await insertRecords(tx, 'attachments', addedPhotos);
   await enqueueUploads(tx, addedPhotos.map(getPhotoId));
@@ -104,6 +110,11 @@ export function saveEntry({ database }: AccountContext, draft: EntryDraft): Prom
     const entryId = await (draft.entryId ? updateEntry(tx, draft.entryId, draft) : insertEntry(tx, draft));
     await savePhotos(tx, entryId, draft);
     await saveTags(tx, entryId, draft);
+    await saveParts(tx, entryId, draft.baseline.parts, draft.parts);
+    for (const photo of draft.photos) {
+      const baselinePhoto = draft.baseline.photos.find(({ id }) => id === photo.id);
+      await saveMarks(tx, photo, baselinePhoto);
+    }
     await deleteDrafts(tx, [getDraftOwnerId(draft)]);
     return entryId;
   });

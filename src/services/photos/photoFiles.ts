@@ -40,7 +40,7 @@ export async function importPhoto(account: AccountContext, sourceUri: string): P
   account.recentPhotoIds.add(id);
   const { width, height } = await storeResized(account, sourceUri, id, 'full');
   await createThumbnail(account, id);
-  return { id, width, height };
+  return { id, width, height, rotation: 0, pins: [], arrows: [] };
 }
 
 export async function deletePhotoFiles(

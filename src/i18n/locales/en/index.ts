@@ -4,6 +4,7 @@ import deletion from './deletion.json';
 import entries from './entries.json';
 import errors from './errors.json';
 import labels from './labels.json';
+import parts from './parts.json';
 import photos from './photos.json';
 import projects from './projects.json';
 import scanner from './scanner.json';
@@ -21,6 +22,7 @@ export const en = {
   entries,
   errors,
   labels,
+  parts,
   photos,
   projects,
   scanner,
