@@ -23,6 +23,9 @@ export type TaskPriority = (typeof TASK_PRIORITIES)[number];
 
 const createdAt = defineField('integer', timestampSchema, { merge: 'fixed' });
 const updatedAt = defineField('integer', timestampSchema);
+const shortCode = defineField('text', z.string().regex(createBase32Pattern(SHORT_CODE_LENGTH)), {
+  merge: 'fixed',
+});
 
 /** The synced tables, parents first. Validation, merging and the SQLite columns derive from this. */
 export const TABLES = {
@@ -71,9 +74,7 @@ export const TABLES = {
     stepNumber: defineField('integer', z.int32().min(1), { merge: 'fixed' }),
     /** Distinguishes entries that got one step number on different devices: 1 shows as "4b". */
     stepSuffix: defineField('integer', z.int32().min(0), { merge: 'max' }),
-    shortCode: defineField('text', z.string().regex(createBase32Pattern(SHORT_CODE_LENGTH)), {
-      merge: 'fixed',
-    }),
+    shortCode,
     createdAt,
     updatedAt,
     note: defineLongText(LIMITS.entryNoteLength),
@@ -122,6 +123,14 @@ export const TABLES = {
   meterReadings: {
     projectId: defineParent('projects'),
     value: defineField('real', meterValueSchema, { merge: 'fixed' }),
+    createdAt,
+  },
+  /** A label printed before it has an entry. It is blank while it has no claim. */
+  preprintedLabels: { shortCode, createdAt },
+  labelClaims: {
+    labelId: defineParent('preprintedLabels'),
+    /** Not a parent: the claim outlives a deleted entry, so its label is never blank again. */
+    entryId: defineField('text', recordIdSchema, { merge: 'fixed' }),
     createdAt,
   },
   /** A version of a text field that lost to a concurrent edit. Created by the server. */

@@ -96,6 +96,17 @@ export const meterReadings = sqliteTable('meterReadings', createSyncedColumns('m
   index('meterReadingsByProject').on(table.projectId, table.createdAt, table.value),
 ]);
 
+export const preprintedLabels = sqliteTable(
+  'preprintedLabels',
+  createSyncedColumns('preprintedLabels'),
+  (table) => [index('preprintedLabelsByShortCode').on(table.shortCode)],
+);
+
+export const labelClaims = sqliteTable('labelClaims', createSyncedColumns('labelClaims'), (table) => [
+  index('labelClaimsByLabel').on(table.labelId),
+  index('labelClaimsByEntry').on(table.entryId),
+]);
+
 export const textConflicts = sqliteTable('textConflicts', createSyncedColumns('textConflicts'));
 
 export const rescues = sqliteTable('rescues', createSyncedColumns('rescues'));

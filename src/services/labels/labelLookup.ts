@@ -1,9 +1,11 @@
-import { eq } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
+import type { Db } from '../../db/database';
 import { tombstones } from '../../db/schema/localTables';
-import { entries } from '../../db/schema/syncedTables';
+import { entries, preprintedLabels } from '../../db/schema/syncedTables';
 import type { NetworkMonitor } from '../../types/device';
 import type { AccountContext } from '../accountContext';
 import { selectEntriesWithParents, type EntryWithParents } from '../entries/entryQueries';
+import { getOwnBag, selectAttachedBags, type Bag } from './bags';
 import type { LabelCode } from './labelCodes';
 
 export const PULL_TIMEOUT_MS = 4000;
@@ -14,13 +16,28 @@ interface LookupOptions {
   onPullStart?: () => void;
 }
 
-/** A short code can match several entries that were created on different devices. */
-export function findEntriesByCode(
-  { database }: AccountContext,
-  code: LabelCode,
-): Promise<EntryWithParents[]> {
-  const condition = code.kind === 'id' ? eq(entries.id, code.id) : eq(entries.shortCode, code.shortCode);
-  return database.read((db) => selectEntriesWithParents(db, condition));
+export interface LabelMatch extends EntryWithParents {
+  /** The bag that carries the code. */
+  bag: Bag;
+}
+
+export function hasCode(table: typeof entries | typeof preprintedLabels, code: LabelCode): SQL {
+  return code.kind === 'id' ? eq(table.id, code.id) : eq(table.shortCode, code.shortCode);
+}
+
+/** Several entries match if different devices gave them one short code, or claimed one blank label. */
+export async function selectMatchesByCode(db: Db, code: LabelCode): Promise<LabelMatch[]> {
+  const ownRows = await selectEntriesWithParents(db, hasCode(entries, code));
+  const matches = ownRows.map((row) => ({ ...row, bag: getOwnBag(row.entry) }));
+  for (const bag of await selectAttachedBags(db).where(hasCode(preprintedLabels, code))) {
+    const [row] = await selectEntriesWithParents(db, eq(entries.id, bag.entryId));
+    if (row) matches.push({ ...row, bag });
+  }
+  return matches;
+}
+
+export function findEntriesByCode({ database }: AccountContext, code: LabelCode): Promise<LabelMatch[]> {
+  return database.read((db) => selectMatchesByCode(db, code));
 }
 
 async function hasTombstone({ database }: AccountContext, code: LabelCode): Promise<boolean> {
@@ -43,7 +60,7 @@ export async function lookUpLabel(
   account: AccountContext,
   code: LabelCode,
   { network, syncNow, onPullStart }: LookupOptions,
-): Promise<EntryWithParents[]> {
+): Promise<LabelMatch[]> {
   const localMatches = await findEntriesByCode(account, code);
   if (localMatches.length > 0) return localMatches;
   if ((await hasTombstone(account, code)) || !(await network.isOnline())) return [];

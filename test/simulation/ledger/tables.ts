@@ -25,6 +25,8 @@ export const LEDGER_TABLES: Record<TableName, LedgerTable> = {
   tags: { work: ['name'] },
   entryTags: { parents: ['entryId', 'tagId'] },
   meterReadings: { parents: ['projectId'], settings: ['value'] },
+  preprintedLabels: { settings: ['shortCode'] },
+  labelClaims: { parents: ['labelId'] },
   textConflicts: { parents: ['recordId'], texts: ['text'] },
   rescues: { parents: ['recordId'] },
 };
