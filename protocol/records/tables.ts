@@ -133,7 +133,7 @@ export const TABLES = {
     entryId: defineField('text', recordIdSchema, { merge: 'fixed' }),
     createdAt,
   },
-  /** A version of a text field that lost to a concurrent edit. Created by the server. */
+  /** A version of a text field that lost to a concurrent edit. */
   textConflicts: {
     recordId: defineParent(null),
     recordTable: defineField('text', z.string().max(40), { merge: 'fixed' }),

@@ -16,7 +16,7 @@ export interface DisplacedText {
   text: unknown;
 }
 
-function getConflictId(recordId: string, field: string, editId: string): string {
+export function getConflictId(recordId: string, field: string, editId: string): string {
   return `${recordId}_${field}_${editId}`;
 }
 

@@ -1,4 +1,4 @@
-import { isEqual, keyBy } from 'es-toolkit';
+import { differenceBy, isEqual, keyBy } from 'es-toolkit';
 import { createBase32Code } from '../../protocol/base32';
 import { getFields, getRecordSchema } from '../../protocol/records/metadata';
 import type { FieldValues, TableName } from '../../protocol/records/tables';
@@ -6,6 +6,7 @@ import type { Change, PulledRecord, Stamps } from '../../protocol/sync/messages'
 import { AUTOMATIC_EDIT_TIME, createStamp, EDIT_ID_LENGTH } from '../../protocol/sync/stamps';
 import type { Transaction } from './database';
 import { createWholeChange, enqueueChanges, type NewChange } from './outbox';
+import { listOverwrittenTexts } from './overwrittenTexts';
 import { findRows, RecordNotFoundError } from './readRecords';
 import type { Row } from './rows';
 import { removeTombstones, storeRows } from './storeRows';
@@ -64,6 +65,13 @@ function createPatch<Table extends TableName>(tx: Transaction, table: Table, edi
   return { fields, stamps };
 }
 
+async function insertTextConflicts(tx: Transaction, conflicts: NewRecord<'textConflicts'>[]): Promise<void> {
+  if (conflicts.length === 0) return;
+  const getId = (conflict: { id: string }) => conflict.id;
+  const storedConflicts = await findRows(tx.db, 'textConflicts', conflicts.map(getId));
+  await insertRecords(tx, 'textConflicts', differenceBy(conflicts, storedConflicts, getId));
+}
+
 /** Validates and writes the changed fields. `edits` holds each record at most once. */
 export async function updateRecords<Table extends TableName>(
   tx: Transaction,
@@ -75,6 +83,7 @@ export async function updateRecords<Table extends TableName>(
   const rowById = keyBy<Row, string>(await findRows(tx.db, table, ids), (row) => row.id);
   const rows: PulledRecord[] = [];
   const changes: NewChange[] = [];
+  const conflicts: NewRecord<'textConflicts'>[] = [];
 
   for (const edit of edits) {
     const row = rowById[edit.baseline.id];
@@ -83,9 +92,12 @@ export async function updateRecords<Table extends TableName>(
     if (Object.keys(fields).length === 0) continue;
     rows.push({ ...row, ...fields, stamps: { ...row.stamps, ...stamps } });
     changes.push({ operation: 'patch', table, recordId: row.id, generation: row.generation, fields, stamps });
+    for (const text of listOverwrittenTexts(table, row, { fields, stamps }))
+      conflicts.push({ ...text, createdAt: tx.now });
   }
   await storeRows(tx, table, rows);
   await enqueueChanges(tx, changes);
+  await insertTextConflicts(tx, conflicts);
 }
 
 export function updateRecord<Table extends TableName>(

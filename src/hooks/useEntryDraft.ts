@@ -1,10 +1,12 @@
 import { noop } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { getDraftOwnerId } from '../services/entries/draftRows';
 import { hasDraftChanges } from '../services/entries/drafts';
 import { createDraftWriter } from '../services/entries/draftWriter';
 import { createEntryFormSchema, getEntryFormValues } from '../services/entries/entryForm';
 import type { DraftTag, EntryDraft } from '../types/drafts';
 import { useAccount } from './useAccount';
+import { useRetainedRecord } from './useRetainedRecord';
 import { useValidatedForm } from './useValidatedForm';
 
 export type EntryFormControl = ReturnType<typeof useEntryDraft>['form']['control'];
@@ -12,6 +14,7 @@ export type EntryFormControl = ReturnType<typeof useEntryDraft>['form']['control
 /** The entry form, whose values are stored as a draft after every change. */
 export function useEntryDraft(initialDraft: EntryDraft, knownTags: DraftTag[]) {
   const account = useAccount();
+  useRetainedRecord(getDraftOwnerId(initialDraft));
   const schema = createEntryFormSchema(initialDraft.baseline, knownTags);
   const form = useValidatedForm(schema, getEntryFormValues(initialDraft));
   const [writer] = useState(() => createDraftWriter(account, initialDraft));

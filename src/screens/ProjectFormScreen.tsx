@@ -15,6 +15,7 @@ import { useAccount } from '../hooks/useAccount';
 import { useAccountSnapshot } from '../hooks/useAccountQuery';
 import { useConfirmedDeletion } from '../hooks/useConfirmedDeletion';
 import { useFormSubmission } from '../hooks/useFormSubmission';
+import { useRetainedRecord } from '../hooks/useRetainedRecord';
 import { useUnsavedChangesGuard } from '../hooks/useUnsavedChangesGuard';
 import { useValidatedForm } from '../hooks/useValidatedForm';
 import {
@@ -45,6 +46,7 @@ function ProjectForm({ project }: { project?: Project }) {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const account = useAccount();
+  useRetainedRecord(project?.id);
   const initialValues = pick(project ?? DEFAULT_PROJECT_VALUES, projectFormSchema.keyof().options);
   const form = useValidatedForm(projectFormSchema, initialValues);
   const { field: archived } = useController({ control: form.control, name: 'archived' });

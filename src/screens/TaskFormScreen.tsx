@@ -12,6 +12,7 @@ import { useAccountSnapshot } from '../hooks/useAccountQuery';
 import { useConfirmedDeletion } from '../hooks/useConfirmedDeletion';
 import { useFormSubmission } from '../hooks/useFormSubmission';
 import { useLongSessionPrompt } from '../hooks/useTimerActions';
+import { useRetainedRecord } from '../hooks/useRetainedRecord';
 import { useUnsavedChangesGuard } from '../hooks/useUnsavedChangesGuard';
 import { useValidatedForm } from '../hooks/useValidatedForm';
 import {
@@ -42,6 +43,7 @@ function TaskForm({ projectId, task }: { projectId: string; task?: Task }) {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const account = useAccount();
+  useRetainedRecord(task?.id ?? projectId);
   const initialValues = pick(task ?? DEFAULT_TASK_VALUES, taskFormSchema.keyof().options);
   const form = useValidatedForm(taskFormSchema, initialValues);
   const { disableGuard } = useUnsavedChangesGuard(form.formState.isDirty);

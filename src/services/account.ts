@@ -19,7 +19,16 @@ export async function openAccount(services: AccountServices, user: User): Promis
     const database = await openLocalDatabase(connection, { userId: user.id, clock, files, random });
     const userRow = { ...user, createdAt: Date.parse(user.createdAt) };
     await database.write((tx) => tx.db.insert(users).values(userRow).onConflictDoNothing());
-    return { userId: user.id, database, clock, files, images, random, recentPhotoIds: new Set() };
+    return {
+      userId: user.id,
+      database,
+      clock,
+      files,
+      images,
+      random,
+      recentPhotoIds: new Set(),
+      openForms: new Set(),
+    };
   } catch (error) {
     await connection.close();
     throw error;

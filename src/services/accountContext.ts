@@ -7,4 +7,6 @@ export interface AccountContext extends Pick<AppServices, 'clock' | 'files' | 'i
   database: LocalDatabase;
   /** Photos written since the account was opened. Their files may exist before any row names them. */
   recentPhotoIds: Set<string>;
+  /** One item for each open form. Sync keeps its record, so that saving can rescue it from a deletion. */
+  openForms: Set<{ recordId: string }>;
 }

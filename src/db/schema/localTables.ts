@@ -41,7 +41,7 @@ export const tombstones = sqliteTable('tombstones', {
   table: text().$type<TableName>().notNull(),
 });
 
-/** Records deleted elsewhere whose rows stay here, because a draft or a refused change needs them. */
+/** Records deleted elsewhere whose rows stay here, because a form, a draft or a refused change needs them. */
 export const retainedRecords = sqliteTable('retainedRecords', {
   id: text()
     .primaryKey()

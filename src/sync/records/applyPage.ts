@@ -49,19 +49,23 @@ async function storeRecords(tx: Transaction, page: PullResponse): Promise<void> 
  * Stores a pulled page together with its cursor. Only the server merges, so a page that predates a local
  * write is not stored. The result is then false, and the caller pushes before it pulls again.
  */
-export async function applyPage(tx: Transaction, page: PullResponse): Promise<boolean> {
+export async function applyPage(
+  tx: Transaction,
+  page: PullResponse,
+  openRecordIds: string[],
+): Promise<boolean> {
   const pendingIds = await findPendingRecordIds(tx.db);
   if ((await findPendingDeletion(tx.db)) || (await affectsPendingRecords(tx.db, page, pendingIds)))
     return false;
 
   const hasRecords = Object.keys(page.records).length > 0;
-  await applyTombstones(tx, page.tombstones);
+  await applyTombstones(tx, page.tombstones, openRecordIds);
   if (hasRecords) await storeRecords(tx, page);
   await writeCursor(tx, page.cursor);
   if (page.hasMore) return true;
 
   // The rules need a complete copy, which only the last page gives.
-  if (pendingIds.length === 0) await releaseRetainedRecords(tx);
+  if (pendingIds.length === 0) await releaseRetainedRecords(tx, openRecordIds);
   if (hasRecords || page.tombstones.length > 0) await enforceRules(tx);
   await tx.db.update(users).set({ lastSyncedAt: tx.now });
   return true;

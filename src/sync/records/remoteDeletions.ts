@@ -19,10 +19,11 @@ export async function findIdsWithAncestors(db: Db, recordIds: string[]): Promise
   return new Set(flattenRows(await findWithAncestors(db, recordIds)).map(({ row }) => row.id));
 }
 
-/** Returns the ids of the records that a draft or a refused change would need for a rescue. */
-async function findRetainedIds(db: Db): Promise<Set<string>> {
+/** Returns the ids of the records that an open form, a draft or a refused change would need for a rescue. */
+async function findRetainedIds(db: Db, openRecordIds: string[]): Promise<Set<string>> {
   const drafts = await db.select({ ownerId: entryDrafts.ownerId }).from(entryDrafts);
   return findIdsWithAncestors(db, [
+    ...openRecordIds,
     ...drafts.map((draft) => draft.ownerId),
     ...(await findRefusedRecordIds(db)),
   ]);
@@ -37,9 +38,13 @@ export async function removeLocalCopies(tx: Transaction, rows: RowsByTable): Pro
   tx.runAfterCommit(() => deletePhotoFiles(tx, photoIds));
 }
 
-export async function applyTombstones(tx: Transaction, pulledTombstones: Tombstone[]): Promise<void> {
+export async function applyTombstones(
+  tx: Transaction,
+  pulledTombstones: Tombstone[],
+  openRecordIds: string[],
+): Promise<void> {
   if (pulledTombstones.length === 0) return;
-  const retainedIds = await findRetainedIds(tx.db);
+  const retainedIds = await findRetainedIds(tx.db, openRecordIds);
   const [retained, removable] = partition(pulledTombstones, (tombstone) => retainedIds.has(tombstone.id));
   await storeTombstones(tx, pulledTombstones);
   await upsertRows(tx.db, retainedRecords, retained);
@@ -52,8 +57,9 @@ export async function applyTombstones(tx: Transaction, pulledTombstones: Tombsto
 }
 
 /** Removes the retained records that nothing needs any more. The outbox must have no pending change. */
-export async function releaseRetainedRecords(tx: Transaction): Promise<void> {
+export async function releaseRetainedRecords(tx: Transaction, openRecordIds: string[]): Promise<void> {
   const ids = (await tx.db.delete(retainedRecords).returning()).map((record) => record.id);
   if (ids.length === 0) return;
-  await applyTombstones(tx, await tx.db.select().from(tombstones).where(isInList(tombstones.id, ids)));
+  const retainedTombstones = await tx.db.select().from(tombstones).where(isInList(tombstones.id, ids));
+  await applyTombstones(tx, retainedTombstones, openRecordIds);
 }

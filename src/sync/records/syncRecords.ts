@@ -5,6 +5,7 @@ import type { Db } from '../../db/database';
 import { outbox } from '../../db/schema/localTables';
 import { hasErrorCode } from '../../services/api/errors';
 import { findPendingDeletion, getPendingDeletion } from '../../services/deletion/undoableDeletion';
+import { listOpenRecordIds } from '../../services/openForms';
 import type { SyncContext } from '../syncContext';
 import { applyPage } from './applyPage';
 import { pushBatch } from './push';
@@ -28,7 +29,10 @@ async function pullPages({ account, storage, authorize }: SyncContext, onProgres
     // The next page downloads while this one is stored. If it is never awaited, its error is irrelevant.
     const nextPage = page.hasMore ? fetchPage(page.cursor) : null;
     nextPage?.catch(noop);
-    const isApplied = await account.database.write((tx) => applyPage(tx, page), 'sync');
+    const isApplied = await account.database.write(
+      (tx) => applyPage(tx, page, listOpenRecordIds(account)),
+      'sync',
+    );
     if (!isApplied || !nextPage) return isApplied;
 
     const { position, commitVersion } = parseCursor(page.cursor);

@@ -1,5 +1,6 @@
 import type { TableName } from '../../../protocol/records/tables';
 import { getRow } from '../../../src/db/readRecords';
+import { retainRecord } from '../../../src/services/openForms';
 import type { Device } from '../device/device';
 import { runJobs } from '../device/jobs';
 import { readCopy, readRows } from '../device/readCopy';
@@ -25,6 +26,11 @@ export function createActionContext(device: Device) {
   const listRows = (table: TableName) => shownRows.filter((row) => row.table === table);
   const createWord = () => `w${ledger.createUniqueNumber()}`;
 
+  /** Call it between opening a form and saving it. */
+  async function syncSometimes(): Promise<void> {
+    if (random.drawBoolean(0.25)) await runJobs(device, ['records']);
+  }
+
   return {
     device,
     account,
@@ -32,6 +38,7 @@ export function createActionContext(device: Device) {
     ledger,
     listRows,
     createWord,
+    syncSometimes,
 
     async pickRow<Table extends TableName>(table: Table) {
       const rows = listRows(table);
@@ -45,9 +52,11 @@ export function createActionContext(device: Device) {
       return [...keptWords, createWord()].join(' ');
     },
 
-    /** Call it between opening a form and saving it. */
-    async syncSometimes(): Promise<void> {
-      if (random.drawBoolean(0.25)) await runJobs(device, ['records']);
+    /** Runs `submitForm` for a form that retains its record, as the editing screens do. */
+    async runForm<Result>(recordId: string, submitForm: () => Promise<Result>): Promise<Result> {
+      const releaseRecord = retainRecord(account, recordId);
+      await syncSometimes();
+      return submitForm().finally(releaseRecord);
     },
 
     recordCreation(row: Row): void {

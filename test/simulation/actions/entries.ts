@@ -38,7 +38,7 @@ async function editDraft(context: ActionContext, target: DraftTarget): Promise<E
     photos: await editPhotos(context, openedDraft.photos),
     tags: await editTags(context, openedDraft.tags),
   };
-  await storeDraft(account, draft);
+  await context.runForm(target.entryId ?? target.taskId, () => storeDraft(account, draft));
   ledger.recordReplacement(listDraftFacts(openedDraft), listDraftFacts(draft));
   device.logEvent(
     `  stored a draft for ${target.entryId ?? target.taskId}: ${listDraftFacts(draft).join(', ')}`,
@@ -83,7 +83,6 @@ export async function addEntry(context: ActionContext) {
 async function editEntry(context: ActionContext) {
   const entry = await context.pickRow('entries');
   const draft = await editDraft(context, { taskId: entry.taskId, entryId: entry.id });
-  await context.syncSometimes();
   await saveDraft(context, draft);
 }
 

@@ -11,8 +11,7 @@ async function editProject({ account, random, ...context }: ActionContext) {
   const values = random.drawBoolean()
     ? { name: context.createWord() }
     : { description: context.editText(project.description) };
-  await context.syncSometimes();
-  await updateProject(account, project, values);
+  await context.runForm(project.id, () => updateProject(account, project, values));
   context.recordEdit(project, values);
 }
 

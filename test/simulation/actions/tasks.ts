@@ -24,8 +24,7 @@ async function editTask(context: ActionContext) {
     progress: random.drawInteger(0, 100),
   };
   const values = pickBy(candidateValues, () => random.drawBoolean(0.4));
-  await context.syncSometimes();
-  await recordTimerChanges(context, () => updateTask(account, task, values));
+  await context.runForm(task.id, () => recordTimerChanges(context, () => updateTask(account, task, values)));
   context.recordEdit(task, values);
 }
 
