@@ -74,5 +74,7 @@ export function applyWrite(workingSet: WorkingSet, change: ValidChange): ChangeR
   if (current && change.operation !== 'rescue' && change.generation <= current.generation) {
     return hasUnseenWork(change.table, change.stamps, current.stamps) ? NEEDS_RESCUE : APPLIED;
   }
-  return change.operation === 'patch' ? NEEDS_RESCUE : createRecord(workingSet, change);
+  if (change.operation !== 'patch') return createRecord(workingSet, change);
+  // The device will send the missing record whole anyway. Only work may override a deletion until then.
+  return hasUnseenWork(change.table, change.stamps, {}) ? NEEDS_RESCUE : APPLIED;
 }

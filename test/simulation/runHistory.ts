@@ -63,9 +63,13 @@ async function simulateWorld(world: World): Promise<string[]> {
   return findViolations(world);
 }
 
-async function rejectAfterTimeout(): Promise<never> {
-  await setTimeout(DEADLOCK_TIMEOUT_MS, undefined, { ref: false });
-  throw new Error(`The history did not end within ${DEADLOCK_TIMEOUT_MS} ms`);
+async function detectDeadlock(trace: string[]): Promise<never> {
+  let eventCount: number;
+  do {
+    eventCount = trace.length;
+    await setTimeout(DEADLOCK_TIMEOUT_MS, undefined, { ref: false });
+  } while (trace.length > eventCount);
+  throw new Error(`The history made no progress for ${DEADLOCK_TIMEOUT_MS} ms`);
 }
 
 function abbreviateUuids(line: string): string {
@@ -78,7 +82,7 @@ export async function runHistory(testServer: TestServer, seed: number): Promise<
   const restoreFetch = interceptFetch(world);
   const violations: string[] = [];
   try {
-    violations.push(...(await Promise.race([simulateWorld(world), rejectAfterTimeout()])));
+    violations.push(...(await Promise.race([simulateWorld(world), detectDeadlock(world.trace)])));
   } catch (error) {
     world.unexpectedErrors.push(error);
   } finally {

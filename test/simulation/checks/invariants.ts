@@ -92,8 +92,9 @@ function findInvalidCompletions({ rows }: HealedState): string[] {
     .map(describeRow);
 }
 
-function findReusableStepNumbers({ rows }: HealedState): string[] {
+function findReusableStepNumbers({ world, rows }: HealedState): string[] {
   return filterRows(rows, 'entries')
+    .filter((entry) => !world.ledger.uncountedEntryIds.has(entry.id))
     .filter((entry) =>
       rows.some((task) => task.id === entry.taskId && task.lastStepNumber < entry.stepNumber),
     )

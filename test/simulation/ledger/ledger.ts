@@ -48,6 +48,8 @@ export class Ledger {
   readonly edits: Edit[] = [];
   /** The records whose deletion no copy held after a restore. */
   readonly destroyedDeletionIds = new Set<string>();
+  /** The entries whose task no copy held with their step number counted, after a restore. */
+  readonly uncountedEntryIds = new Set<string>();
   readonly dismissedRescueIds = new Set<string>();
   /** From a record's id to its parents' ids. */
   readonly parents = new Graph();
@@ -128,8 +130,14 @@ export class Ledger {
   /** Excuses what none of `copies`, which are the server and all devices after a restore, holds. */
   recordRestore(copies: Copy[]): void {
     this.hasRestore = true;
+    const survivingRows = copies.flatMap(({ rows, unsentRows }) => [...rows, ...unsentRows]);
+    for (const { id, taskId, stepNumber } of this.createdRows.filter((row) => row.table === 'entries')) {
+      const isCounted = survivingRows.some((row) => row.id === taskId && row.lastStepNumber >= stepNumber);
+      if (!isCounted) this.uncountedEntryIds.add(id);
+    }
+
     // A file is no copy of a photo once no device can learn of it.
-    const recordIds = copies.flatMap(({ rows, unsentRows }) => [...rows, ...unsentRows]).map((row) => row.id);
+    const recordIds = survivingRows.map((row) => row.id);
     const survivingFacts = new Set(
       copies.flatMap((copy) => listCopyFacts({ ...copy, photoIds: intersection(copy.photoIds, recordIds) })),
     );

@@ -1,0 +1,33 @@
+import { pushBatch } from '../../src/sync/records/push';
+import { enqueueFullResend } from '../../src/sync/records/resend';
+import { addTask, editTask, readRows } from '../support/sampleRecords';
+import { deletePermanently, setUpSyncFixture, syncDevices, type TestDevice } from './syncFixture';
+
+const fixture = setUpSyncFixture();
+let phone: TestDevice, tablet: TestDevice, taskId: string;
+
+describe('a changed priority of a task that a restored server lacks', () => {
+  beforeEach(async () => {
+    [phone, tablet] = await Promise.all([fixture.addDevice(), fixture.addDevice()]);
+    taskId = await addTask(phone);
+    await syncDevices(phone, tablet);
+    await fixture.server.database.query('truncate sync_heads, sync_commits, sync_records, applied_changes');
+    await editTask(phone, taskId, { priority: 'high' });
+  });
+
+  test('reaches the other devices', async () => {
+    await syncDevices(phone, tablet);
+
+    expect(await readRows(tablet, 'tasks')).toMatchObject([{ priority: 'high' }]);
+  });
+
+  test('does not undo a deletion that arrives during the resend', async () => {
+    await phone.database.write(enqueueFullResend);
+    await pushBatch(phone.syncContext);
+    await deletePermanently(tablet, 'tasks', taskId);
+
+    await syncDevices(tablet, phone);
+
+    expect(await readRows(phone, 'tasks')).toEqual([]);
+  });
+});
