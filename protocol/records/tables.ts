@@ -84,6 +84,11 @@ export const TABLES = {
     storageLocation: defineField('text', createTextSchema(LIMITS.storageLocationLength), {
       defaultValue: '',
     }),
+    refittedAt: defineField('integer', timestampSchema.nullable()),
+    /** Why reassembly passes over the entry. `refittedAt` takes precedence. */
+    skipReason: defineField('text', z.enum(['leftOver', 'nothingToRefit']).nullable()),
+    /** Replaces `createdAt` as the sort key of reassembly once the entry has been moved. */
+    reassemblyRank: defineField('integer', z.int().nullable()),
   },
   attachments: {
     entryId: defineParent('entries'),
@@ -131,6 +136,12 @@ export const TABLES = {
     labelId: defineParent('preprintedLabels'),
     /** Not a parent: the claim outlives a deleted entry, so its label is never blank again. */
     entryId: defineField('text', recordIdSchema, { merge: 'fixed' }),
+    createdAt,
+  },
+  /** A bag that was scanned during reassembly. `bagId` is the id in its label's QR code. */
+  bagScans: {
+    entryId: defineParent('entries', 'cascade'),
+    bagId: defineField('text', recordIdSchema, { merge: 'fixed' }),
     createdAt,
   },
   /** A version of a text field that lost to a concurrent edit. */

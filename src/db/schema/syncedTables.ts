@@ -107,6 +107,10 @@ export const labelClaims = sqliteTable('labelClaims', createSyncedColumns('label
   index('labelClaimsByEntry').on(table.entryId),
 ]);
 
+export const bagScans = sqliteTable('bagScans', createSyncedColumns('bagScans'), (table) => [
+  index('bagScansByEntry').on(table.entryId),
+]);
+
 export const textConflicts = sqliteTable('textConflicts', createSyncedColumns('textConflicts'));
 
 export const rescues = sqliteTable('rescues', createSyncedColumns('rescues'));

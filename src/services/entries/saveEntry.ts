@@ -15,6 +15,7 @@ import { saveParts } from '../parts/saveParts';
 import { storageLocationSchema } from '../parts/storageLocations';
 import { enqueueUploads } from '../photos/enqueuePhotos';
 import { getPhotoPath } from '../photos/photoFiles';
+import { INITIAL_REASSEMBLY_FIELDS } from '../reassembly/initialFields';
 import { findDraftTagId, findOrCreateTagId } from '../tags/draftTags';
 import { getLinkId, insertLinks } from '../tags/tagLinks';
 import { markTaskUpdated } from '../tasks/tasks';
@@ -45,6 +46,7 @@ async function insertEntry(tx: Transaction, { taskId, note, storageLocation }: E
   const shortCode = await createShortCode(tx);
   await insertRecords(tx, 'entries', [
     {
+      ...INITIAL_REASSEMBLY_FIELDS,
       id,
       taskId,
       note,

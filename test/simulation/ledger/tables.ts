@@ -27,6 +27,7 @@ export const LEDGER_TABLES: Record<TableName, LedgerTable> = {
   meterReadings: { parents: ['projectId'], settings: ['value'] },
   preprintedLabels: { settings: ['shortCode'] },
   labelClaims: { parents: ['labelId'] },
+  bagScans: { parents: ['entryId'] },
   textConflicts: { parents: ['recordId'], texts: ['text'] },
   rescues: { parents: ['recordId'] },
 };
