@@ -61,6 +61,10 @@ export default function createConfig(): ExpoConfig {
       },
     },
     plugins: [
+      [
+        'expo-audio',
+        { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+      ],
       ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
       ['expo-image-picker', { microphonePermission: false }],
       ['expo-secure-store', { faceIDPermission: false }],

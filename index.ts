@@ -5,6 +5,7 @@ import { App } from './App';
 import { getApiUrl } from './src/config/apiUrl';
 import { createHttpAuthApi } from './src/services/api/httpAuthApi';
 import { createHttpStorageApi } from './src/services/api/httpStorageApi';
+import { beeper } from './src/services/device/beeper';
 import { startCrashReporter } from './src/services/device/crashReporter';
 import { DateTimePicker } from './src/services/device/DateTimePicker';
 import { filePicker } from './src/services/device/filePicker';
@@ -39,6 +40,7 @@ const services: AppServices = {
   images: imageResizer,
   photoPicker,
   printer,
+  beeper,
   sharer: fileSharer,
   network: networkMonitor,
   crashReporter,

@@ -1,3 +1,4 @@
+import { beeper } from '../src/services/device/beeper';
 import { imageResizer } from '../src/services/device/imageResizer';
 import { networkMonitor } from '../src/services/device/networkMonitor';
 import { preferenceStore } from '../src/services/device/preferenceStore';
@@ -25,6 +26,7 @@ export const browserServices: Omit<AppServices, 'auth' | 'storage'> = {
   random: randomSource,
   images: imageResizer,
   network: networkMonitor,
+  beeper,
 
   files: indexedDbFileStore,
   temporaryFiles: blobTemporaryFileStore,

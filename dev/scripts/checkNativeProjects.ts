@@ -26,6 +26,7 @@ function checkPermissionTexts(): void {
 function checkIosProject(directory: string, hasFirebase: boolean): void {
   const infoPlist = readFileSync(path.join(directory, 'Benchtag/Info.plist'), 'utf8');
   assert.match(infoPlist, /<key>CFBundleURLSchemes<\/key>\s*<array>\s*<string>fixlog<\/string>/);
+  assert.doesNotMatch(infoPlist, /<string>audio<\/string>/, 'Info.plist enables background audio');
 
   const usageDescriptions = [...infoPlist.matchAll(USAGE_DESCRIPTION_PATTERN)]
     .map(([, key, text]) => [key, text])
@@ -48,7 +49,7 @@ async function checkAndroidProject(directory: string, hasFirebase: boolean): Pro
   }));
   // The removal also overrides library manifests, which Gradle merges into this one.
   assert.deepEqual(
-    permissions.filter(({ name }) => /RECORD_AUDIO|MICROPHONE|LOCATION/.test(name)),
+    permissions.filter(({ name }) => /RECORD_AUDIO|MICROPHONE|MEDIA_PLAYBACK|LOCATION/.test(name)),
     [{ name: 'android.permission.RECORD_AUDIO', isRemoved: true }],
   );
   assert.equal(permissions.find(({ name }) => name === 'android.permission.CAMERA')?.isRemoved, false);

@@ -4,6 +4,7 @@ import type { EntryWithParents } from '../services/entries/entryQueries';
 import type { LabelCode } from '../services/labels/labelCodes';
 import type { RootNavigation } from '../types/navigation';
 import { useLabelLookup } from './useLabelLookup';
+import type { ScanOutcome } from './useScanHandler';
 
 /** Opens a code's entry. If several entries share the code, `matches` holds them for the user to choose. */
 export function useOpenLabel() {
@@ -18,13 +19,12 @@ export function useOpenLabel() {
     if (navigation.isFocused()) navigation.navigate('EntryDetail', { entryId });
   }
 
-  /** Resolves to whether the code was recognised. */
-  async function openLabel(code: LabelCode, onPullStart?: () => void): Promise<boolean> {
+  async function openLabel(code: LabelCode, onPullStart?: () => void): Promise<ScanOutcome> {
     const [firstMatch, ...otherMatches] = await lookUpLabel(code, onPullStart);
-    if (!firstMatch) return false;
+    if (!firstMatch) return { status: 'unknown' };
     if (otherMatches.length === 0) openEntry(firstMatch.entry.id);
     else setMatches([firstMatch, ...otherMatches]);
-    return true;
+    return { status: 'found' };
   }
 
   return { openLabel, openEntry, matches, clearMatches };

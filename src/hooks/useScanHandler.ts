@@ -1,69 +1,74 @@
 import { useIsFocused } from '@react-navigation/native';
-import { debounce, noop } from 'es-toolkit';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { debounce } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { parseScannedCode, type LabelCode } from '../services/labels/labelCodes';
 import { createScanFilter } from '../services/labels/scanFilter';
 import { useErrorToast } from './useErrorHandlers';
+import { useScanFeedback } from './useScanFeedback';
 import { useServices } from './useServices';
 
 /** How long an outcome stays on screen after its code has left the view. */
 const OUTCOME_DISPLAY_MS = 4000;
 
-type ScanOutcome = 'found' | 'unknown' | 'foreign';
-export type ScanStatus = 'ready' | 'pulling' | ScanOutcome;
+export type ScanStatus = 'ready' | 'pulling' | 'found' | 'unknown' | 'ignored';
+
+export interface ScanOutcome<Status = 'found' | 'unknown' | 'ignored'> {
+  status: Status;
+  /** Replaces the default message of `status`. */
+  message?: string;
+}
+
+/** Acts on one of this app's codes. It calls `onPullStart` before it waits for the server. */
+export type CodeHandler = (code: LabelCode, onPullStart?: () => void) => Promise<ScanOutcome>;
 
 interface ScanHandlerOptions {
   /** Ignores the camera, for example while a sheet covers it. */
   isPaused: boolean;
-  /** Acts on one of this app's codes, and resolves to whether it was recognised. */
-  onCode: (code: LabelCode, onPullStart: () => void) => Promise<boolean>;
+  onCode: CodeHandler;
 }
 
 /** Turns the camera's stream of decoded texts into one `onCode` call per label, one at a time. */
 export function useScanHandler({ isPaused, onCode }: ScanHandlerOptions) {
   const { clock } = useServices();
   const showError = useErrorToast();
+  const playFeedback = useScanFeedback();
   const isActive = useIsFocused() && !isPaused;
-  const [status, setStatus] = useState<ScanStatus>('ready');
+  const [state, setState] = useState<ScanOutcome<ScanStatus>>({ status: 'ready' });
   const [filter] = useState(() => createScanFilter(clock));
-  const [resetStatusLater] = useState(() => debounce(() => setStatus('ready'), OUTCOME_DISPLAY_MS));
+  const [resetStateLater] = useState(() => debounce(() => setState({ status: 'ready' }), OUTCOME_DISPLAY_MS));
   const lastScanRef = useRef<{ text: string; outcome: ScanOutcome } | null>(null);
   const isBusyRef = useRef(false);
 
   useEffect(() => {
     if (isActive) filter.restartTimeouts();
   }, [isActive, filter]);
-  useEffect(() => resetStatusLater.cancel, [resetStatusLater]);
+  useEffect(() => resetStateLater.cancel, [resetStateLater]);
 
-  function showOutcome(outcome: ScanOutcome): void {
-    setStatus(outcome);
-    resetStatusLater();
+  function showOutcome(outcome: ScanOutcome<ScanStatus>): void {
+    setState(outcome);
+    resetStateLater();
   }
 
-  async function resolveOutcome(text: string): Promise<ScanOutcome> {
-    const code = parseScannedCode(text);
-    if (!code) return 'foreign';
-    return (await onCode(code, () => setStatus('pulling'))) ? 'found' : 'unknown';
-  }
-
-  async function processScan(text: string): Promise<void> {
+  /** Handles `text` whether or not it is already in view. */
+  const processScan = useLatestCallback(async (text: string): Promise<void> => {
     isBusyRef.current = true;
-    resetStatusLater.cancel();
+    resetStateLater.cancel();
     try {
-      const outcome = await resolveOutcome(text);
+      const code = parseScannedCode(text);
+      const onPullStart = () => setState({ status: 'pulling' });
+      const outcome: ScanOutcome = code ? await onCode(code, onPullStart) : { status: 'ignored' };
       lastScanRef.current = { text, outcome };
       showOutcome(outcome);
-      playHaptic(outcome);
+      if (code) playFeedback(outcome.status === 'found' ? 'success' : 'warning');
     } catch (error) {
-      setStatus('ready');
+      setState({ status: 'ready' });
       showError(error);
     } finally {
       filter.restartTimeouts();
       isBusyRef.current = false;
     }
-  }
+  });
 
   const handleScan = useLatestCallback((text: string) => {
     if (!isActive || isBusyRef.current) return;
@@ -76,12 +81,12 @@ export function useScanHandler({ isPaused, onCode }: ScanHandlerOptions) {
     if (lastScanRef.current && !isBusyRef.current) void processScan(lastScanRef.current.text);
   }
 
-  return { status, handleScan, repeatScan, handleCameraReady: filter.restartTimeouts };
-}
-
-function playHaptic(outcome: ScanOutcome): void {
-  if (outcome === 'foreign') return;
-  const { Success, Warning } = NotificationFeedbackType;
-  // Some tablets have no vibration motor.
-  notificationAsync(outcome === 'found' ? Success : Warning).catch(noop);
+  return {
+    state,
+    showOutcome,
+    handleScan,
+    processScan,
+    repeatScan,
+    handleCameraReady: filter.restartTimeouts,
+  };
 }

@@ -4,6 +4,7 @@ import { Screen } from '../components/Screen';
 import { AboutSection } from '../components/settings/AboutSection';
 import { AccountActions } from '../components/settings/AccountActions';
 import { AccountSection } from '../components/settings/AccountSection';
+import { ScannerSection } from '../components/settings/ScannerSection';
 import { SyncSection } from '../components/settings/SyncSection';
 import { TagsSection } from '../components/settings/TagsSection';
 import { ThemeSection } from '../components/settings/ThemeSection';
@@ -18,6 +19,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <AccountSection />
       <SyncSection onOpenIssues={() => navigation.navigate('SyncIssues')} />
       <TagsSection onOpenTags={() => navigation.navigate('TagManager')} />
+      <ScannerSection />
       <ThemeSection />
       <AboutSection />
       <View style={styles.accountActions}>

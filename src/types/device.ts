@@ -54,6 +54,13 @@ export interface FileSharer {
   shareFile(file: { uri: string; fileName: string; mimeType: string }): Promise<void>;
 }
 
+export type BeepKind = 'success' | 'warning';
+
+export interface Beeper {
+  /** Mixes with other apps' audio, and makes no sound in silent mode. */
+  playBeep(kind: BeepKind): Promise<void>;
+}
+
 export interface NetworkMonitor {
   isOnline(): Promise<boolean>;
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;

@@ -1,5 +1,6 @@
 import type { AuthApi, StorageApi } from './api';
 import type {
+  Beeper,
   Clock,
   CrashReporter,
   DateTimePickerComponent,
@@ -28,6 +29,7 @@ export interface AppServices {
   images: ImageResizer;
   photoPicker: PhotoPicker;
   printer: Printer;
+  beeper: Beeper;
   sharer: FileSharer;
   network: NetworkMonitor;
   crashReporter: CrashReporter;

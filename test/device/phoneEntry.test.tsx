@@ -6,6 +6,7 @@ import { keychain } from './support/expoSecureStoreMock';
 
 jest.mock('expo-sqlite', () => jest.requireActual('./support/expoSqliteMock'));
 jest.mock('expo-secure-store', () => jest.requireActual('./support/expoSecureStoreMock'));
+jest.mock('expo-audio', () => ({}));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { apiUrl: 'https://benchtag.example' } } }));
 jest.mock('expo-network', () => ({

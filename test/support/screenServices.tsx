@@ -25,6 +25,7 @@ export function createScreenServices(directory: string, clock?: Clock) {
       pickPhotos: jest.fn().mockResolvedValue({ status: 'cancelled' }),
       takePendingPhotoUris: jest.fn().mockResolvedValue([]),
     },
+    beeper: { playBeep: jest.fn().mockResolvedValue(undefined) },
     printer: { printHtml: jest.fn().mockResolvedValue('submitted') },
     filePicker: { pickFile: jest.fn().mockResolvedValue(null) },
     sharer: { shareFile: jest.fn().mockResolvedValue(undefined) },

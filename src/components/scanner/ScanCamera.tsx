@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { CameraView, type BarcodeSettings, type CameraViewProps } from 'expo-camera';
+import { CameraView, type BarcodeBounds, type BarcodeSettings, type CameraViewProps } from 'expo-camera';
 import { StyleSheet } from 'react-native';
 
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr'] };
 
 interface ScanCameraProps extends CameraViewProps {
-  /** Called for every frame that holds a QR code. Pass `handleScan` of `useScanHandler`. */
-  onScan: (text: string) => void;
+  /** Called for every video frame that holds a QR code. */
+  onScan: (text: string, bounds?: BarcodeBounds) => void;
 }
 
 /** Mounted only while its screen is in focus, which frees the camera for photos and saves the battery. */
@@ -17,7 +17,7 @@ export function ScanCamera({ onScan, ...cameraProps }: ScanCameraProps) {
     <CameraView
       facing="back"
       barcodeScannerSettings={BARCODE_SETTINGS}
-      onBarcodeScanned={({ data }) => onScan(data)}
+      onBarcodeScanned={({ data, bounds }) => onScan(data, bounds)}
       style={StyleSheet.absoluteFill}
       {...cameraProps}
     />

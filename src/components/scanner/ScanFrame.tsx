@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   cancelAnimation,
@@ -14,13 +14,19 @@ const MAX_FRAME_SIZE = 280;
 const STROKE_WIDTH = 3;
 const SWEEP_PERIOD_MS = 3200;
 
+interface ScanFrameProps {
+  ref: Ref<View>;
+  tone: Tone;
+  isScanning: boolean;
+}
+
 /** The square to aim with. The line moves while `isScanning`. */
-export function ScanFrame({ tone, isScanning }: { tone: Tone; isScanning: boolean }) {
+export function ScanFrame({ ref, tone, isScanning }: ScanFrameProps) {
   const color = usePalette()[tone].fill;
   const { width, height } = useWindowDimensions();
   const size = Math.min(width * 0.62, height * 0.32, MAX_FRAME_SIZE);
   return (
-    <View aria-hidden style={[styles.frame, { width: size, height: size, borderColor: color }]}>
+    <View ref={ref} aria-hidden style={[styles.frame, { width: size, height: size, borderColor: color }]}>
       {isScanning && <SweepLine color={color} amplitude={size / 2 - spacing.xl} />}
     </View>
   );

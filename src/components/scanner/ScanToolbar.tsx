@@ -6,7 +6,7 @@ import { radii, sizes, spacing, useStyles, type Palette } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Row } from '../Row';
-import { Touchable } from '../Touchable';
+import { Touchable, type TouchableProps } from '../Touchable';
 
 /** The frosted bar of `ScanTool`s. It goes in the screen's footer. */
 export function ScanToolbar({ children }: PropsWithChildren) {
@@ -20,7 +20,7 @@ export function ScanToolbar({ children }: PropsWithChildren) {
   );
 }
 
-interface ScanToolProps {
+interface ScanToolProps extends Pick<TouchableProps, 'aria-label' | 'disabled'> {
   icon: IconName;
   label: string;
   /** Makes the tool a switch. */
@@ -28,7 +28,7 @@ interface ScanToolProps {
   onPress: () => void;
 }
 
-export function ScanTool({ icon, label, isOn, onPress }: ScanToolProps) {
+export function ScanTool({ icon, label, isOn, onPress, ...touchableProps }: ScanToolProps) {
   const styles = useStyles(createStyles);
   const color = isOn ? 'accent' : 'default';
   return (
@@ -37,9 +37,18 @@ export function ScanTool({ icon, label, isOn, onPress }: ScanToolProps) {
       aria-checked={isOn}
       onPress={() => onPress()}
       style={styles.tool}
+      {...touchableProps}
     >
       <Icon name={icon} size={24} color={color} />
-      <AppText variant="label" color={color} align="center" maxFontSizeMultiplier={1.3}>
+      <AppText
+        variant="label"
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={1.3}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.8}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -57,6 +66,6 @@ function createStyles(palette: Palette) {
       borderColor: transparentize(palette.text, 0.8),
     },
     tools: { padding: spacing.xs, backgroundColor: transparentize(palette.page, 0.35) },
-    tool: { width: 104, flexShrink: 1, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
+    tool: { width: 80, flexShrink: 1, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
   });
 }

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
+import type { CodeHandler } from '../../hooks/useScanHandler';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
-import { parseTypedCode, type LabelCode } from '../../services/labels/labelCodes';
+import { parseTypedCode } from '../../services/labels/labelCodes';
 import { Button } from '../Button';
 import { FormTextField } from '../FormTextField';
 import { Notice } from '../Notice';
@@ -17,16 +18,17 @@ const formSchema = z.object({
 
 interface ShortCodeFormProps {
   autoFocus?: boolean;
-  /** Resolves to whether the code was recognised. */
-  onCode: (code: LabelCode) => Promise<boolean>;
+  submitLabel?: string;
+  onCode: CodeHandler;
 }
 
-export function ShortCodeForm({ autoFocus, onCode }: ShortCodeFormProps) {
+export function ShortCodeForm({ autoFocus, submitLabel, onCode }: ShortCodeFormProps) {
   const { t } = useTranslation();
   const form = useValidatedForm(formSchema, { code: '' });
   const { submitForm, isSubmitting, errorMessage } = useFormSubmission(form, async ({ code }) => {
-    if (await onCode(code)) form.reset();
-    else form.setError('code', { message: 'scanner.messages.unknown' });
+    const { status, message = `scanner.messages.${status}` } = await onCode(code);
+    if (status === 'found') form.reset();
+    else form.setError('code', { message });
   });
 
   return (
@@ -47,7 +49,7 @@ export function ShortCodeForm({ autoFocus, onCode }: ShortCodeFormProps) {
       {!!errorMessage && <Notice tone="danger" message={errorMessage} />}
       <Button
         variant="accent"
-        label={t('scanner.shortCode.submit')}
+        label={submitLabel ?? t('scanner.shortCode.submit')}
         isLoading={isSubmitting}
         onPress={submitForm}
       />

@@ -21,6 +21,15 @@ export async function pickPhotosForDraft(
   return photoPicker.pickPhotos(source, maxCount);
 }
 
+/** Clears the recorded target, so that an interrupted pick is not added to an earlier draft. */
+export async function pickPhotoWithoutDraft({
+  photoPicker,
+  preferences,
+}: PickerServices): Promise<PhotoPickResult> {
+  await preferences.removeItem(PICK_TARGET_KEY);
+  return photoPicker.pickPhotos('library', 1);
+}
+
 /** Returns the photos of the user's last picker, with their draft, if the app never received them. */
 export async function takeInterruptedPick(
   { photoPicker, preferences }: PickerServices,

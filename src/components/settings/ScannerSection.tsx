@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { useScanSettings } from '../../hooks/useScanSettings';
+import { ListGroup } from '../ListGroup';
+import { SectionTitle } from '../SectionTitle';
+import { SwitchRow } from '../SwitchRow';
+
+export function ScannerSection() {
+  const { t } = useTranslation();
+  const { settings, updateSettings } = useScanSettings();
+  return (
+    <>
+      <SectionTitle title={t('scanner.settings.title')} />
+      <ListGroup>
+        <SwitchRow
+          icon="volume-medium-outline"
+          label={t('scanner.settings.beep')}
+          value={settings.isBeepEnabled}
+          onChange={(isBeepEnabled) => updateSettings({ isBeepEnabled })}
+        />
+        <SwitchRow
+          icon="pulse-outline"
+          label={t('scanner.settings.haptic')}
+          value={settings.isHapticEnabled}
+          onChange={(isHapticEnabled) => updateSettings({ isHapticEnabled })}
+        />
+      </ListGroup>
+    </>
+  );
+}
