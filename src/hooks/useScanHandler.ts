@@ -17,6 +17,8 @@ export interface ScanOutcome<Status = 'found' | 'unknown' | 'ignored'> {
   status: Status;
   /** Replaces the default message of `status`. */
   message?: string;
+  /** Plays the warning feedback although the label was found. */
+  isWarning?: boolean;
 }
 
 /** Acts on one of this app's codes. It calls `onPullStart` before it waits for the server. */
@@ -60,7 +62,7 @@ export function useScanHandler({ isPaused, onCode }: ScanHandlerOptions) {
       const outcome: ScanOutcome = code ? await onCode(code, onPullStart) : { status: 'ignored' };
       lastScanRef.current = { text, outcome };
       showOutcome(outcome);
-      if (code) playFeedback(outcome.status === 'found' ? 'success' : 'warning');
+      if (code) playFeedback(outcome.status === 'found' && !outcome.isWarning ? 'success' : 'warning');
     } catch (error) {
       setState({ status: 'ready' });
       showError(error);

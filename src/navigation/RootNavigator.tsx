@@ -12,6 +12,9 @@ import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
 import { ProjectDetailScreen } from '../screens/ProjectDetailScreen';
 import { ProjectFormScreen } from '../screens/ProjectFormScreen';
 import { ProjectsScreen } from '../screens/ProjectsScreen';
+import { ReassemblyOrderScreen } from '../screens/ReassemblyOrderScreen';
+import { ReassemblyScannerScreen } from '../screens/ReassemblyScannerScreen';
+import { ReassemblyScreen } from '../screens/ReassemblyScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
 import { ScannerScreen } from '../screens/ScannerScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -60,6 +63,9 @@ export function RootNavigator({ hasAccount }: { hasAccount: boolean }) {
             <Stack.Screen name="Label" component={LabelScreen} />
             <Stack.Screen name="LabelSelection" component={LabelSelectionScreen} />
             <Stack.Screen name="Scanner" component={ScannerScreen} />
+            <Stack.Screen name="Reassembly" component={ReassemblyScreen} />
+            <Stack.Screen name="ReassemblyOrder" component={ReassemblyOrderScreen} />
+            <Stack.Screen name="ReassemblyScanner" component={ReassemblyScannerScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="SyncIssues" component={SyncIssuesScreen} />
             <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />

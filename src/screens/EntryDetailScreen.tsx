@@ -9,6 +9,7 @@ import { ShortCodeChip } from '../components/entries/ShortCodeChip';
 import { IconButton } from '../components/IconButton';
 import { Notice } from '../components/Notice';
 import { PartList } from '../components/parts/PartList';
+import { RefitStatus } from '../components/reassembly/RefitStatus';
 import { RecordLoader } from '../components/RecordLoader';
 import { Row } from '../components/Row';
 import { Screen } from '../components/Screen';
@@ -83,6 +84,7 @@ function LoadedEntry({ navigation, entry, task, project, previousEntry, nextEntr
         </AppText>
         <ShortCodeChip shortCode={entry.shortCode} />
       </Row>
+      <RefitStatus entryId={entry.id} />
       {draft.data && (
         <Notice
           tone="primary"

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
+import { ButtonRow } from '../components/ButtonRow';
 import { ExpandableText } from '../components/ExpandableText';
 import { IconButton } from '../components/IconButton';
 import { RecordLoader } from '../components/RecordLoader';
@@ -13,6 +14,7 @@ import { TaskMenu } from '../components/tasks/TaskMenu';
 import { TimeCard } from '../components/time/TimeCard';
 import { TimelineList } from '../components/timeline/TimelineList';
 import { useAccountQuery } from '../hooks/useAccountQuery';
+import { hasSteps } from '../services/reassembly/reassemblyQueries';
 import { findTaskDetail } from '../services/tasks/tasks';
 import type { ScreenProps } from '../types/navigation';
 
@@ -20,6 +22,9 @@ export function TaskDetailScreen({ navigation, route }: ScreenProps<'TaskDetail'
   const { taskId } = route.params;
   const { t } = useTranslation();
   const query = useAccountQuery(['taskDetail', taskId], (account) => findTaskDetail(account, taskId));
+  const { data: canReassemble } = useAccountQuery(['hasSteps', taskId], (account) =>
+    hasSteps(account, taskId),
+  );
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const openEntryEditor = () => navigation.navigate('EntryEditor', { taskId });
 
@@ -43,7 +48,19 @@ export function TaskDetailScreen({ navigation, route }: ScreenProps<'TaskDetail'
               />
             </>
           }
-          footer={<Button icon="camera" label={t('tasks.addEntry')} onPress={openEntryEditor} />}
+          footer={
+            <ButtonRow>
+              {canReassemble && (
+                <Button
+                  variant="secondary"
+                  icon="swap-vertical"
+                  label={t('reassembly.action')}
+                  onPress={() => navigation.navigate('Reassembly', { taskId })}
+                />
+              )}
+              <Button icon="camera" label={t('tasks.addEntry')} onPress={openEntryEditor} />
+            </ButtonRow>
+          }
           renderList={(listProps) => (
             <TimelineList
               {...listProps}

@@ -1,5 +1,7 @@
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
+export type ReassemblyScope = { projectId: string } | { taskId: string };
+
 export type RootStackParamList = {
   SignIn: undefined;
   ResetPassword: { email: string };
@@ -15,6 +17,9 @@ export type RootStackParamList = {
   Label: { entryId: string } | { entryIds: string[] };
   LabelSelection: { projectId: string } | { taskId: string };
   Scanner: undefined;
+  Reassembly: ReassemblyScope;
+  ReassemblyOrder: ReassemblyScope;
+  ReassemblyScanner: ReassemblyScope;
   Settings: undefined;
   TagManager: undefined;
   SyncIssues: undefined;

@@ -29,6 +29,11 @@ export function ProjectMenu({ project, ...sheetProps }: ProjectMenuProps) {
       onPress: () => navigation.navigate('ProjectForm', { projectId: project.id }),
     },
     {
+      icon: 'swap-vertical',
+      label: t('reassembly.action'),
+      onPress: () => navigation.navigate('Reassembly', { projectId: project.id }),
+    },
+    {
       icon: project.archived ? 'arrow-undo-outline' : 'archive-outline',
       label: t(project.archived ? 'projects.actions.unarchive' : 'projects.actions.archive'),
       onPress: () => setArchived(!project.archived),

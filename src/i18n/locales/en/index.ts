@@ -7,6 +7,7 @@ import labels from './labels.json';
 import parts from './parts.json';
 import photos from './photos.json';
 import projects from './projects.json';
+import reassembly from './reassembly.json';
 import scanner from './scanner.json';
 import settings from './settings.json';
 import sync from './sync.json';
@@ -25,6 +26,7 @@ export const en = {
   parts,
   photos,
   projects,
+  reassembly,
   scanner,
   settings,
   sync,

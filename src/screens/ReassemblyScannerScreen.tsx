@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeStep } from '../components/reassembly/describeStep';
+import { OutOfOrderSheet } from '../components/reassembly/OutOfOrderSheet';
+import { MatchesSheet } from '../components/scanner/MatchesSheet';
+import { ScannerView } from '../components/scanner/ScannerView';
+import { useBagRefitting } from '../hooks/useBagRefitting';
+import { useKeepAwakeWhileFocused } from '../hooks/useKeepAwakeWhileFocused';
+import { useReassembly } from '../hooks/useReassembly';
+import type { ScreenProps } from '../types/navigation';
+
+export function ReassemblyScannerScreen({ navigation, route }: ScreenProps<'ReassemblyScanner'>) {
+  const { t } = useTranslation();
+  const [isBatchMode, setIsBatchMode] = useState(false);
+  const nextStep = useReassembly(route.params).query.data?.next?.step;
+  const { handleCode, isAsking, matchesProps, warningProps } = useBagRefitting(route.params, () => {
+    // The user may have left during a pull.
+    if (!isBatchMode && navigation.isFocused()) navigation.goBack();
+  });
+  useKeepAwakeWhileFocused();
+
+  return (
+    <ScannerView
+      isContinuous
+      isPaused={isAsking}
+      prompt={nextStep && t('reassembly.scan.prompt', { step: describeStep(t, nextStep) })}
+      submitLabel={t('reassembly.scan.submit')}
+      batchSwitch={{ value: isBatchMode, onChange: setIsBatchMode }}
+      onCode={handleCode}
+      onClose={navigation.goBack}
+    >
+      <MatchesSheet {...matchesProps} />
+      {warningProps && <OutOfOrderSheet {...warningProps} />}
+    </ScannerView>
+  );
+}

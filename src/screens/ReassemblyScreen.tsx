@@ -1,0 +1,135 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { Button } from '../components/Button';
+import { ButtonRow } from '../components/ButtonRow';
+import { IconButton } from '../components/IconButton';
+import { ReassemblyProgress } from '../components/reassembly/ReassemblyProgress';
+import { ReassemblyResult } from '../components/reassembly/ReassemblyResult';
+import { StepCard } from '../components/reassembly/StepCard';
+import { StepMenu } from '../components/reassembly/StepMenu';
+import { StepRow } from '../components/reassembly/StepRow';
+import { RecordLoader } from '../components/RecordLoader';
+import { Row } from '../components/Row';
+import { Screen } from '../components/Screen';
+import { SectionTitle } from '../components/SectionTitle';
+import { useItemSheet } from '../hooks/useItemSheet';
+import { useKeepAwakeWhileFocused } from '../hooks/useKeepAwakeWhileFocused';
+import { useReassembly } from '../hooks/useReassembly';
+import { useStepStatus } from '../hooks/useStepStatus';
+import type { Reassembly } from '../services/reassembly/reassemblyQueries';
+import type { ReassemblyStep, StepStatus } from '../services/reassembly/steps';
+import { spacing } from '../theme';
+import type { ScreenProps } from '../types/navigation';
+
+const FOLLOWING_STEP_COUNT = 2;
+
+export function ReassemblyScreen(screenProps: ScreenProps<'Reassembly'>) {
+  const loaderProps = useReassembly(screenProps.route.params);
+  useKeepAwakeWhileFocused();
+  return (
+    <RecordLoader {...loaderProps}>
+      {(reassembly) => <LoadedReassembly {...screenProps} {...reassembly} />}
+    </RecordLoader>
+  );
+}
+
+function LoadedReassembly({ navigation, route, steps, next }: ScreenProps<'Reassembly'> & Reassembly) {
+  const { t } = useTranslation();
+  const { changeStatus, isChanging } = useStepStatus();
+  const menu = useItemSheet<ReassemblyStep>();
+  const listedSteps = next
+    ? steps.filter(({ status }) => status === 'pending').slice(1, 1 + FOLLOWING_STEP_COUNT)
+    : steps.filter(({ status }) => status === 'leftOver');
+  const canScan = next !== null || listedSteps.length > 0;
+
+  function getStatusButtonProps(status: StepStatus) {
+    return { disabled: isChanging, onPress: () => next && changeStatus(next.step, status) };
+  }
+
+  return (
+    <Screen
+      title={t('reassembly.title')}
+      onBack={navigation.goBack}
+      headerRight={
+        steps.length > 0 && (
+          <IconButton
+            icon="list"
+            label={t('reassembly.allSteps')}
+            onPress={() => navigation.navigate('ReassemblyOrder', route.params)}
+          />
+        )
+      }
+      footer={
+        <ButtonRow>
+          {next ? (
+            <Button
+              variant="secondary"
+              icon="checkmark"
+              label={t('reassembly.statuses.refitted')}
+              {...getStatusButtonProps('refitted')}
+            />
+          ) : (
+            <Button
+              variant={canScan ? 'secondary' : 'primary'}
+              label={t('common.done')}
+              disabled={isChanging}
+              onPress={navigation.goBack}
+            />
+          )}
+          {canScan && (
+            <Button
+              variant="accent"
+              icon="scan"
+              label={t('reassembly.scanBag')}
+              onPress={() => navigation.navigate('ReassemblyScanner', route.params)}
+            />
+          )}
+        </ButtonRow>
+      }
+      renderList={(listProps) => (
+        <FlatList
+          // Each step starts scrolled to the top, on its first photo.
+          key={next?.step.id}
+          {...listProps}
+          data={listedSteps}
+          keyExtractor={(step) => step.id}
+          renderItem={({ item }) => (
+            <StepRow step={item} showsBags={!next} onPress={() => menu.openSheet(item)} />
+          )}
+        />
+      )}
+    >
+      <ReassemblyProgress steps={steps} />
+      {next ? (
+        <>
+          <SectionTitle title={t('reassembly.next')} />
+          <StepCard {...next} />
+          <Row wrap justify="space-between" style={styles.skipActions}>
+            <Button
+              variant="link"
+              icon="remove-circle-outline"
+              label={t('reassembly.statuses.nothingToRefit')}
+              {...getStatusButtonProps('nothingToRefit')}
+            />
+            <Button
+              variant="link"
+              icon="play-skip-forward-outline"
+              label={t('reassembly.skip')}
+              {...getStatusButtonProps('leftOver')}
+            />
+          </Row>
+        </>
+      ) : (
+        <ReassemblyResult stepCount={steps.length} leftOverCount={listedSteps.length} />
+      )}
+      {listedSteps.length > 0 && (
+        <SectionTitle title={t(next ? 'reassembly.then' : 'reassembly.statuses.leftOver')} />
+      )}
+      {menu.item && <StepMenu step={menu.item} {...menu.sheetProps} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  skipActions: { rowGap: 0, marginVertical: -spacing.sm, paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,54 @@
+import { orderBy, sortBy } from 'es-toolkit';
+import type { Entry } from '../../db/rows';
+
+export type OrderedFields = Pick<
+  Entry,
+  'id' | 'taskId' | 'stepNumber' | 'stepSuffix' | 'createdAt' | 'reassemblyRank'
+>;
+
+/** An entry with a higher `rank` is refitted earlier. */
+export type Ranked<Row> = Row & { rank: number };
+
+/**
+ * Sorts entries in reverse order of logging, apart from those that the user moved. A rank depends only on
+ * the entry's own task, so a task has the same order alone as within its project.
+ */
+export function sortForReassembly<Row extends OrderedFields>(rows: Row[]): Ranked<Row>[] {
+  const lastTimeByTask = new Map<string, number>();
+  const rankedRows = sortBy(rows, ['stepNumber', 'stepSuffix', 'id']).map((row) => {
+    // A wrong clock can date a step before its predecessor. The step number is authoritative.
+    const loggedAt = Math.max(row.createdAt, (lastTimeByTask.get(row.taskId) ?? -1) + 1);
+    lastTimeByTask.set(row.taskId, loggedAt);
+    return { ...row, rank: row.reassemblyRank ?? loggedAt };
+  });
+  return orderBy(rankedRows, ['rank', 'id'], ['desc', 'asc']);
+}
+
+/**
+ * Returns the rows that need a new rank for `movedId` to take the index of `targetId`, with that rank.
+ * That is usually the moved row alone, so moves made on different devices combine.
+ */
+export function planMove<Row extends Ranked<{ id: string }>>(
+  sortedRows: Row[],
+  movedId: string,
+  targetId: string,
+): Row[] {
+  const movedRow = sortedRows.find((row) => row.id === movedId);
+  const targetIndex = sortedRows.findIndex((row) => row.id === targetId);
+  const targetRow = sortedRows[targetIndex];
+  if (!movedRow || !targetRow || movedRow === targetRow) return [];
+
+  const otherRows = sortedRows.filter((row) => row !== movedRow);
+  const upperRank = otherRows[targetIndex - 1]?.rank ?? targetRow.rank + 2;
+  const lowerRank = otherRows[targetIndex]?.rank ?? targetRow.rank - 2;
+  let rank = Math.min(Math.floor((upperRank + lowerRank) / 2), upperRank - 1);
+  const changedRows = [{ ...movedRow, rank }];
+
+  // Without a free integer between the neighbours, the following rows shift down.
+  for (const row of otherRows.slice(targetIndex)) {
+    if (row.rank < rank) break;
+    rank -= 1;
+    changedRows.push({ ...row, rank });
+  }
+  return changedRows;
+}

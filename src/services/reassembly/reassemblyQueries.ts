@@ -1,0 +1,53 @@
+import { eq, type SQL } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { findRows } from '../../db/readRecords';
+import { entries, tasks } from '../../db/schema/syncedTables';
+import type { ReassemblyScope } from '../../types/navigation';
+import type { AccountContext } from '../accountContext';
+import { loadPhotosAndTags, type TimelineEntry } from '../entries/entryQueries';
+import { selectStep, selectSteps, type ReassemblyStep } from './steps';
+
+export interface Reassembly {
+  projectId: string;
+  /** The task's title or the project's name. */
+  name: string;
+  steps: ReassemblyStep[];
+  /** The first pending step, with its whole entry. */
+  next: { step: ReassemblyStep; entry: TimelineEntry } | null;
+}
+
+export function isInScope(scope: ReassemblyScope): SQL {
+  return 'taskId' in scope ? eq(tasks.id, scope.taskId) : eq(tasks.projectId, scope.projectId);
+}
+
+async function findOwner(db: Db, scope: ReassemblyScope) {
+  if ('taskId' in scope) {
+    const [task] = await findRows(db, 'tasks', [scope.taskId]);
+    return task && { projectId: task.projectId, name: task.title };
+  }
+  const [project] = await findRows(db, 'projects', [scope.projectId]);
+  return project && { projectId: project.id, name: project.name };
+}
+
+/** Resolves to `null` if the task or project is deleted. */
+export function findReassembly(
+  { database }: AccountContext,
+  scope: ReassemblyScope,
+): Promise<Reassembly | null> {
+  return database.read(async (db) => {
+    const owner = await findOwner(db, scope);
+    if (!owner) return null;
+    const steps = await selectSteps(db, isInScope(scope));
+    const step = steps.find(({ status }) => status === 'pending');
+    const [entry] = step ? await loadPhotosAndTags(db, await findRows(db, 'entries', [step.id])) : [];
+    return { ...owner, steps, next: step && entry ? { step, entry } : null };
+  });
+}
+
+export function findStep({ database }: AccountContext, entryId: string): Promise<ReassemblyStep | null> {
+  return database.read((db) => selectStep(db, entryId));
+}
+
+export function hasSteps({ database }: AccountContext, taskId: string): Promise<boolean> {
+  return database.read(async (db) => (await db.$count(entries, eq(entries.taskId, taskId))) > 0);
+}

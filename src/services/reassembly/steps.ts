@@ -1,0 +1,113 @@
+import { eq, sql, type SQL } from 'drizzle-orm';
+import { groupBy, unionBy } from 'es-toolkit';
+import { isInList } from '../../db/bulkSql';
+import type { Db } from '../../db/database';
+import type { Entry } from '../../db/rows';
+import { bagScans, entries, parts, tasks } from '../../db/schema/syncedTables';
+import { getOwnBag, loadBags, type Bag } from '../labels/bags';
+import { sortForReassembly, type OrderedFields, type Ranked } from './order';
+
+/** More than a row can show. Whole notes would make a large project slow to load. */
+const NOTE_EXCERPT_LENGTH = 200;
+
+export type StepStatus = 'pending' | 'refitted' | NonNullable<Entry['skipReason']>;
+
+export interface StepBag extends Bag {
+  scannedAt: number | null;
+}
+
+interface StepRow
+  extends
+    Ranked<OrderedFields>,
+    Pick<Entry, 'shortCode' | 'printedAt' | 'storageLocation' | 'refittedAt' | 'skipReason'> {
+  taskTitle: string;
+  noteExcerpt: string;
+}
+
+export interface ReassemblyStep extends StepRow {
+  status: StepStatus;
+  bags: StepBag[];
+  partNames: string[];
+}
+
+/** In reassembly order. `condition` may refer to `entries` and `tasks`. */
+export async function selectStepRows(db: Db, condition: SQL): Promise<StepRow[]> {
+  const rows = await db
+    .select({
+      id: entries.id,
+      taskId: entries.taskId,
+      stepNumber: entries.stepNumber,
+      stepSuffix: entries.stepSuffix,
+      createdAt: entries.createdAt,
+      reassemblyRank: entries.reassemblyRank,
+      shortCode: entries.shortCode,
+      printedAt: entries.printedAt,
+      storageLocation: entries.storageLocation,
+      refittedAt: entries.refittedAt,
+      skipReason: entries.skipReason,
+      taskTitle: tasks.title,
+      noteExcerpt: sql<string>`substr(${entries.note}, 1, ${NOTE_EXCERPT_LENGTH})`,
+    })
+    .from(entries)
+    .innerJoin(tasks, eq(tasks.id, entries.taskId))
+    .where(condition);
+  return sortForReassembly(rows);
+}
+
+/** Returns when the last bag was scanned, or `null` if there is none or one is missing. */
+function getLastScanTime(bags: StepBag[]): number | null {
+  const scanTimes = bags.flatMap((bag) => bag.scannedAt ?? []);
+  return bags.length > 0 && scanTimes.length === bags.length ? Math.max(...scanTimes) : null;
+}
+
+function joinScans(row: StepRow & { bags: Bag[] }, scans: { bagId: string; createdAt: number }[]): StepBag[] {
+  const scanTimeByBag = new Map(scans.map((scan) => [scan.bagId, scan.createdAt]));
+  // A scan proves that the entry's own label exists, even if it was shared as an image or copied by hand.
+  const scannedOwnBags = scanTimeByBag.has(row.id) ? [getOwnBag(row)] : [];
+  const bags = unionBy(scannedOwnBags, row.bags, (bag) => bag.id);
+  return bags.map((bag) => ({ ...bag, scannedAt: scanTimeByBag.get(bag.id) ?? null }));
+}
+
+/** As `selectStepRows`, with each step's progress and part names. */
+export async function selectSteps(db: Db, condition: SQL): Promise<ReassemblyStep[]> {
+  const rows = await loadBags(db, await selectStepRows(db, condition));
+  const entryIds = rows.map((row) => row.id);
+  const scanRows = await db
+    .select({ entryId: bagScans.entryId, bagId: bagScans.bagId, createdAt: bagScans.createdAt })
+    .from(bagScans)
+    .where(isInList(bagScans.entryId, entryIds));
+  const partRows = await db
+    .select({ entryId: parts.entryId, name: parts.name })
+    .from(parts)
+    .where(isInList(parts.entryId, entryIds))
+    .orderBy(parts.order, parts.id);
+
+  const scansByEntry = groupBy(scanRows, (scan) => scan.entryId);
+  const partsByEntry = groupBy(partRows, (part) => part.entryId);
+  return rows.map((row) => {
+    const bags = joinScans(row, scansByEntry[row.id] ?? []);
+    // If two devices each scanned some of the bags, neither has set `refittedAt`.
+    const refittedAt = row.refittedAt ?? getLastScanTime(bags);
+    return {
+      ...row,
+      bags,
+      refittedAt,
+      status: refittedAt === null ? (row.skipReason ?? 'pending') : 'refitted',
+      partNames: partsByEntry[row.id]?.map((part) => part.name) ?? [],
+    };
+  });
+}
+
+export async function selectStep(db: Db, entryId: string): Promise<ReassemblyStep | null> {
+  const [step] = await selectSteps(db, eq(entries.id, entryId));
+  return step ?? null;
+}
+
+export function isFinished({ status }: ReassemblyStep): boolean {
+  return status === 'refitted' || status === 'nothingToRefit';
+}
+
+/** Whether starting over would change the step. */
+export function hasProgress({ status, bags }: ReassemblyStep): boolean {
+  return status === 'refitted' || status === 'leftOver' || bags.some((bag) => bag.scannedAt !== null);
+}
