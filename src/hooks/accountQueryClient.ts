@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
-import { throttle } from 'es-toolkit';
+import { Mutex } from 'async-mutex';
+import { noop, throttle } from 'es-toolkit';
 import type { LocalDatabase } from '../db/database';
 import type { Unsubscribe } from '../types/device';
 
@@ -23,7 +24,12 @@ export function refetchAfterWrites(queryClient: QueryClient, database: LocalData
     await queryClient.invalidateQueries({ predicate: (query) => !query.meta?.isSnapshot });
   }
 
-  const refetchThrottled = throttle(refetchQueries, SYNC_REFETCH_INTERVAL_MS);
+  const syncRefetchMutex = new Mutex();
+  const refetchThrottled = throttle(async () => {
+    // Waits for the running refetch, so a slow query is not starved, and replaces a waiting one.
+    syncRefetchMutex.cancel();
+    await syncRefetchMutex.runExclusive(refetchQueries).catch(noop);
+  }, SYNC_REFETCH_INTERVAL_MS);
   const unsubscribe = database.subscribe((origin) =>
     origin === 'user' ? refetchQueries() : refetchThrottled(),
   );
