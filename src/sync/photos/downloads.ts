@@ -15,8 +15,8 @@ async function downloadIfMissing({ account, storage, authorize }: SyncContext, i
 
   const localUri = getPhotoPath(account.userId, id, 'full');
   account.recentPhotoIds.add(id);
+  await authorize((accessToken) => storage.downloadAttachment(accessToken, id, localUri));
   try {
-    await authorize((accessToken) => storage.downloadAttachment(accessToken, id, localUri));
     await createThumbnail(account, id);
     await account.database.write(async (tx) => {
       // Throws if the attachment was deleted during the download.
