@@ -62,14 +62,12 @@ function getFontWidthRatio(font: LabelFont): number {
   return font === 'bold' ? BOLD_WIDTH_RATIO : 1;
 }
 
-/** Each paragraph gets one line. Spare lines go to the last paragraph first, which is the note. */
-function allocateLines(neededCounts: number[], availableCount: number): number[] {
-  const counts = neededCounts.map((neededCount) => Math.min(neededCount, 1));
-  for (let index = counts.length - 1; index >= 0; index--) {
-    const otherCount = sum(counts) - (counts[index] ?? 0);
-    counts[index] = Math.min(neededCounts[index] ?? 0, Math.max(availableCount - otherCount, 0));
-  }
-  return counts;
+/** The names get a line each, then the note what it needs, and the names share the remaining lines. */
+function allocateLines([project = 0, task = 0, note = 0]: number[], availableCount: number): number[] {
+  const noteCount = Math.min(note, availableCount - Math.min(project, 1) - Math.min(task, 1));
+  const nameCount = availableCount - noteCount;
+  const taskCount = Math.min(task, Math.max(Math.ceil(nameCount / 2), nameCount - project));
+  return [nameCount - taskCount, taskCount, noteCount];
 }
 
 /** Shrinks the font until every paragraph fits in `area`, and truncates at the smallest size. */

@@ -64,7 +64,11 @@ function countFittingGraphemes(graphemes: Grapheme[], maxWidth: number): number 
 function findLineBreak(graphemes: Grapheme[], fittingCount: number, maxWidth: number): number {
   const space = measureGrapheme(' ');
   const previousSpaceIndex = graphemes.lastIndexOf(space, fittingCount);
-  if (fittingCount === graphemes.length || previousSpaceIndex === -1) return fittingCount;
+  if (fittingCount === graphemes.length) return fittingCount;
+  if (previousSpaceIndex === -1) {
+    const isEllipsisOrphaned = fittingCount > 1 && graphemes[fittingCount]?.text === ELLIPSIS;
+    return isEllipsisOrphaned ? fittingCount - 1 : fittingCount;
+  }
   const nextSpaceIndex = graphemes.indexOf(space, fittingCount);
   const word = graphemes.slice(previousSpaceIndex + 1, nextSpaceIndex === -1 ? undefined : nextSpaceIndex);
   return getTextWidth(word) > maxWidth ? fittingCount : previousSpaceIndex;
