@@ -9,6 +9,7 @@ const ICON_COLORS = {
   secondary: 'default',
   primary: 'onFill',
   accent: 'onFill',
+  danger: 'onFill',
   plain: 'muted',
 } as const satisfies Record<string, ForegroundColor>;
 
@@ -61,6 +62,7 @@ function createStyles(palette: Palette) {
     secondary: { backgroundColor: palette.card, borderWidth: sizes.border, borderColor: palette.border },
     primary: { backgroundColor: palette.primary.fill },
     accent: { backgroundColor: palette.accent.fill },
+    danger: { backgroundColor: palette.danger.fill },
     badge: {
       position: 'absolute',
       top: -spacing.xs,

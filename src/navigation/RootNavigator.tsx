@@ -8,9 +8,11 @@ import { LabelScreen } from '../screens/LabelScreen';
 import { LabelSelectionScreen } from '../screens/LabelSelectionScreen';
 import { EntryDetailScreen } from '../screens/EntryDetailScreen';
 import { EntryEditorScreen } from '../screens/EntryEditorScreen';
+import { PhotoMarkupScreen } from '../screens/PhotoMarkupScreen';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
 import { ProjectDetailScreen } from '../screens/ProjectDetailScreen';
 import { ProjectFormScreen } from '../screens/ProjectFormScreen';
+import { ProjectPartsScreen } from '../screens/ProjectPartsScreen';
 import { ProjectsScreen } from '../screens/ProjectsScreen';
 import { ReassemblyOrderScreen } from '../screens/ReassemblyOrderScreen';
 import { ReassemblyScannerScreen } from '../screens/ReassemblyScannerScreen';
@@ -29,7 +31,7 @@ import type { RootStackParamList } from '../types/navigation';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-// The iOS back swipe would compete with swiping between photos.
+// The iOS back swipe would compete with swiping between photos and dragging on them.
 const PHOTO_VIEWER_OPTIONS = { animation: 'fade', gestureEnabled: false } as const;
 
 /** The first screen of each group is its initial route. */
@@ -71,6 +73,8 @@ export function RootNavigator({ hasAccount }: { hasAccount: boolean }) {
             <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
             <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />
             <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={PHOTO_VIEWER_OPTIONS} />
+            <Stack.Screen name="PhotoMarkup" component={PhotoMarkupScreen} options={PHOTO_VIEWER_OPTIONS} />
+            <Stack.Screen name="ProjectParts" component={ProjectPartsScreen} />
             <Stack.Screen name="TagManager" component={TagManagerScreen} />
             <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           </Stack.Group>

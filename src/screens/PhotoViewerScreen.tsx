@@ -21,6 +21,9 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
           <PhotoViewer
             photos={entry.photos}
             initialPhotoId={route.params.attachmentId}
+            onMarkUp={(attachmentId) =>
+              navigation.navigate('PhotoMarkup', { entryId: entry.id, attachmentId })
+            }
             onClose={navigation.goBack}
           />
         )}

@@ -14,6 +14,8 @@ export type RootStackParamList = {
   EntryEditor: { taskId: string; entryId?: string; recoveredPhotoUris?: string[] };
   EntryDetail: { entryId: string };
   PhotoViewer: { entryId: string; attachmentId: string };
+  PhotoMarkup: { entryId: string; attachmentId: string };
+  ProjectParts: { projectId: string };
   Label: { entryId: string } | { entryIds: string[] };
   LabelSelection: { projectId: string } | { taskId: string };
   Scanner: undefined;

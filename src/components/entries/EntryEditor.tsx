@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../protocol/limits';
 import { useEntryDetail } from '../../hooks/useEntryDetail';
@@ -6,7 +7,9 @@ import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { FormTextField } from '../FormTextField';
 import { IconLabel } from '../IconLabel';
+import { DraftPhotoMarkup } from '../marks/DraftPhotoMarkup';
 import { Notice } from '../Notice';
+import { PartsSection } from '../parts/PartsSection';
 import { PhotoField } from '../photos/PhotoField';
 import { Screen } from '../Screen';
 import { TagField } from '../tags/TagField';
@@ -27,6 +30,18 @@ export function EntryEditor({ onClose, ...options }: EntryEditorProps) {
   const { control, storeResult, activeAction, saveError, submitEntry } = editor;
   const { entryId } = options.initialDraft;
   const savedPhotos = useEntryDetail(entryId).data?.entry.photos ?? [];
+  const [markupPhotoId, setMarkupPhotoId] = useState<string | null>(null);
+
+  if (markupPhotoId) {
+    return (
+      <DraftPhotoMarkup
+        control={control}
+        photoId={markupPhotoId}
+        savedPhotos={savedPhotos}
+        onClose={() => setMarkupPhotoId(null)}
+      />
+    );
+  }
 
   return (
     <Screen
@@ -63,7 +78,12 @@ export function EntryEditor({ onClose, ...options }: EntryEditorProps) {
         </>
       }
     >
-      <PhotoField control={control} photoImport={editor.photoImport} savedPhotos={savedPhotos} />
+      <PhotoField
+        control={control}
+        photoImport={editor.photoImport}
+        savedPhotos={savedPhotos}
+        onMarkUp={setMarkupPhotoId}
+      />
       <FormTextField
         control={control}
         name="note"
@@ -74,6 +94,7 @@ export function EntryEditor({ onClose, ...options }: EntryEditorProps) {
         scrollEnabled={false}
       />
       <TagField control={control} knownTags={editor.knownTags} />
+      <PartsSection control={control} />
       <LeaveDraftSheet editor={editor} />
     </Screen>
   );

@@ -15,22 +15,28 @@ export function EntryPhotos({ entry: { id: entryId, photos } }: { entry: Timelin
   const retry = useAccountMutation(retryFailedPhotos);
   if (photos.length === 0) return null;
   return (
-    <>
-      <PhotoGallery
-        photos={photos}
-        onOpenPhoto={(attachmentId) => navigation.navigate('PhotoViewer', { entryId, attachmentId })}
-      />
-      <Row wrap justify="space-between">
-        <UploadSummary photos={photos} />
-        {photos.some((photo) => photo.uploadState === 'failed') && (
+    <PhotoGallery
+      photos={photos}
+      onOpenPhoto={(attachmentId) => navigation.navigate('PhotoViewer', { entryId, attachmentId })}
+      renderFooter={({ id: attachmentId }) => (
+        <Row wrap justify="space-between">
+          <UploadSummary photos={photos} />
+          {photos.some((photo) => photo.uploadState === 'failed') && (
+            <Button
+              variant="link"
+              icon="refresh"
+              label={t('photos.retryUpload')}
+              onPress={() => retry.mutate()}
+            />
+          )}
           <Button
             variant="link"
-            icon="refresh"
-            label={t('photos.retryUpload')}
-            onPress={() => retry.mutate()}
+            icon="locate-outline"
+            label={t('markup.open')}
+            onPress={() => navigation.navigate('PhotoMarkup', { entryId, attachmentId })}
           />
-        )}
-      </Row>
-    </>
+        </Row>
+      )}
+    />
   );
 }

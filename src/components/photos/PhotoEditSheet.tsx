@@ -13,10 +13,18 @@ interface PhotoEditSheetProps {
   selectedId: string | null;
   resolvePhoto: (photo: DraftPhoto) => MarkedPhoto;
   onChange: (photos: DraftPhoto[]) => void;
+  onMarkUp: (photoId: string) => void;
   onClose: () => void;
 }
 
-export function PhotoEditSheet({ photos, selectedId, resolvePhoto, onChange, onClose }: PhotoEditSheetProps) {
+export function PhotoEditSheet({
+  photos,
+  selectedId,
+  resolvePhoto,
+  onChange,
+  onMarkUp,
+  onClose,
+}: PhotoEditSheetProps) {
   const { t } = useTranslation();
   const index = photos.findIndex(({ id }) => id === selectedId);
   const photo = photos[index];
@@ -38,6 +46,12 @@ export function PhotoEditSheet({ photos, selectedId, resolvePhoto, onChange, onC
       onClose={onClose}
       footer={
         <>
+          <Button
+            variant="accent"
+            icon="locate-outline"
+            label={t('markup.open')}
+            onPress={() => photo && onMarkUp(photo.id)}
+          />
           {photos.length > 1 && (
             <ButtonRow>
               <Button

@@ -29,9 +29,10 @@ interface PhotoFieldProps {
   photoImport: PhotoImport;
   /** The edited entry's attachments, which tell whether each file is on this device. */
   savedPhotos: Attachment[];
+  onMarkUp: (photoId: string) => void;
 }
 
-export function PhotoField({ control, photoImport, savedPhotos }: PhotoFieldProps) {
+export function PhotoField({ control, photoImport, savedPhotos, onMarkUp }: PhotoFieldProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const styles = useStyles(createStyles);
@@ -99,6 +100,7 @@ export function PhotoField({ control, photoImport, savedPhotos }: PhotoFieldProp
         selectedId={selectedId}
         resolvePhoto={resolvePhoto}
         onChange={onChange}
+        onMarkUp={onMarkUp}
         onClose={() => setSelectedId(null)}
       />
     </>

@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit';
-import { useRef, useState } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { EntryPhoto } from '../../services/entries/entryQueries';
@@ -17,14 +17,16 @@ const MAX_ASPECT_RATIO = 16 / 9;
 interface PhotoGalleryProps {
   photos: EntryPhoto[];
   onOpenPhoto: (attachmentId: string) => void;
+  renderFooter: (selectedPhoto: EntryPhoto) => ReactNode;
 }
 
-export function PhotoGallery({ photos, onOpenPhoto }: PhotoGalleryProps) {
+export function PhotoGallery({ photos, onOpenPhoto, renderFooter }: PhotoGalleryProps) {
   const { t } = useTranslation();
   const pagerRef = useRef<FlatList<EntryPhoto>>(null);
   const [width, setWidth] = useState(0);
   const [pageIndex, setPageIndex] = useState(0);
   const selectedIndex = clamp(pageIndex, 0, photos.length - 1);
+  const selectedPhoto = photos[selectedIndex];
   const tallestRatio = Math.min(...photos.map(getAspectRatio));
   const aspectRatio = clamp(tallestRatio, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
 
@@ -74,6 +76,7 @@ export function PhotoGallery({ photos, onOpenPhoto }: PhotoGalleryProps) {
           </PhotoGrid>
         </View>
       )}
+      {selectedPhoto && renderFooter(selectedPhoto)}
     </View>
   );
 }

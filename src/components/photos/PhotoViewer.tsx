@@ -16,10 +16,11 @@ import { ZoomablePhotoPager } from './ZoomablePhotoPager';
 interface PhotoViewerProps {
   photos: EntryPhoto[];
   initialPhotoId: string;
+  onMarkUp: (photoId: string) => void;
   onClose: () => void;
 }
 
-export function PhotoViewer({ photos, initialPhotoId, onClose }: PhotoViewerProps) {
+export function PhotoViewer({ photos, initialPhotoId, onMarkUp, onClose }: PhotoViewerProps) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const pagerRef = useRef<GalleryRefType>(null);
@@ -29,7 +30,8 @@ export function PhotoViewer({ photos, initialPhotoId, onClose }: PhotoViewerProp
     0,
     photoIds.findIndex((id) => id === photoId),
   );
-  const state = photos[index] && getUploadState(photos[index]);
+  const photo = photos[index];
+  const state = photo && getUploadState(photo);
 
   return (
     <Screen
@@ -37,13 +39,16 @@ export function PhotoViewer({ photos, initialPhotoId, onClose }: PhotoViewerProp
       onClose={onClose}
       headerRight={
         state && (
-          <View style={styles.capsule}>
-            <IconLabel
-              icon={UPLOAD_STATE_APPEARANCE[state].icon}
-              color={UPLOAD_STATE_APPEARANCE[state].tone}
-              label={t(`photos.uploadStates.${state}`)}
-            />
-          </View>
+          <>
+            <View style={styles.capsule}>
+              <IconLabel
+                icon={UPLOAD_STATE_APPEARANCE[state].icon}
+                color={UPLOAD_STATE_APPEARANCE[state].tone}
+                label={t(`photos.uploadStates.${state}`)}
+              />
+            </View>
+            <IconButton icon="locate-outline" label={t('markup.open')} onPress={() => onMarkUp(photo.id)} />
+          </>
         )
       }
       background={

@@ -34,6 +34,11 @@ export function ProjectMenu({ project, ...sheetProps }: ProjectMenuProps) {
       onPress: () => navigation.navigate('Reassembly', { projectId: project.id }),
     },
     {
+      icon: 'construct-outline',
+      label: t('parts.list.title'),
+      onPress: () => navigation.navigate('ProjectParts', { projectId: project.id }),
+    },
+    {
       icon: project.archived ? 'arrow-undo-outline' : 'archive-outline',
       label: t(project.archived ? 'projects.actions.unarchive' : 'projects.actions.archive'),
       onPress: () => setArchived(!project.archived),

@@ -1,11 +1,13 @@
 import { round } from 'es-toolkit';
 import { z } from 'zod';
 import { getRecordSchema } from '../../../protocol/records/metadata';
-import { torqueSchema } from '../../../protocol/records/partValues';
+import { torqueSchema, type TorqueUnit } from '../../../protocol/records/partValues';
 import type { Part } from '../../db/rows';
 import type { DraftPart, EntryContent } from '../../types/drafts';
 import { parseDecimal } from '../../utils/parseDecimal';
+import { isPartPinned } from '../marks/markEditing';
 
+export const DEFAULT_TORQUE_UNIT: TorqueUnit = 'Nm';
 const TORQUE_DECIMALS = 3;
 
 // The custom messages are translation keys.
@@ -40,9 +42,8 @@ export const draftPartSchema = z
     torque: torque === null ? null : { value: torque, unit: torqueUnit },
   }));
 
-/** A new part starts with the torque unit of the part before it. */
-export function createDraftPart(id: string, parts: DraftPart[] = []): DraftPart {
-  return { id, name: '', count: '1', torque: '', torqueUnit: parts.at(-1)?.torqueUnit ?? 'Nm' };
+export function createDraftPart(id: string, torqueUnit = DEFAULT_TORQUE_UNIT): DraftPart {
+  return { id, name: '', count: '1', torque: '', torqueUnit };
 }
 
 /** Writes 1.125 as "1.1250", which is not ambiguous. */
@@ -73,6 +74,6 @@ export function isUnusedPart(
     `${part.name}${part.torque}`.trim() === '' &&
     part.count === '1' &&
     !savedParts.some(({ id }) => id === part.id) &&
-    !photos.some(({ pins }) => pins.some(({ partId }) => partId === part.id))
+    !isPartPinned(photos, part.id)
   );
 }

@@ -4,6 +4,7 @@ import deletion from './deletion.json';
 import entries from './entries.json';
 import errors from './errors.json';
 import labels from './labels.json';
+import markup from './markup.json';
 import parts from './parts.json';
 import photos from './photos.json';
 import projects from './projects.json';
@@ -23,6 +24,7 @@ export const en = {
   entries,
   errors,
   labels,
+  markup,
   parts,
   photos,
   projects,
