@@ -31,7 +31,10 @@ async function syncUntilStable({ devices, server, random }: World): Promise<void
     const previousVersion = await readHeadVersion();
     for (const device of random.shuffleItems(devices)) {
       await endPhotoBackoff(device);
-      await runJobs(device, ['records', 'uploads']);
+      await runJobs(device, ['records']);
+      // A device that has just learned that its sign-in ended has not synced yet.
+      const isSignedOut = device.session.getState().status === 'signedOut';
+      await runJobs(device, isSignedOut ? ['records', 'uploads'] : ['uploads']);
     }
     if (previousVersion === (await readHeadVersion()) && !devices.some(hasQueuedWork)) return;
   }
