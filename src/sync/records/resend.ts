@@ -48,6 +48,8 @@ async function enqueueInPages(tx: Transaction, loadPage: (afterId: string) => Pr
 
 /** Offers a server that was restored from a backup every record, deletion and photo of this device. */
 export async function enqueueFullResend(tx: Transaction): Promise<void> {
+  // The rest of an interrupted resend would delete parents before their children, which rescues them.
+  await tx.db.delete(outbox).where(eq(outbox.operation, 'tombstone'));
   for (const table of TABLE_NAMES) {
     const { id } = SYNCED_TABLES[table];
     await enqueueInPages(tx, async (afterId) => {
