@@ -9,15 +9,21 @@ export type CalendarUnit = (typeof CALENDAR_UNITS)[number];
 export type MeterUnit = (typeof METER_UNITS)[number];
 
 export const meterValueSchema = z.number().min(0).max(LIMITS.meterValue);
+export const meterIntervalSchema = z.number().min(1).max(LIMITS.meterValue);
+
+export const calendarIntervalSchema = z.object({
+  count: z.int().min(1).max(LIMITS.repeatCount),
+  unit: z.enum(CALENDAR_UNITS),
+});
+
+export type CalendarInterval = z.infer<typeof calendarIntervalSchema>;
 
 /** With both intervals, the task is due at whichever comes first. */
 export const repeatRuleSchema = z
   .object({
     origin: z.enum(REPEAT_ORIGINS),
-    calendarInterval: z
-      .object({ count: z.int().min(1).max(LIMITS.repeatCount), unit: z.enum(CALENDAR_UNITS) })
-      .nullable(),
-    meterInterval: z.number().min(1).max(LIMITS.meterValue).nullable(),
+    calendarInterval: calendarIntervalSchema.nullable(),
+    meterInterval: meterIntervalSchema.nullable(),
   })
   .refine((rule) => rule.calendarInterval !== null || rule.meterInterval !== null);
 

@@ -3,19 +3,20 @@ import { IconButton } from './IconButton';
 import { Input } from './Input';
 
 interface SearchFieldProps {
-  /** The placeholder and accessible name. */
+  /** The accessible name and default placeholder. */
   label: string;
+  placeholder?: string;
   value: string;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+export function SearchField({ label, placeholder = label, value, onChangeText }: SearchFieldProps) {
   const { t } = useTranslation();
   return (
     <Input
       role="searchbox"
       aria-label={label}
-      placeholder={label}
+      placeholder={placeholder}
       icon="search"
       value={value}
       onChangeText={onChangeText}

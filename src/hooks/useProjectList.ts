@@ -1,4 +1,5 @@
 import { countProjects, listProjects, type ProjectListOptions } from '../services/projects/projectList';
+import { searchAccount } from '../services/search/searchAccount';
 import { updateProjectListOptions, useProjectListOptions } from '../stores/projectListStore';
 import { useAccount } from './useAccount';
 import { useAccountQuery } from './useAccountQuery';
@@ -10,6 +11,7 @@ export function useProjectList() {
   const options = useProjectListOptions(userId);
   const query = useAccountQuery(['projects', options], async (account) => ({
     projects: await listProjects(account, options),
+    results: await searchAccount(account, options),
     totalCount: await countProjects(account),
     // The previous result stays on screen while other options load.
     appliedOptions: options,

@@ -1,15 +1,9 @@
-import type { Tag } from '../db/rows';
 import { listProjectTags } from '../services/tags/tags';
-import type { TaskFilters, TaskSort } from '../services/tasks/taskFilters';
+import { omitUnavailableTags, type TaskFilters, type TaskSort } from '../services/tasks/taskFilters';
 import { listTasks } from '../services/tasks/taskList';
 import { updateTaskListSettings, useTaskListSettings } from '../stores/taskListStore';
 import { useAccountQuery } from './useAccountQuery';
 import { useToday } from './useToday';
-
-/** A tag that was deleted, merged or unlinked has no checkbox left to clear it. */
-function omitUnavailableTags(filters: TaskFilters, tags: Tag[]): TaskFilters {
-  return { ...filters, tagIds: filters.tagIds.filter((id) => tags.some((tag) => tag.id === id)) };
-}
 
 export function useTaskList(projectId: string) {
   const today = useToday();

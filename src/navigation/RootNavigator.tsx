@@ -4,11 +4,13 @@ import { CrashBoundary } from '../components/account/CrashBoundary';
 import { InterruptedPickRecovery } from '../components/photos/InterruptedPickRecovery';
 import { useHideSplashScreen } from '../hooks/useHideSplashScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
+import { DueScreen } from '../screens/DueScreen';
 import { LabelScreen } from '../screens/LabelScreen';
 import { LabelSelectionScreen } from '../screens/LabelSelectionScreen';
 import { EntryDetailScreen } from '../screens/EntryDetailScreen';
 import { EntryEditorScreen } from '../screens/EntryEditorScreen';
 import { PhotoMarkupScreen } from '../screens/PhotoMarkupScreen';
+import { MeterScreen } from '../screens/MeterScreen';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
 import { ProjectDetailScreen } from '../screens/ProjectDetailScreen';
 import { ProjectFormScreen } from '../screens/ProjectFormScreen';
@@ -52,6 +54,8 @@ export function RootNavigator({ hasAccount }: { hasAccount: boolean }) {
         {hasAccount ? (
           <Stack.Group>
             <Stack.Screen name="Projects" component={ProjectsScreen} />
+            <Stack.Screen name="Due" component={DueScreen} />
+            <Stack.Screen name="Meter" component={MeterScreen} />
             <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
             <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
             <Stack.Screen

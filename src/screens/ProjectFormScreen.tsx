@@ -7,6 +7,7 @@ import { SubmitFooter } from '../components/account/SubmitFooter';
 import { FormTextField } from '../components/FormTextField';
 import { IconButton } from '../components/IconButton';
 import { ListGroup } from '../components/ListGroup';
+import { Notice } from '../components/Notice';
 import { RecordLoader } from '../components/RecordLoader';
 import { Screen } from '../components/Screen';
 import { SwitchRow } from '../components/SwitchRow';
@@ -25,29 +26,33 @@ import {
   projectFormSchema,
   updateProject,
 } from '../services/projects/projects';
+import { copyProject } from '../services/repeats/copyProject';
 import { updateProjectListOptions } from '../stores/projectListStore';
 import type { RootNavigation, ScreenProps } from '../types/navigation';
 
 export function ProjectFormScreen({ route }: ScreenProps<'ProjectForm'>) {
-  const { projectId } = route.params;
+  const { projectId, earlierProjectId } = route.params;
+  if (earlierProjectId) return <StoredProjectForm projectId={earlierProjectId} isCopy />;
   return projectId ? <StoredProjectForm projectId={projectId} /> : <ProjectForm />;
 }
 
-function StoredProjectForm({ projectId }: { projectId: string }) {
+function StoredProjectForm({ projectId, isCopy }: { projectId: string; isCopy?: boolean }) {
   const query = useAccountSnapshot((account) => findProject(account, projectId));
   return (
     <RecordLoader query={query} subject="projects">
-      {(project) => <ProjectForm project={project} />}
+      {(project) => (isCopy ? <ProjectForm earlierProject={project} /> : <ProjectForm project={project} />)}
     </RecordLoader>
   );
 }
 
-function ProjectForm({ project }: { project?: Project }) {
+function ProjectForm({ project, earlierProject }: { project?: Project; earlierProject?: Project }) {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const account = useAccount();
   useRetainedRecord(project?.id);
-  const initialValues = pick(project ?? DEFAULT_PROJECT_VALUES, projectFormSchema.keyof().options);
+  const newValues = earlierProject ? { ...earlierProject, archived: false } : DEFAULT_PROJECT_VALUES;
+  const newTitle = t(earlierProject ? 'repeats.again.title' : 'projects.form.newTitle');
+  const initialValues = pick(project ?? newValues, projectFormSchema.keyof().options);
   const form = useValidatedForm(projectFormSchema, initialValues);
   const { field: archived } = useController({ control: form.control, name: 'archived' });
   const { disableGuard } = useUnsavedChangesGuard(form.formState.isDirty);
@@ -59,7 +64,9 @@ function ProjectForm({ project }: { project?: Project }) {
       disableGuard();
       navigation.goBack();
     } else {
-      const projectId = await createProject(account, values);
+      const projectId = earlierProject
+        ? await copyProject(account, earlierProject.id, values)
+        : await createProject(account, values);
       // An earlier filter would hide the new project from the list.
       updateProjectListOptions(account.userId, { archived: false, search: '' });
       disableGuard();
@@ -69,7 +76,7 @@ function ProjectForm({ project }: { project?: Project }) {
 
   return (
     <Screen
-      title={t(project ? 'projects.form.editTitle' : 'projects.form.newTitle')}
+      title={project ? t('projects.form.editTitle') : newTitle}
       onClose={navigation.goBack}
       headerRight={
         project && (
@@ -82,6 +89,13 @@ function ProjectForm({ project }: { project?: Project }) {
       }
       footer={<SubmitFooter submission={submission} icon="checkmark" label={t('common.save')} />}
     >
+      {earlierProject && (
+        <Notice
+          icon="copy-outline"
+          tone="accent"
+          message={t('repeats.again.message', { name: earlierProject.name })}
+        />
+      )}
       <FormTextField
         control={form.control}
         name="name"

@@ -1,25 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { DueButton } from '../components/due/DueButton';
 import { FloatingAddButton } from '../components/FloatingAddButton';
 import { IconButton } from '../components/IconButton';
-import { ProjectCard } from '../components/projects/ProjectCard';
 import { ProjectFilterBar } from '../components/projects/ProjectFilterBar';
 import { ProjectListEmptyState } from '../components/projects/ProjectListEmptyState';
 import { ProjectMenu } from '../components/projects/ProjectMenu';
 import { Screen } from '../components/Screen';
+import { ProjectSearchList } from '../components/search/ProjectSearchList';
 import { SyncBanner } from '../components/sync/SyncBanner';
-import { SyncRefreshControl } from '../components/sync/SyncRefreshControl';
 import { RunningTimerBar } from '../components/time/RunningTimerBar';
 import { useItemSheet } from '../hooks/useItemSheet';
 import { useProjectList } from '../hooks/useProjectList';
 import { useSettingsBadgeCount } from '../hooks/useSyncSummary';
-import { useToday } from '../hooks/useToday';
 import type { ProjectSummary } from '../services/projects/projectList';
 import type { ScreenProps } from '../types/navigation';
 
 export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>) {
   const { t } = useTranslation();
-  const today = useToday();
   const { query, options, updateOptions } = useProjectList();
   const badgeCount = useSettingsBadgeCount();
   const menu = useItemSheet<ProjectSummary>();
@@ -37,12 +34,15 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>) {
         />
       }
       headerRight={
-        <IconButton
-          variant="accent"
-          icon="scan"
-          label={t('projects.scan')}
-          onPress={() => navigation.navigate('Scanner')}
-        />
+        <>
+          <DueButton />
+          <IconButton
+            variant="accent"
+            icon="scan"
+            label={t('projects.scan')}
+            onPress={() => navigation.navigate('Scanner')}
+          />
+        </>
       }
       floating={
         <>
@@ -51,11 +51,11 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>) {
         </>
       }
       renderList={(listProps) => (
-        <FlatList
+        <ProjectSearchList
           {...listProps}
-          data={query.data?.projects}
-          renderItem={({ item }) => <ProjectCard project={item} today={today} onOpenMenu={menu.openSheet} />}
-          refreshControl={<SyncRefreshControl />}
+          data={query.data}
+          onOpenMenu={menu.openSheet}
+          onToggleArchived={() => updateOptions({ archived: !options.archived })}
           ListEmptyComponent={
             <ProjectListEmptyState
               query={query}

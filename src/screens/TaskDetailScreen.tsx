@@ -5,6 +5,7 @@ import { ButtonRow } from '../components/ButtonRow';
 import { ExpandableText } from '../components/ExpandableText';
 import { IconButton } from '../components/IconButton';
 import { RecordLoader } from '../components/RecordLoader';
+import { TaskLinks } from '../components/repeats/TaskLinks';
 import { Screen } from '../components/Screen';
 import { SectionTitle } from '../components/SectionTitle';
 import { SyncRefreshControl } from '../components/sync/SyncRefreshControl';
@@ -71,10 +72,11 @@ export function TaskDetailScreen({ navigation, route }: ScreenProps<'TaskDetail'
             />
           )}
         >
-          <TaskBadges task={detail.task} />
+          <TaskBadges detail={detail} />
           {!!detail.task.notes && <ExpandableText text={detail.task.notes} />}
           <TextConflictNotice recordId={taskId} />
           <TimeCard detail={detail} />
+          <TaskLinks task={detail.task} />
           <SectionTitle title={t('tasks.timeline')} />
           <TaskMenu detail={detail} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
         </Screen>

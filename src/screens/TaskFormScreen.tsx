@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { pick } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { SubmitFooter } from '../components/account/SubmitFooter';
 import { IconButton } from '../components/IconButton';
@@ -11,18 +10,11 @@ import { useAccount } from '../hooks/useAccount';
 import { useAccountSnapshot } from '../hooks/useAccountQuery';
 import { useConfirmedDeletion } from '../hooks/useConfirmedDeletion';
 import { useFormSubmission } from '../hooks/useFormSubmission';
+import { useTaskForm } from '../hooks/useTaskForm';
 import { useLongSessionPrompt } from '../hooks/useTimerActions';
 import { useRetainedRecord } from '../hooks/useRetainedRecord';
 import { useUnsavedChangesGuard } from '../hooks/useUnsavedChangesGuard';
-import { useValidatedForm } from '../hooks/useValidatedForm';
-import {
-  createTask,
-  DEFAULT_TASK_VALUES,
-  findTaskDetail,
-  taskFormSchema,
-  updateTask,
-  type TaskFormValues,
-} from '../services/tasks/tasks';
+import { createTask, findTaskDetail, updateTask, type TaskValues } from '../services/tasks/tasks';
 import type { RootNavigation, ScreenProps } from '../types/navigation';
 
 export function TaskFormScreen({ route }: ScreenProps<'TaskForm'>) {
@@ -44,19 +36,18 @@ function TaskForm({ projectId, task }: { projectId: string; task?: Task }) {
   const navigation = useNavigation<RootNavigation>();
   const account = useAccount();
   useRetainedRecord(task?.id ?? projectId);
-  const initialValues = pick(task ?? DEFAULT_TASK_VALUES, taskFormSchema.keyof().options);
-  const form = useValidatedForm(taskFormSchema, initialValues);
+  const { form, meterUnit } = useTaskForm(projectId, task);
   const { disableGuard } = useUnsavedChangesGuard(form.formState.isDirty);
   const deleteTask = useConfirmedDeletion('tasks', disableGuard);
   const confirmCorrection = useLongSessionPrompt();
 
-  async function saveNewTask(values: TaskFormValues): Promise<void> {
+  async function saveNewTask(values: TaskValues): Promise<void> {
     const taskId = await createTask(account, projectId, values);
     disableGuard();
     navigation.replace('TaskDetail', { taskId });
   }
 
-  async function saveChanges(baseline: Task, values: TaskFormValues): Promise<void> {
+  async function saveChanges(baseline: Task, values: TaskValues): Promise<void> {
     const closedSession = await updateTask(account, baseline, values);
     disableGuard();
     if (closedSession && (await confirmCorrection(closedSession))) {
@@ -85,7 +76,7 @@ function TaskForm({ projectId, task }: { projectId: string; task?: Task }) {
       }
       footer={<SubmitFooter submission={submission} icon="checkmark" label={t('common.save')} />}
     >
-      <TaskFormFields control={form.control} isNew={!task} />
+      <TaskFormFields control={form.control} projectId={projectId} meterUnit={meterUnit} task={task} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { Transaction } from '../db/database';
 import { enforceUniqueStepNumbers } from './entries/stepNumbers';
+import { enforceRepeatRules } from './repeats/repeatRules';
 import { enforceUniqueTagNames } from './tags/tagLinks';
 import { enforceCompletionRules } from './tasks/completionRules';
 import { enforceTimerRules } from './time/timerRules';
@@ -10,6 +11,7 @@ import { enforceTimerRules } from './time/timerRules';
  */
 export async function enforceRules(tx: Transaction): Promise<void> {
   await enforceCompletionRules(tx);
+  await enforceRepeatRules(tx);
   await enforceTimerRules(tx);
   await enforceUniqueTagNames(tx);
   await enforceUniqueStepNumbers(tx);

@@ -6,7 +6,9 @@ export type RootStackParamList = {
   SignIn: undefined;
   ResetPassword: { email: string };
   Projects: undefined;
-  ProjectForm: { projectId?: string };
+  Due: undefined;
+  Meter: { projectId: string };
+  ProjectForm: { projectId?: string; earlierProjectId?: string };
   ProjectDetail: { projectId: string };
   TaskForm: { projectId: string; taskId?: string };
   TaskDetail: { taskId: string };

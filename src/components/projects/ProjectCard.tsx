@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { TASK_STATUSES } from '../../../protocol/records/tables';
-import type { ProjectSummary } from '../../services/projects/projectList';
+import { getNearestDue, type ProjectSummary } from '../../services/projects/projectList';
+import { markMatches } from '../../services/search/markMatches';
 import { spacing } from '../../theme';
 import type { RootNavigation } from '../../types/navigation';
 import type { CalendarDay } from '../../utils/calendarDay';
@@ -14,8 +15,10 @@ import { IconButton } from '../IconButton';
 import { IconLabel } from '../IconLabel';
 import { StackedBar } from '../ProgressBar';
 import { Row } from '../Row';
+import { MarkedText } from '../search/MarkedText';
+import { MatchExcerpt } from '../search/MatchExcerpt';
 import { STATUS_APPEARANCES } from '../tasks/taskAppearance';
-import { useDueDateLabel } from '../tasks/useDueDateLabel';
+import { useDueLabels } from '../tasks/useDueLabels';
 import { TotalTimeLabel } from '../time/TotalTimeLabel';
 
 // Tasks still to do are the unfilled part of the bar.
@@ -23,15 +26,22 @@ const BAR_STATUSES = ['done', 'in_progress', 'blocked'] as const;
 
 interface ProjectCardProps {
   project: ProjectSummary;
+  /** The search text whose matches are marked. */
+  query: string;
   today: CalendarDay;
   onOpenMenu: (project: ProjectSummary) => void;
 }
 
-export const ProjectCard = memo(function ProjectCard({ project, today, onOpenMenu }: ProjectCardProps) {
+export const ProjectCard = memo(function ProjectCard({
+  project,
+  query,
+  today,
+  onOpenMenu,
+}: ProjectCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const { name, taskCounts } = project;
-  const due = useDueDateLabel({ dueDate: project.nearestDueDate, status: 'todo' }, today);
+  const [due] = useDueLabels(getNearestDue(project), today);
   const segments = BAR_STATUSES.map((status) => ({
     value: taskCounts[status],
     tone: STATUS_APPEARANCES[status].tone,
@@ -53,9 +63,8 @@ export const ProjectCard = memo(function ProjectCard({ project, today, onOpenMen
         />
       }
     >
-      <AppText variant="subheading" style={styles.name}>
-        {name}
-      </AppText>
+      <MarkedText variant="subheading" segments={markMatches(name, query)} style={styles.name} />
+      <MatchExcerpt text={project.description} query={query} />
       <StackedBar segments={segments} total={sum(Object.values(taskCounts))} />
       <AppText variant="mono" color="muted">
         {countLabels.join(' · ') || t('projects.noTasks')}

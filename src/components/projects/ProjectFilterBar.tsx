@@ -19,6 +19,7 @@ export function ProjectFilterBar({ options, onChange }: ProjectFilterBarProps) {
     <>
       <SearchField
         label={t('projects.search')}
+        placeholder={t('search.placeholder')}
         value={options.search}
         onChangeText={(search) => onChange({ search })}
       />

@@ -31,8 +31,8 @@ export function ProjectListEmptyState({ query, onClearSearch, onCreate }: Projec
   if (hasProjects && search.trim()) {
     return (
       <NoResultsState
-        message={t(archived ? 'projects.noResults.archived' : 'projects.noResults.active')}
-        clearLabel={t('projects.noResults.clear')}
+        message={t('search.noResults')}
+        clearLabel={t('projects.showAll')}
         onClear={onClearSearch}
       />
     );

@@ -39,6 +39,16 @@ export function ProjectMenu({ project, ...sheetProps }: ProjectMenuProps) {
       onPress: () => navigation.navigate('ProjectParts', { projectId: project.id }),
     },
     {
+      icon: 'speedometer-outline',
+      label: t('meters.add'),
+      onPress: () => navigation.navigate('Meter', { projectId: project.id }),
+    },
+    {
+      icon: 'copy-outline',
+      label: t('repeats.again.title'),
+      onPress: () => navigation.navigate('ProjectForm', { earlierProjectId: project.id }),
+    },
+    {
       icon: project.archived ? 'arrow-undo-outline' : 'archive-outline',
       label: t(project.archived ? 'projects.actions.unarchive' : 'projects.actions.archive'),
       onPress: () => setArchived(!project.archived),

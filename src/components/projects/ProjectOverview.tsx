@@ -3,6 +3,7 @@ import type { ProjectDetail } from '../../services/tasks/taskList';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { ExpandableText } from '../ExpandableText';
+import { MeterRow } from '../meters/MeterRow';
 import { Row } from '../Row';
 import { TotalTimeLabel } from '../time/TotalTimeLabel';
 
@@ -24,6 +25,7 @@ export function ProjectOverview({ detail }: { detail: ProjectDetail }) {
         <TotalTimeLabel time={detail} />
       </Row>
       {!!project.description && <ExpandableText text={project.description} />}
+      {project.meterUnit && <MeterRow projectId={project.id} />}
     </>
   );
 }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Task } from '../../db/rows';
 import { useToday } from '../../hooks/useToday';
+import { formatRepeatRule } from '../../i18n/formatRepeat';
+import type { TaskDetail } from '../../services/tasks/tasks';
 import { spacing } from '../../theme';
 import { Badge } from '../Badge';
 import { Chip } from '../Chip';
@@ -10,13 +11,13 @@ import { Row } from '../Row';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
 import { PRIORITY_TONES, STATUS_APPEARANCES } from './taskAppearance';
 import { TaskStatusSheet } from './TaskStatusSheet';
-import { useDueDateLabel } from './useDueDateLabel';
+import { useDueLabels } from './useDueLabels';
 
 /** Status, priority and dates. The status opens a sheet that changes it. */
-export function TaskBadges({ task }: { task: Task }) {
+export function TaskBadges({ detail: { task, project, meterReading } }: { detail: TaskDetail }) {
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormatters();
-  const due = useDueDateLabel(task, useToday());
+  const dueLabels = useDueLabels({ ...task, meterUnit: project.meterUnit, meterReading }, useToday());
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const statusLabel = t(`tasks.statuses.${task.status}`);
 
@@ -34,7 +35,12 @@ export function TaskBadges({ task }: { task: Task }) {
         onPress={() => setIsSheetOpen(true)}
       />
       <Badge tone={PRIORITY_TONES[task.priority]} label={t(`tasks.priorities.${task.priority}`)} />
-      <Badge tone={due.tone} label={due.label} />
+      {dueLabels.map(({ icon, tone, label }) => (
+        <Badge key={icon} tone={tone} label={label} />
+      ))}
+      {task.repeat && (
+        <Badge tone="neutral" icon="repeat" label={formatRepeatRule(t, task.repeat, project.meterUnit)} />
+      )}
       {task.completedAt !== null && (
         <Badge tone="accent" label={t('tasks.completedAt', { dateTime: formatDateTime(task.completedAt) })} />
       )}

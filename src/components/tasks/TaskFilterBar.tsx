@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TaskStatus } from '../../../protocol/records/tables';
 import type { Tag } from '../../db/rows';
 import { DUE_WINDOWS } from '../../services/tasks/dueDates';
 import { EMPTY_TASK_FILTERS, hasTaskFilters, type TaskFilters } from '../../services/tasks/taskFilters';
@@ -12,11 +13,13 @@ import { getPriorityOptions, getStatusOptions } from './taskAppearance';
 
 interface TaskFilterBarProps {
   filters: TaskFilters;
+  /** The statuses that the list can hold. */
+  statuses?: readonly TaskStatus[];
   tags: Tag[];
   onChange: (filters: TaskFilters) => void;
 }
 
-export function TaskFilterBar({ filters, tags, onChange }: TaskFilterBarProps) {
+export function TaskFilterBar({ filters, statuses, tags, onChange }: TaskFilterBarProps) {
   const { t } = useTranslation();
   const [isDueSheetOpen, setIsDueSheetOpen] = useState(false);
   const dueOptions = DUE_WINDOWS.map((value) => ({ value, label: t(`tasks.filters.dueWindows.${value}`) }));
@@ -34,7 +37,7 @@ export function TaskFilterBar({ filters, tags, onChange }: TaskFilterBarProps) {
       <MultiChoiceFilter
         title={t('tasks.fields.status')}
         tone="accent"
-        options={getStatusOptions(t)}
+        options={getStatusOptions(t, statuses)}
         values={filters.statuses}
         onChange={(statuses) => onChange({ ...filters, statuses })}
       />

@@ -1,16 +1,17 @@
-import { useController, type Control } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../protocol/limits';
 import { useFormField } from '../../hooks/useFormField';
-import type { TaskFormValues } from '../../services/tasks/tasks';
 import { Field } from '../Field';
 import { FormTextField } from '../FormTextField';
+import { RepeatFields, type RepeatFieldsProps } from '../repeats/RepeatFields';
 import { SegmentedSwitch } from '../SegmentedSwitch';
 import { DueDateField } from './DueDateField';
 import { ProgressField } from './ProgressField';
 import { getPriorityOptions, getStatusOptions } from './taskAppearance';
 
-export function TaskFormFields({ control, isNew }: { control: Control<TaskFormValues>; isNew: boolean }) {
+export function TaskFormFields(props: RepeatFieldsProps) {
+  const { control, task } = props;
   const { t } = useTranslation();
   const { field: status } = useController({ control, name: 'status' });
   const { field: priority } = useController({ control, name: 'priority' });
@@ -25,7 +26,7 @@ export function TaskFormFields({ control, isNew }: { control: Control<TaskFormVa
         label={t('tasks.fields.title')}
         placeholder={t('tasks.form.titlePlaceholder')}
         characterLimit={LIMITS.taskTitleLength}
-        autoFocus={isNew}
+        autoFocus={!task}
         enterKeyHint="done"
       />
       <Field label={t('tasks.fields.status')}>
@@ -45,6 +46,7 @@ export function TaskFormFields({ control, isNew }: { control: Control<TaskFormVa
         />
       </Field>
       <DueDateField value={dueDate.value} error={dueDate.error} onChange={dueDate.onChange} />
+      <RepeatFields {...props} />
       <ProgressField value={progress.value} isDone={status.value === 'done'} onChange={progress.onChange} />
       <FormTextField
         control={control}

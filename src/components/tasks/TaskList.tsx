@@ -39,8 +39,8 @@ export function TaskList({ projectId, storedTasks, today, isReorderable, ...list
       <TaskRow
         task={task}
         today={today}
-        isDragged={isActive}
-        dragHandle={
+        isHighlighted={isActive}
+        trailingAction={
           isReorderable && <DragHandle title={task.title} onDragStart={drag} onMove={moveByOffset} />
         }
         onPressStatus={statusSheet.openSheet}

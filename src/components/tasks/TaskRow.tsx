@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { formatRepeatRule } from '../../i18n/formatRepeat';
 import type { TaskSummary } from '../../services/tasks/taskList';
 import { spacing } from '../../theme';
 import type { RootNavigation } from '../../types/navigation';
@@ -15,7 +16,7 @@ import { Row } from '../Row';
 import { TotalTimeLabel } from '../time/TotalTimeLabel';
 import { Touchable } from '../Touchable';
 import { PRIORITY_TONES, STATUS_APPEARANCES } from './taskAppearance';
-import { useDueDateLabel } from './useDueDateLabel';
+import { useDueLabels } from './useDueLabels';
 
 // In a narrower window, a priority badge beside the title would leave it too little room.
 const MIN_WIDE_LAYOUT_WIDTH = 360;
@@ -23,30 +24,33 @@ const MIN_WIDE_LAYOUT_WIDTH = 360;
 interface TaskRowProps {
   task: TaskSummary;
   today: CalendarDay;
-  dragHandle: ReactNode;
-  isDragged: boolean;
+  trailingAction: ReactNode;
+  isHighlighted: boolean;
+  showsProject?: boolean;
   onPressStatus: (task: TaskSummary) => void;
 }
 
 export const TaskRow = memo(function TaskRow({
   task,
   today,
-  dragHandle,
-  isDragged,
+  trailingAction,
+  isHighlighted,
+  showsProject,
   onPressStatus,
 }: TaskRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
-  const due = useDueDateLabel(task, today);
+  const dueLabels = useDueLabels(task, today);
+  const isScheduled = task.dueDate !== null || task.dueMeter !== null;
   const hasTime = task.closedMs > 0 || task.runningSince !== null;
   const { width, fontScale } = useWindowDimensions();
-  const isWide = width / fontScale >= MIN_WIDE_LAYOUT_WIDTH;
+  const isWide = !showsProject && width / fontScale >= MIN_WIDE_LAYOUT_WIDTH;
   const priorityBadge = (
     <Badge tone={PRIORITY_TONES[task.priority]} label={t(`tasks.priorities.${task.priority}`)} />
   );
 
   return (
-    <Card isHighlighted={isDragged} trailingAction={dragHandle} style={styles.card}>
+    <Card isHighlighted={isHighlighted} trailingAction={trailingAction} style={styles.card}>
       <Touchable
         aria-label={t('tasks.changeStatus', { title: task.title })}
         onPress={() => onPressStatus(task)}
@@ -56,7 +60,7 @@ export const TaskRow = memo(function TaskRow({
       </Touchable>
       <Touchable
         onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
-        style={[styles.body, !dragHandle && styles.bodyAtEdge]}
+        style={[styles.body, !trailingAction && styles.bodyAtEdge]}
       >
         <Row justify="space-between">
           <AppText variant="subheading" numberOfLines={3}>
@@ -64,12 +68,23 @@ export const TaskRow = memo(function TaskRow({
           </AppText>
           {isWide && priorityBadge}
         </Row>
+        {showsProject && (
+          <AppText variant="caption" color="muted" numberOfLines={1}>
+            {task.projectName}
+          </AppText>
+        )}
         <View style={styles.details}>
           <AppText variant="mono" color="muted">
             {t(`tasks.statuses.${task.status}`)}
           </AppText>
           {!isWide && priorityBadge}
-          {task.dueDate !== null && <IconLabel icon={due.icon} label={due.label} color={due.tone} />}
+          {isScheduled &&
+            dueLabels.map(({ icon, label, tone }) => (
+              <IconLabel key={icon} icon={icon} label={label} color={tone} />
+            ))}
+          {task.repeat && task.status !== 'done' && (
+            <IconLabel icon="repeat" label={formatRepeatRule(t, task.repeat, task.meterUnit)} />
+          )}
           {hasTime && <TotalTimeLabel time={task} />}
         </View>
       </Touchable>

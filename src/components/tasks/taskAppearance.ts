@@ -23,8 +23,11 @@ export const PRIORITY_TONES: Record<TaskPriority, Tone> = {
   critical: 'danger',
 };
 
-export function getStatusOptions(t: TFunction): ChoiceOption<TaskStatus>[] {
-  return TASK_STATUSES.map((value) => ({
+export function getStatusOptions(
+  t: TFunction,
+  statuses: readonly TaskStatus[] = TASK_STATUSES,
+): ChoiceOption<TaskStatus>[] {
+  return statuses.map((value) => ({
     value,
     label: t(`tasks.statuses.${value}`),
     ...STATUS_APPEARANCES[value],

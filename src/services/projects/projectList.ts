@@ -3,9 +3,10 @@ import { orderBy } from 'es-toolkit';
 import type { TaskStatus } from '../../../protocol/records/tables';
 import { projects, tasks } from '../../db/schema/syncedTables';
 import type { CalendarDay } from '../../utils/calendarDay';
-import { foldSearchText } from '../../utils/foldText';
 import type { AccountContext } from '../accountContext';
-import { getDueSortKey } from '../tasks/dueDates';
+import { PROJECT_METER_READING, type MeterStatus } from '../meters/latestReading';
+import { containsWords, parseSearchWords } from '../search/searchWords';
+import { getDueSortKey, type DueTask } from '../tasks/dueDates';
 import { findRunningTimer } from '../time/timerRules';
 import { TASK_CLOSED_MS, type TotalTime } from '../time/totalTime';
 
@@ -19,9 +20,12 @@ export interface ProjectListOptions {
   sort: ProjectSort;
 }
 
-export interface ProjectSummary extends TotalTime {
+/** `dueMeter` is the lowest among the tasks that are not done. */
+export interface ProjectSummary extends TotalTime, MeterStatus {
   id: string;
   name: string;
+  /** Loaded only for a search, and otherwise empty. */
+  description: string;
   archived: boolean;
   taskCounts: Record<TaskStatus, number>;
   /** Among the tasks that are not done. */
@@ -36,6 +40,12 @@ function countTasks(status: TaskStatus) {
   return sql<number>`count(*) FILTER (WHERE ${tasks.status} = ${status})`;
 }
 
+/** Describes the project as one open task that is due when its first task is. */
+export function getNearestDue(summary: ProjectSummary): DueTask & MeterStatus {
+  const { nearestDueDate, dueMeter, meterReading, meterUnit } = summary;
+  return { status: 'todo', dueDate: nearestDueDate, dueMeter, meterReading, meterUnit };
+}
+
 function sortProjects(summaries: ProjectSummary[], sort: ProjectSort): ProjectSummary[] {
   switch (sort) {
     case 'updated':
@@ -45,7 +55,7 @@ function sortProjects(summaries: ProjectSummary[], sort: ProjectSort): ProjectSu
     case 'due':
       return orderBy(
         summaries,
-        [(summary) => getDueSortKey(summary.nearestDueDate), 'updatedAt'],
+        [(summary) => getDueSortKey(getNearestDue(summary)), 'updatedAt'],
         ['asc', 'desc'],
       );
   }
@@ -55,8 +65,7 @@ export function listProjects(
   { database }: AccountContext,
   { archived, search, sort }: ProjectListOptions,
 ): Promise<ProjectSummary[]> {
-  const searchWords = foldSearchText(search).split(/\s+/).filter(Boolean);
-  const searchConditions = searchWords.map((word) => sql`instr(${projects.searchText}, ${word})`);
+  const words = parseSearchWords(search);
 
   return database.read(async (db) => {
     const timer = await findRunningTimer(db);
@@ -64,6 +73,7 @@ export function listProjects(
       .select({
         id: projects.id,
         name: projects.name,
+        description: words.length > 0 ? projects.description : sql<string>`''`,
         archived: projects.archived,
         taskCounts: {
           todo: countTasks('todo'),
@@ -72,12 +82,15 @@ export function listProjects(
           done: countTasks('done'),
         },
         nearestDueDate: sql<CalendarDay | null>`min(${tasks.dueDate}) FILTER (WHERE ${tasks.status} != 'done')`,
+        meterUnit: projects.meterUnit,
+        dueMeter: sql<number | null>`min(${tasks.dueMeter}) FILTER (WHERE ${tasks.status} != 'done')`,
+        meterReading: PROJECT_METER_READING,
         updatedAt: sql<number>`max(${projects.updatedAt}, coalesce(max(${tasks.updatedAt}), 0))`,
         closedMs: sql<number>`total(${TASK_CLOSED_MS})`,
       })
       .from(projects)
       .leftJoin(tasks, eq(tasks.projectId, projects.id))
-      .where(and(eq(projects.archived, archived), ...searchConditions))
+      .where(and(eq(projects.archived, archived), containsWords(projects.searchText, words)))
       .groupBy(projects.id);
 
     const summaries = rows.map((row) => ({

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { getRecordSchema } from '../../../protocol/records/metadata';
+import type { Transaction } from '../../db/database';
 import { findRows, getRow } from '../../db/readRecords';
 import type { Project } from '../../db/rows';
 import { insertRecords, updateRecord } from '../../db/writeRecords';
@@ -20,14 +21,17 @@ export async function findProject({ database }: AccountContext, projectId: strin
   return project ?? null;
 }
 
+export async function insertProject(
+  tx: Transaction,
+  values: ProjectFormValues & Pick<Project, 'meterUnit'>,
+): Promise<string> {
+  const id = tx.random.createUuid();
+  await insertRecords(tx, 'projects', [{ ...values, id, createdAt: tx.now, updatedAt: tx.now }]);
+  return id;
+}
+
 export function createProject({ database }: AccountContext, values: ProjectFormValues): Promise<string> {
-  return database.write(async (tx) => {
-    const id = tx.random.createUuid();
-    await insertRecords(tx, 'projects', [
-      { ...values, id, meterUnit: null, createdAt: tx.now, updatedAt: tx.now },
-    ]);
-    return id;
-  });
+  return database.write((tx) => insertProject(tx, { ...values, meterUnit: null }));
 }
 
 /** `baseline` is the project when the form was opened. Only fields that differ from it are written. */

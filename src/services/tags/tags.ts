@@ -43,6 +43,11 @@ export async function listTags({ database }: AccountContext): Promise<TagWithUsa
   return sortTagsByName(rows);
 }
 
+/** As `listTags`, without the cost of counting their links. */
+export async function listAllTags({ database }: AccountContext): Promise<Tag[]> {
+  return sortTagsByName(await database.read((db) => db.select().from(tags)));
+}
+
 /** Lists the tags that the project's entries carry. */
 export async function listProjectTags({ database }: AccountContext, projectId: string): Promise<Tag[]> {
   const rows = await database.read((db) => {

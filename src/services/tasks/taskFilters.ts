@@ -1,8 +1,8 @@
 import { isEqual, orderBy } from 'es-toolkit';
 import { TASK_PRIORITIES, type TaskPriority, type TaskStatus } from '../../../protocol/records/tables';
-import type { Task } from '../../db/rows';
+import type { Tag, Task } from '../../db/rows';
 import type { CalendarDay } from '../../utils/calendarDay';
-import { createDueWindowFilter, getDueSortKey, type DueWindow } from './dueDates';
+import { createDueWindowFilter, getDueSortKey, type DueTask, type DueWindow } from './dueDates';
 
 export const TASK_SORTS = ['due', 'priority', 'manual'] as const;
 
@@ -22,7 +22,12 @@ export function hasTaskFilters(filters: TaskFilters): boolean {
   return !isEqual(filters, EMPTY_TASK_FILTERS);
 }
 
-type ListedTask = Pick<Task, 'id' | 'status' | 'priority' | 'dueDate' | 'sortIndex'>;
+/** A tag that was deleted, merged or unlinked has no checkbox left to clear it. */
+export function omitUnavailableTags(filters: TaskFilters, tags: Tag[]): TaskFilters {
+  return { ...filters, tagIds: filters.tagIds.filter((id) => tags.some((tag) => tag.id === id)) };
+}
+
+type ListedTask = DueTask & Pick<Task, 'id' | 'priority' | 'sortIndex'>;
 
 /** Applies every filter but `tagIds`, which needs the database. */
 export function filterTasks<Item extends ListedTask>(
@@ -37,12 +42,11 @@ export function filterTasks<Item extends ListedTask>(
 }
 
 const getDoneRank = (task: ListedTask) => Number(task.status === 'done');
-const getDueRank = (task: ListedTask) => getDueSortKey(task.dueDate);
 const getPriorityRank = (task: ListedTask) => -TASK_PRIORITIES.indexOf(task.priority);
 
 const SORT_CRITERIA = {
-  due: [getDoneRank, getDueRank, getPriorityRank],
-  priority: [getDoneRank, getPriorityRank, getDueRank],
+  due: [getDoneRank, getDueSortKey, getPriorityRank],
+  priority: [getDoneRank, getPriorityRank, getDueSortKey],
   manual: [],
 };
 

@@ -1,17 +1,22 @@
 import { and, count, eq, sql, type SQL } from 'drizzle-orm';
 import { isInList } from '../../db/bulkSql';
+import type { Db } from '../../db/database';
 import { selectRows } from '../../db/readRecords';
 import type { Project, Task } from '../../db/rows';
 import { entryTags, projects, tasks } from '../../db/schema/syncedTables';
 import { updateRecords } from '../../db/writeRecords';
 import type { CalendarDay } from '../../utils/calendarDay';
 import type { AccountContext } from '../accountContext';
+import { METER_STATUS_COLUMNS, type MeterStatus } from '../meters/latestReading';
 import { findRunningTimer } from '../time/timerRules';
 import { TASK_CLOSED_MS, type TotalTime } from '../time/totalTime';
 import { filterTasks, sortTasks, type TaskFilters, type TaskSort } from './taskFilters';
 
 export type TaskSummary = TotalTime &
-  Pick<Task, 'id' | 'title' | 'status' | 'priority' | 'dueDate' | 'sortIndex'>;
+  MeterStatus &
+  Pick<Task, 'id' | 'title' | 'status' | 'priority' | 'dueDate' | 'sortIndex' | 'repeat'> & {
+    projectName: string;
+  };
 
 export interface TaskListOptions {
   filters: TaskFilters;
@@ -25,7 +30,7 @@ export interface ProjectDetail extends TotalTime {
   entryCount: number;
 }
 
-function createTagCondition(tagIds: string[]): SQL | undefined {
+export function createTagCondition(tagIds: string[]): SQL | undefined {
   if (tagIds.length === 0) return undefined;
   // CROSS JOIN and the unary plus keep SQLite from reading every link of the tag for each task.
   return sql`EXISTS (
@@ -33,23 +38,30 @@ function createTagCondition(tagIds: string[]): SQL | undefined {
     WHERE entries.taskId = tasks.id AND +${isInList(entryTags.tagId, tagIds)})`;
 }
 
-export function listTasks(
+/** `condition` may refer to `tasks` and `projects`. */
+export async function selectTaskSummaries(db: Db, condition: SQL | undefined): Promise<TaskSummary[]> {
+  const { id, title, status, priority, dueDate, sortIndex, repeat } = tasks;
+  const taskColumns = { id, title, status, priority, dueDate, sortIndex, repeat };
+  const timer = await findRunningTimer(db);
+  const rows = await db
+    .select({ ...taskColumns, ...METER_STATUS_COLUMNS, projectName: projects.name, closedMs: TASK_CLOSED_MS })
+    .from(tasks)
+    .innerJoin(projects, eq(projects.id, tasks.projectId))
+    .where(condition);
+  return rows.map((row) => ({
+    ...row,
+    runningSince: timer?.task.id === row.id ? timer.session.startedAt : null,
+  }));
+}
+
+export async function listTasks(
   { database }: AccountContext,
   projectId: string,
   { filters, sort, today }: TaskListOptions,
 ): Promise<TaskSummary[]> {
-  return database.read(async (db) => {
-    const { id, title, status, priority, dueDate, sortIndex } = tasks;
-    const timer = await findRunningTimer(db);
-    const rows = await db
-      .select({ id, title, status, priority, dueDate, sortIndex, closedMs: TASK_CLOSED_MS })
-      .from(tasks)
-      .where(and(eq(tasks.projectId, projectId), createTagCondition(filters.tagIds)));
-    return sortTasks(filterTasks(rows, filters, today), sort).map((row) => ({
-      ...row,
-      runningSince: timer?.task.id === row.id ? timer.session.startedAt : null,
-    }));
-  });
+  const condition = and(eq(tasks.projectId, projectId), createTagCondition(filters.tagIds));
+  const summaries = await database.read((db) => selectTaskSummaries(db, condition));
+  return sortTasks(filterTasks(summaries, filters, today), sort);
 }
 
 export function findProjectDetail(

@@ -7,6 +7,8 @@ import type { Project, Task, TimeSession } from '../../db/rows';
 import { projects, tasks } from '../../db/schema/syncedTables';
 import { insertRecords, updateRecord } from '../../db/writeRecords';
 import type { AccountContext } from '../accountContext';
+import { PROJECT_METER_READING } from '../meters/latestReading';
+import { enforceRepeatRules } from '../repeats/repeatRules';
 import { closeSession } from '../time/timer';
 import { findRunningTimer } from '../time/timerRules';
 import { TASK_CLOSED_MS, type TotalTime } from '../time/totalTime';
@@ -22,6 +24,8 @@ export const taskFormSchema = getRecordSchema('tasks').pick({
 });
 
 export type TaskFormValues = z.infer<typeof taskFormSchema>;
+
+export type TaskValues = TaskFormValues & Partial<Pick<Task, 'repeat' | 'dueMeter'>>;
 
 export const DEFAULT_TASK_VALUES: TaskFormValues = {
   title: '',
@@ -45,12 +49,18 @@ export const INITIAL_TASK_FIELDS = {
 export interface TaskDetail extends TotalTime {
   task: Task;
   project: Project;
+  meterReading: number | null;
 }
 
 export function findTaskDetail({ database }: AccountContext, taskId: string): Promise<TaskDetail | null> {
   return database.read(async (db) => {
     const [row] = await db
-      .select({ task: tasks, project: projects, closedMs: TASK_CLOSED_MS })
+      .select({
+        task: tasks,
+        project: projects,
+        meterReading: PROJECT_METER_READING,
+        closedMs: TASK_CLOSED_MS,
+      })
       .from(tasks)
       .innerJoin(projects, eq(projects.id, tasks.projectId))
       .where(eq(tasks.id, taskId));
@@ -63,7 +73,7 @@ export function findTaskDetail({ database }: AccountContext, taskId: string): Pr
 export function createTask(
   { database }: AccountContext,
   projectId: string,
-  values: TaskFormValues,
+  values: TaskValues,
 ): Promise<string> {
   return database.write(async (tx) => {
     const project = await getRow(tx.db, 'projects', projectId);
@@ -84,6 +94,7 @@ export function createTask(
         updatedAt: tx.now,
       },
     ]);
+    await enforceRepeatRules(tx, eq(tasks.id, id));
     return id;
   });
 }
@@ -91,13 +102,14 @@ export function createTask(
 async function applyTaskEdit(
   tx: Transaction,
   baseline: Task,
-  values: Partial<TaskFormValues>,
+  values: Partial<TaskValues>,
 ): Promise<TimeSession | null> {
   await updateRecord(tx, 'tasks', baseline, { ...values, updatedAt: tx.now });
 
   // The rules apply to the stored task, which sync may have changed since `baseline`.
   const task = await getRow(tx.db, 'tasks', baseline.id);
   await updateRecord(tx, 'tasks', task, getCompletionValues(task, tx.now));
+  await enforceRepeatRules(tx, eq(tasks.id, task.id));
   const timer = await findRunningTimer(tx.db);
   return task.status === 'done' && timer?.task.id === task.id ? closeSession(tx, timer.session) : null;
 }
@@ -109,7 +121,7 @@ async function applyTaskEdit(
 export function updateTask(
   { database }: AccountContext,
   baseline: Task,
-  values: Partial<TaskFormValues>,
+  values: Partial<TaskValues>,
 ): Promise<TimeSession | null> {
   return database.write((tx) => applyTaskEdit(tx, baseline, values));
 }

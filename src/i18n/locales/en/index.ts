@@ -1,15 +1,19 @@
 import auth from './auth.json';
 import common from './common.json';
 import deletion from './deletion.json';
+import due from './due.json';
 import entries from './entries.json';
 import errors from './errors.json';
 import labels from './labels.json';
 import markup from './markup.json';
+import meters from './meters.json';
 import parts from './parts.json';
 import photos from './photos.json';
 import projects from './projects.json';
 import reassembly from './reassembly.json';
+import repeats from './repeats.json';
 import scanner from './scanner.json';
+import search from './search.json';
 import settings from './settings.json';
 import sync from './sync.json';
 import tags from './tags.json';
@@ -21,15 +25,19 @@ export const en = {
   auth,
   common,
   deletion,
+  due,
   entries,
   errors,
   labels,
   markup,
+  meters,
   parts,
   photos,
   projects,
   reassembly,
+  repeats,
   scanner,
+  search,
   settings,
   sync,
   tags,

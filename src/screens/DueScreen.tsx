@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { SectionList } from 'react-native';
+import { DueTaskRow } from '../components/due/DueTaskRow';
+import { EmptyState } from '../components/EmptyState';
+import { ErrorState } from '../components/ErrorState';
+import { ListSectionHeader } from '../components/ListSectionHeader';
+import { LoadingState } from '../components/LoadingState';
+import { NoResultsState } from '../components/NoResultsState';
+import { Screen } from '../components/Screen';
+import { SyncRefreshControl } from '../components/sync/SyncRefreshControl';
+import { TaskFilterBar } from '../components/tasks/TaskFilterBar';
+import { TaskStatusSheet } from '../components/tasks/TaskStatusSheet';
+import { RunningTimerBar } from '../components/time/RunningTimerBar';
+import { useDueList } from '../hooks/useDueList';
+import { useItemSheet } from '../hooks/useItemSheet';
+import { OPEN_STATUSES, type DueSection } from '../services/tasks/dueList';
+import { EMPTY_TASK_FILTERS, hasTaskFilters } from '../services/tasks/taskFilters';
+import type { TaskSummary } from '../services/tasks/taskList';
+import type { ScreenProps } from '../types/navigation';
+
+const RENDERED_VIEWPORT_COUNT = 5;
+
+export function DueScreen({ navigation }: ScreenProps<'Due'>) {
+  const { t } = useTranslation();
+  const { query, today, tags, filters, setFilters } = useDueList();
+  const statusSheet = useItemSheet<TaskSummary>();
+
+  function renderEmptyState() {
+    if (query.isError) return <ErrorState onRetry={query.refetch} />;
+    if (query.isPending || query.isPlaceholderData) return <LoadingState />;
+    if (hasTaskFilters(filters)) {
+      return (
+        <NoResultsState
+          message={t('tasks.filters.noResults')}
+          onClear={() => setFilters(EMPTY_TASK_FILTERS)}
+        />
+      );
+    }
+    return (
+      <EmptyState icon="calendar-outline" title={t('due.empty.title')} message={t('due.empty.message')} />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('due.title')}
+      onBack={navigation.goBack}
+      floating={<RunningTimerBar />}
+      renderList={(listProps) => (
+        <SectionList<TaskSummary, DueSection>
+          {...listProps}
+          sections={query.data?.sections ?? []}
+          renderItem={({ item }) => (
+            <DueTaskRow task={item} today={today} onPressStatus={statusSheet.openSheet} />
+          )}
+          renderSectionHeader={({ section: { key, data } }) => (
+            <ListSectionHeader
+              title={t(key === 'later' ? 'due.later' : `tasks.filters.dueWindows.${key}`)}
+              detail={t('projects.taskCount', { count: data.length })}
+            />
+          )}
+          renderSectionFooter={() => <listProps.ItemSeparatorComponent />}
+          stickySectionHeadersEnabled={false}
+          windowSize={RENDERED_VIEWPORT_COUNT}
+          refreshControl={<SyncRefreshControl />}
+          ListEmptyComponent={renderEmptyState()}
+        />
+      )}
+    >
+      <TaskFilterBar filters={filters} statuses={OPEN_STATUSES} tags={tags} onChange={setFilters} />
+      {statusSheet.item && <TaskStatusSheet task={statusSheet.item} {...statusSheet.sheetProps} />}
+    </Screen>
+  );
+}
