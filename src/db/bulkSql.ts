@@ -4,6 +4,9 @@ import type { Db } from './database';
 
 // Lists are bound as one JSON parameter: one native call, and no limit on the number of values.
 
+/** Bounds the memory that one statement of a large write takes. */
+export const ROWS_PER_STATEMENT = 2000;
+
 export function isInList(column: SQLWrapper, values: readonly (string | number)[]): SQL {
   return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
 }

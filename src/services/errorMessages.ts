@@ -2,6 +2,7 @@ import { RecordNotFoundError } from '../db/readRecords';
 import { i18n } from '../i18n';
 import { en } from '../i18n/locales/en';
 import { ApiError, NetworkError } from './api/errors';
+import { RefusedFileError } from './RefusedFileError';
 
 // SQLite's, Android's and iOS's wording. Expo's modules expose no error code for a full disk.
 const STORAGE_FULL_PATTERN = /disk is full|ENOSPC|no space left|out of space|enough space/i;
@@ -31,6 +32,7 @@ function translateExpectedError(error: unknown): string | null {
   if (error instanceof NetworkError) return i18n.t(`errors.network.${error.reason}`);
   if (error instanceof ApiError) return translateServerError(error);
   if (error instanceof RecordNotFoundError) return i18n.t('errors.recordNotFound');
+  if (error instanceof RefusedFileError) return error.message;
   return isStorageFullError(error) ? i18n.t('errors.storageFull') : null;
 }
 

@@ -36,3 +36,13 @@ export async function openPickedFile(path: string): Promise<PickedFile> {
     close: () => handle.close(),
   };
 }
+
+export function createPickedFile(name: string, content: string | Uint8Array): PickedFile {
+  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+  return {
+    name,
+    byteCount: bytes.length,
+    readBytes: async (offset, byteCount) => bytes.subarray(offset, offset + byteCount),
+    close: async () => {},
+  };
+}

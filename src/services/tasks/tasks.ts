@@ -1,6 +1,8 @@
 import { eq, max } from 'drizzle-orm';
+import { chunk, invariant } from 'es-toolkit';
 import type { z } from 'zod';
 import { getRecordSchema } from '../../../protocol/records/metadata';
+import { isInList, ROWS_PER_STATEMENT } from '../../db/bulkSql';
 import type { Transaction } from '../../db/database';
 import { getRow } from '../../db/readRecords';
 import type { Project, Task, TimeSession } from '../../db/rows';
@@ -70,33 +72,43 @@ export function findTaskDetail({ database }: AccountContext, taskId: string): Pr
   });
 }
 
-export function createTask(
+/** Appends the tasks to the project in one transaction, and returns their ids. */
+export function createTasks(
   { database }: AccountContext,
   projectId: string,
-  values: TaskValues,
-): Promise<string> {
+  taskValues: TaskValues[],
+): Promise<string[]> {
   return database.write(async (tx) => {
     const project = await getRow(tx.db, 'projects', projectId);
     const [last] = await tx.db
       .select({ sortIndex: max(tasks.sortIndex) })
       .from(tasks)
       .where(eq(tasks.projectId, project.id));
-    const id = tx.random.createUuid();
-    await insertRecords(tx, 'tasks', [
-      {
-        ...INITIAL_TASK_FIELDS,
-        ...values,
-        ...getCompletionValues({ ...values, completedAt: null }, tx.now),
-        id,
-        projectId,
-        sortIndex: (last?.sortIndex ?? -1) + 1,
-        createdAt: tx.now,
-        updatedAt: tx.now,
-      },
-    ]);
-    await enforceRepeatRules(tx, eq(tasks.id, id));
-    return id;
+    const records = taskValues.map((values, index) => ({
+      ...INITIAL_TASK_FIELDS,
+      ...values,
+      ...getCompletionValues({ ...values, completedAt: null }, tx.now),
+      id: tx.random.createUuid(),
+      projectId,
+      sortIndex: (last?.sortIndex ?? -1) + 1 + index,
+      createdAt: tx.now,
+      updatedAt: tx.now,
+    }));
+    for (const batch of chunk(records, ROWS_PER_STATEMENT)) await insertRecords(tx, 'tasks', batch);
+    const ids = records.map((record) => record.id);
+    await enforceRepeatRules(tx, isInList(tasks.id, ids));
+    return ids;
   });
+}
+
+export async function createTask(
+  account: AccountContext,
+  projectId: string,
+  values: TaskValues,
+): Promise<string> {
+  const [id] = await createTasks(account, projectId, [values]);
+  invariant(id, 'createTasks returned no id');
+  return id;
 }
 
 async function applyTaskEdit(

@@ -1,9 +1,12 @@
 import auth from './auth.json';
+import backup from './backup.json';
 import common from './common.json';
+import csv from './csv.json';
 import deletion from './deletion.json';
 import due from './due.json';
 import entries from './entries.json';
 import errors from './errors.json';
+import files from './files.json';
 import labels from './labels.json';
 import markup from './markup.json';
 import meters from './meters.json';
@@ -23,11 +26,14 @@ import validation from './validation.json';
 
 export const en = {
   auth,
+  backup,
   common,
+  csv,
   deletion,
   due,
   entries,
   errors,
+  files,
   labels,
   markup,
   meters,
