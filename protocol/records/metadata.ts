@@ -1,5 +1,6 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues, pickBy } from 'es-toolkit';
 import { z } from 'zod';
+import { recordIdSchema } from '../sync/messages';
 import type { Field } from './fields';
 import { TABLES, type FieldValues, type TableName } from './tables';
 
@@ -42,4 +43,9 @@ export function getParents(table: TableName, fields: Record<string, unknown>) {
     id: String(fields[name]),
     onUnseenDelete,
   }));
+}
+
+/** Returns the fields that always hold the id of a record that is not a parent. */
+export function getReferenceFieldNames(table: TableName): string[] {
+  return Object.keys(pickBy(getFields(table), ({ schema, parent }) => schema === recordIdSchema && !parent));
 }

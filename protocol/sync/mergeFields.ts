@@ -60,7 +60,10 @@ function getGreaterValue(first: unknown, second: unknown): unknown {
 }
 
 /** Merges a change into a live record, field by field. Merging the same change again changes nothing. */
-export function mergeFields(record: LiveRecord, change: ValidChange) {
+export function mergeFields(
+  record: LiveRecord,
+  change: Pick<ValidChange, 'fields' | 'stamps' | 'generation'>,
+) {
   const fields = { ...record.fields };
   const stamps = { ...record.stamps };
   const displacedTexts: DisplacedText[] = [];

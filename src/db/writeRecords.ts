@@ -46,6 +46,31 @@ export async function insertRecords<Table extends TableName>(
   );
 }
 
+/**
+ * Stores whole, validated records with the stamps of their edits. Each starts a new generation and is sent as
+ * a rescue, so the server keeps it even over a deletion that this device has not pulled.
+ */
+export async function restoreRecords(
+  tx: Transaction,
+  table: TableName,
+  records: { id: string; fields: Change['fields']; stamps: Stamps }[],
+): Promise<void> {
+  const ids = records.map((record) => record.id);
+  const revisions = [...(await findRows(tx.db, table, ids)), ...(await removeTombstones(tx, ids))];
+  const generationById = new Map(revisions.map(({ id, generation }) => [id, generation]));
+  const rows = records.map(({ id, fields, stamps }) => ({
+    ...fields,
+    id,
+    stamps,
+    generation: (generationById.get(id) ?? 0) + 1,
+  }));
+  await storeRows(tx, table, rows);
+  await enqueueChanges(
+    tx,
+    rows.map((row) => createWholeChange('rescue', table, row)),
+  );
+}
+
 function createPatch<Table extends TableName>(tx: Transaction, table: Table, edit: RecordEdit<Table>) {
   const baselineValues: Change['fields'] = edit.baseline;
   const editedValues: Change['fields'] = edit.values;
