@@ -1,7 +1,8 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
+import { syncRecords } from '../sync/schema';
 import { photos } from './schema';
 import { lockPhotoUsage, setPhotoUsage } from './usage';
 
@@ -63,6 +64,17 @@ export function deletePhoto(
     await setPhotoUsage(tx, photoId.userId, usedBytes - (photo?.byteCount ?? 0));
     await mediaStore.removeFile(key);
   });
+}
+
+/** Whether the photo's record is live and has been restored. */
+export async function isRestoredPhoto({ db }: ServerContext, photoId: PhotoId): Promise<boolean> {
+  const isRestoredRecord = and(
+    eq(syncRecords.userId, photoId.userId),
+    eq(syncRecords.id, photoId.attachmentId),
+    eq(syncRecords.isDeleted, false),
+    sql`(${syncRecords.json}::json ->> 'generation')::int > 0`,
+  );
+  return (await db.$count(syncRecords, isRestoredRecord)) > 0;
 }
 
 /** Queries the media store and not `photos`: after a restore, the two can disagree. */

@@ -6,7 +6,14 @@ import { getUserId } from '../auth/authentication';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
 import { parseInput } from '../http/input';
-import { deletePhoto, findMissingPhotos, getPhotoKey, savePhoto, type PhotoId } from './photos';
+import {
+  deletePhoto,
+  findMissingPhotos,
+  getPhotoKey,
+  isRestoredPhoto,
+  savePhoto,
+  type PhotoId,
+} from './photos';
 import { assertJpeg, createUploadParser } from './upload';
 
 export function createAttachmentsRouter(context: ServerContext): Router {
@@ -45,7 +52,9 @@ export function createAttachmentsRouter(context: ServerContext): Router {
   });
 
   router.delete('/attachments/:id', async (request, response) => {
-    await deletePhoto(context, parsePhotoId(request, response));
+    const photoId = parsePhotoId(request, response);
+    // The request may have been queued before the restore. If it was not, the sweep completes it.
+    if (!(await isRestoredPhoto(context, photoId))) await deletePhoto(context, photoId);
     response.status(204).end();
   });
 
