@@ -20,12 +20,14 @@ import { ReassemblyOrderScreen } from '../screens/ReassemblyOrderScreen';
 import { ReassemblyScannerScreen } from '../screens/ReassemblyScannerScreen';
 import { ReassemblyScreen } from '../screens/ReassemblyScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
+import { RestoreScreen } from '../screens/RestoreScreen';
 import { ScannerScreen } from '../screens/ScannerScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { TagManagerScreen } from '../screens/TagManagerScreen';
 import { TaskDetailScreen } from '../screens/TaskDetailScreen';
 import { TaskFormScreen } from '../screens/TaskFormScreen';
+import { TaskImportScreen } from '../screens/TaskImportScreen';
 import { TimeSessionFormScreen } from '../screens/TimeSessionFormScreen';
 import { SyncIssuesScreen } from '../screens/SyncIssuesScreen';
 import { useNavigationTheme } from '../theme';
@@ -64,6 +66,7 @@ export function RootNavigator({ hasAccount }: { hasAccount: boolean }) {
               // From iOS 26, swiping anywhere goes back, which would take over a drag of the progress slider.
               options={{ fullScreenGestureEnabled: false }}
             />
+            <Stack.Screen name="TaskImport" component={TaskImportScreen} />
             <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
             <Stack.Screen name="TimeSessionForm" component={TimeSessionFormScreen} />
             <Stack.Screen name="Label" component={LabelScreen} />
@@ -80,6 +83,7 @@ export function RootNavigator({ hasAccount }: { hasAccount: boolean }) {
             <Stack.Screen name="PhotoMarkup" component={PhotoMarkupScreen} options={PHOTO_VIEWER_OPTIONS} />
             <Stack.Screen name="ProjectParts" component={ProjectPartsScreen} />
             <Stack.Screen name="TagManager" component={TagManagerScreen} />
+            <Stack.Screen name="Restore" component={RestoreScreen} />
             <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           </Stack.Group>
         ) : (

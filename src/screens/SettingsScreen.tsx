@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { BackupSection } from '../components/backup/BackupSection';
 import { Screen } from '../components/Screen';
 import { AboutSection } from '../components/settings/AboutSection';
 import { AccountActions } from '../components/settings/AccountActions';
@@ -18,6 +19,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     <Screen title={t('settings.title')} onBack={navigation.goBack}>
       <AccountSection />
       <SyncSection onOpenIssues={() => navigation.navigate('SyncIssues')} />
+      <BackupSection onOpenRestore={() => navigation.navigate('Restore')} />
       <TagsSection onOpenTags={() => navigation.navigate('TagManager')} />
       <ScannerSection />
       <ThemeSection />

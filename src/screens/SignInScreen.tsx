@@ -8,6 +8,7 @@ import {
   EMAIL_INPUT_PROPS,
   NEW_PASSWORD_INPUT_PROPS,
 } from '../components/account/credentialInputProps';
+import { ExpiredSessionNotice } from '../components/account/ExpiredSessionNotice';
 import { SubmitFooter } from '../components/account/SubmitFooter';
 import { Button } from '../components/Button';
 import { FormTextField } from '../components/FormTextField';
@@ -29,7 +30,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const [mode, setMode] = useState<Mode>('signIn');
   const isRegistering = mode === 'register';
   const form = useValidatedForm(isRegistering ? registerSchema : loginSchema, {
-    email: signedOutState?.email ?? '',
+    email: signedOutState?.expiredUser?.email ?? '',
     password: '',
   });
   const submission = useFormSubmission(form, isRegistering ? session.register : session.signIn);
@@ -42,9 +43,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   return (
     <Screen footer={<SubmitFooter label={t(`auth.${mode}`)} submission={submission} />}>
       <BrandHeader />
-      {signedOutState?.reason === 'expired' && (
-        <Notice tone="warning" title={t('auth.expired.title')} message={t('auth.expired.message')} />
-      )}
+      {signedOutState?.expiredUser && <ExpiredSessionNotice user={signedOutState.expiredUser} />}
       {signedOutState?.reason === 'accountErased' && (
         <Notice tone="accent" message={t('auth.accountErased')} />
       )}

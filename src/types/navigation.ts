@@ -11,6 +11,7 @@ export type RootStackParamList = {
   ProjectForm: { projectId?: string; earlierProjectId?: string };
   ProjectDetail: { projectId: string };
   TaskForm: { projectId: string; taskId?: string };
+  TaskImport: { projectId: string };
   TaskDetail: { taskId: string };
   TimeSessionForm: { taskId: string; sessionId?: string };
   EntryEditor: { taskId: string; entryId?: string; recoveredPhotoUris?: string[] };
@@ -27,6 +28,7 @@ export type RootStackParamList = {
   Settings: undefined;
   TagManager: undefined;
   SyncIssues: undefined;
+  Restore: undefined;
   DeleteAccount: undefined;
 };
 

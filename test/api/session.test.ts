@@ -68,7 +68,7 @@ describe('silent refresh', () => {
     expect((await launchSession()).getState()).toEqual({
       status: 'signedOut',
       reason: 'expired',
-      email: CREDENTIALS.email,
+      expiredUser: expect.objectContaining({ email: CREDENTIALS.email }),
     });
   });
 

@@ -2,10 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Project } from '../../db/rows';
 import { useAccountMutation } from '../../hooks/useAccountMutation';
+import { useBackup } from '../../hooks/useBackup';
 import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
+import { useTaskExport } from '../../hooks/useTaskExport';
 import { setProjectArchived } from '../../services/projects/projects';
 import { showToast } from '../../stores/toastStore';
 import type { RootNavigation } from '../../types/navigation';
+import { BackupSheet } from '../backup/BackupSheet';
 import { MenuSheet, type MenuItem } from '../MenuSheet';
 import type { SheetProps } from '../Sheet';
 
@@ -17,6 +20,8 @@ export function ProjectMenu({ project, ...sheetProps }: ProjectMenuProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const deleteProject = useConfirmedDeletion('projects');
+  const backupJob = useBackup(project.id);
+  const exportTasks = useTaskExport(project);
   const { mutate: setArchived } = useAccountMutation(async (account, archived: boolean) => {
     await setProjectArchived(account, project.id, archived);
     showToast({ message: t(archived ? 'projects.actions.archived' : 'projects.actions.unarchived') });
@@ -49,6 +54,13 @@ export function ProjectMenu({ project, ...sheetProps }: ProjectMenuProps) {
       onPress: () => navigation.navigate('ProjectForm', { earlierProjectId: project.id }),
     },
     {
+      icon: 'download-outline',
+      label: t('csv.import'),
+      onPress: () => navigation.navigate('TaskImport', { projectId: project.id }),
+    },
+    { icon: 'share-outline', label: t('csv.export'), onPress: exportTasks },
+    { icon: 'save-outline', label: t('backup.project'), onPress: backupJob.startBackup },
+    {
       icon: project.archived ? 'arrow-undo-outline' : 'archive-outline',
       label: t(project.archived ? 'projects.actions.unarchive' : 'projects.actions.archive'),
       onPress: () => setArchived(!project.archived),
@@ -61,5 +73,10 @@ export function ProjectMenu({ project, ...sheetProps }: ProjectMenuProps) {
     },
   ];
 
-  return <MenuSheet title={project.name} items={items} {...sheetProps} />;
+  return (
+    <>
+      <MenuSheet title={project.name} items={items} {...sheetProps} />
+      <BackupSheet job={backupJob} />
+    </>
+  );
 }

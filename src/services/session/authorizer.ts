@@ -28,7 +28,7 @@ export function createAuthorizerFactory(auth: AuthApi, store: SessionStore) {
       }));
     } catch (error) {
       if (hasErrorCode(error, 'unauthorized')) {
-        await updateIfCurrent(({ user }) => ({ status: 'signedOut', reason: 'expired', email: user.email }));
+        await updateIfCurrent(({ user }) => ({ status: 'signedOut', reason: 'expired', expiredUser: user }));
       }
       throw error;
     }

@@ -17,7 +17,12 @@ export function createSession({ auth, secureStore }: Pick<AppServices, 'auth' | 
   const resetPassword = createPasswordResetter(auth);
 
   function startSession(authSession: AuthSession) {
-    return store.updateState(() => ({ status: 'signedIn', ...authSession }));
+    const { user } = authSession;
+    return store.updateState((state) => {
+      const expiredUser = state.status === 'signedOut' ? state.expiredUser : undefined;
+      const isReplacement = expiredUser?.email === user.email && expiredUser.id !== user.id;
+      return { status: 'signedIn', ...authSession, replacedUser: isReplacement ? expiredUser : undefined };
+    });
   }
 
   return {

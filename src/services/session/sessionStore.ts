@@ -12,13 +12,15 @@ const sessionStateSchema = z.discriminatedUnion('status', [
   z.object({
     status: z.literal('signedOut'),
     reason: z.enum(['expired', 'accountErased']).optional(),
-    /** The address to prefill. */
-    email: z.string().optional(),
+    /** Their work can be backed up without signing in. A deliberate sign-out leaves no user. */
+    expiredUser: userSchema.optional(),
   }),
   authSessionSchema.extend({
     status: z.literal('signedIn'),
     /** This device sent `DELETE /account` and does not know the outcome yet. */
     isDeletionRequested: z.boolean().optional(),
+    /** The account that had this address until the server lost it. Its work is still on this device. */
+    replacedUser: userSchema.optional(),
   }),
   /** Another device deleted the account, and the user has not decided about this device's data. */
   z.object({ status: z.literal('accountDeleted'), user: userSchema }),

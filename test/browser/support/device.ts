@@ -86,6 +86,12 @@ export function createDevice(page: Page, site: TestSite) {
       );
     },
 
+    /** Presses `button`, which opens the file picker, and returns a file from it. */
+    async pickFile(button: Locator, { fileName, bytes }: { fileName: string; bytes: Buffer }) {
+      const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), button.click()]);
+      await fileChooser.setFiles({ name: fileName, mimeType: 'application/octet-stream', buffer: bytes });
+    },
+
     /** Presses `button` and returns the file that it shares. */
     async receiveSharedFile(button: Locator) {
       const [download] = await Promise.all([page.waitForEvent('download'), button.click()]);
