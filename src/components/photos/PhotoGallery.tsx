@@ -17,7 +17,7 @@ const MAX_ASPECT_RATIO = 16 / 9;
 interface PhotoGalleryProps {
   photos: EntryPhoto[];
   onOpenPhoto: (attachmentId: string) => void;
-  renderFooter: (selectedPhoto: EntryPhoto) => ReactNode;
+  renderFooter?: (selectedPhoto: EntryPhoto) => ReactNode;
 }
 
 export function PhotoGallery({ photos, onOpenPhoto, renderFooter }: PhotoGalleryProps) {
@@ -76,7 +76,7 @@ export function PhotoGallery({ photos, onOpenPhoto, renderFooter }: PhotoGallery
           </PhotoGrid>
         </View>
       )}
-      {selectedPhoto && renderFooter(selectedPhoto)}
+      {selectedPhoto && renderFooter?.(selectedPhoto)}
     </View>
   );
 }
