@@ -24,7 +24,7 @@ export interface Field<Value = unknown> {
   /** An edit of this field rescues the record from a deletion that had not seen the edit. */
   isWork?: boolean;
   parent?: ParentReference;
-  /** The value in records that predate the field. A nullable field needs none. */
+  /** The value in records that omit the field, so it must never change. A nullable field needs none. */
   defaultValue?: Value;
 }
 

@@ -18,6 +18,14 @@ const PARENT_FIELDS_BY_TABLE = mapValues(FIELDS_BY_TABLE, (fields) =>
   Object.entries(fields).flatMap(([name, { parent }]) => (parent ? [{ name, ...parent }] : [])),
 );
 
+const DEFAULT_VALUES_BY_TABLE = mapValues(FIELDS_BY_TABLE, (fields) => {
+  const optionalFields = pickBy(
+    fields,
+    (field) => field.defaultValue !== undefined || field.schema.safeParse(null).success,
+  );
+  return mapValues(optionalFields, (field) => field?.defaultValue ?? null);
+});
+
 /** Parents before children. */
 export const TABLE_NAMES = Object.keys(TABLES) as TableName[];
 
@@ -27,6 +35,11 @@ export function isTableName(name: string): name is TableName {
 
 export function getFields(table: TableName): Record<string, Field> {
   return FIELDS_BY_TABLE[table];
+}
+
+/** Returns the fields that a record may omit, each with the value that its absence stands for. */
+export function getDefaultValues(table: TableName): Record<string, unknown> {
+  return DEFAULT_VALUES_BY_TABLE[table];
 }
 
 export function getRecordSchema<Table extends TableName>(table: Table): RecordSchema<Table> {

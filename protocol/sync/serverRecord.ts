@@ -1,3 +1,4 @@
+import { getDefaultValues } from '../records/metadata';
 import type { TableName } from '../records/tables';
 import type { Change, PulledRecord, Stamps, Tombstone } from './messages';
 
@@ -16,8 +17,13 @@ export function isLiveRecord(record: ServerRecord | undefined): record is LiveRe
   return Boolean(record?.fields);
 }
 
-export function toPulledRecord({ id, generation, stamps, fields }: LiveRecord): PulledRecord {
-  const record: PulledRecord = { id, ...fields };
+/** Omits the fields that still have their default value. */
+export function toPulledRecord({ id, table, generation, stamps, fields }: LiveRecord): PulledRecord {
+  const defaultValues = getDefaultValues(table);
+  const record: PulledRecord = { id };
+  for (const [name, value] of Object.entries(fields)) {
+    if (value !== defaultValues[name] || stamps[name]) record[name] = value;
+  }
   if (generation > 0) record.generation = generation;
   if (Object.keys(stamps).length > 0) record.stamps = stamps;
   return record;

@@ -1,5 +1,5 @@
-import { memoize, pickBy } from 'es-toolkit';
-import { getFields, getRecordSchema, isTableName } from '../records/metadata';
+import { memoize } from 'es-toolkit';
+import { getDefaultValues, getFields, getRecordSchema, isTableName } from '../records/metadata';
 import type { TableName } from '../records/tables';
 import { changeSchema, type Change, type ChangeResult } from './messages';
 
@@ -21,12 +21,7 @@ const getPartialSchema = memoize((table: TableName) => getRecordSchema(table).pa
 
 /** An older app omits a field that was added later, which is nullable or has a default. */
 const getRequiredFieldNames = memoize((table: TableName) =>
-  Object.keys(
-    pickBy(
-      getFields(table),
-      (field) => field.defaultValue === undefined && !field.schema.safeParse(null).success,
-    ),
-  ),
+  Object.keys(getFields(table)).filter((name) => !(name in getDefaultValues(table))),
 );
 
 function findInvalidFieldName({ operation, table, fields, stamps }: ValidChange): string | undefined {

@@ -29,7 +29,8 @@ export function createApp(context: ServerContext, middleware: RequestHandler[]):
   app.use(...middleware, createRequestLogger(context.logger));
   // Helmet's other headers protect HTML pages, and would add 600 bytes to every sync poll.
   app.use(strictTransportSecurity({ includeSubDomains: false }), xContentTypeOptions());
-  app.use(preventCaching, compression());
+  // On a sync page, level 5 is about 20% faster than the default and 2% larger.
+  app.use(preventCaching, compression({ level: 5, chunkSize: 128 * 1024 }));
   app.use(['/account', '/attachments', '/sync'], createAuthenticator(context));
   app.use(limitContentLength, parseJsonBody);
 

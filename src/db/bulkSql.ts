@@ -1,4 +1,4 @@
-import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { getTableColumns, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Db } from './database';
 
@@ -7,8 +7,10 @@ import type { Db } from './database';
 /** Bounds the memory that one statement of a large write takes. */
 export const ROWS_PER_STATEMENT = 2000;
 
-export function isInList(column: SQLWrapper, values: readonly (string | number)[]): SQL {
-  return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
+/** A placeholder stands for the JSON text of the list. */
+export function isInList(column: SQLWrapper, values: readonly (string | number)[] | Placeholder): SQL {
+  const json = Array.isArray(values) ? JSON.stringify(values) : values;
+  return sql`${column} IN (SELECT value FROM json_each(${json}))`;
 }
 
 function encodeValue(column: SQLiteColumn, value: unknown): unknown {
@@ -24,16 +26,18 @@ export async function upsertRows(
   overwrittenColumns: string[] = [],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const columns = Object.entries(getTableColumns(table));
-  const values = rows.map((row) => columns.map(([name, column]) => encodeValue(column, row[name])));
-  const columnList = columns.map(([name]) => `"${name}"`).join();
-  const selectList = columns.map((_, index) => `value ->> ${index}`).join();
+  const columns = Object.values(getTableColumns(table)).filter(({ name }) =>
+    rows.some((row) => row[name] !== undefined),
+  );
+  const values = rows.map((row) => columns.map((column) => encodeValue(column, row[column.name])));
+  const columnList = columns.map(({ name }) => `"${name}"`).join();
+  const selectList = columns.map((_, index) => `item ->> ${index}`).join();
   const assignments = overwrittenColumns.map((name) => `"${name}" = excluded."${name}"`).join();
   const conflictAction = assignments ? `UPDATE SET ${assignments}` : 'NOTHING';
 
-  // Without a WHERE clause, SQLite parses ON CONFLICT as a join constraint.
+  // Materializing parses each row once, not once per column. WHERE keeps ON CONFLICT from parsing as a join.
   await db.run(sql`
-    INSERT INTO ${table} (${sql.raw(columnList)})
-    SELECT ${sql.raw(selectList)} FROM json_each(${JSON.stringify(values)}) WHERE true
+    WITH items AS MATERIALIZED (SELECT jsonb(value) AS item FROM json_each(${JSON.stringify(values)}))
+    INSERT INTO ${table} (${sql.raw(columnList)}) SELECT ${sql.raw(selectList)} FROM items WHERE true
     ON CONFLICT DO ${sql.raw(conflictAction)}`);
 }

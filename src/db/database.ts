@@ -36,8 +36,18 @@ export interface LocalDatabase {
   close(): Promise<void>;
 }
 
-// synchronous = FULL keeps a committed write through a power loss.
-const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON'];
+const PRAGMAS = [
+  'journal_mode = WAL',
+  'foreign_keys = ON',
+  'temp_store = MEMORY',
+  // Random ids spread each pulled page over whole indexes. A 16 MB cache and a 32 MB log absorb that.
+  'cache_size = -16000',
+  'wal_autocheckpoint = 8000',
+  'journal_size_limit = 4000000',
+];
+
+/** FULL keeps a commit through a power loss. What sync wrote can be pulled or sent again. */
+const SYNCHRONOUS_MODE_BY_ORIGIN = { user: 'FULL', draft: 'FULL', sync: 'NORMAL' };
 
 export async function openLocalDatabase(
   connection: SqliteConnection,
@@ -68,6 +78,7 @@ export async function openLocalDatabase(
           now: clock.now(),
           runAfterCommit: (cleanUp) => cleanUps.push(cleanUp),
         };
+        await connection.execute(`PRAGMA synchronous = ${SYNCHRONOUS_MODE_BY_ORIGIN[origin]}`, []);
         const result = await runInTransaction(connection, () => work(tx));
         await Promise.allSettled(cleanUps.map((cleanUp) => cleanUp()));
         listeners.forEach((listener) => listener(origin));

@@ -3,6 +3,7 @@ import { getParentFields, getParents, TABLE_NAMES } from '../../protocol/records
 import type { TableName } from '../../protocol/records/tables';
 import { isInList } from './bulkSql';
 import type { Db } from './database';
+import { definePreparedQuery } from './preparedQuery';
 import { SYNCED_TABLES, type Row, type RowsByTable } from './rows';
 
 /** The record was deleted, here or on another device. */
@@ -19,8 +20,15 @@ export async function selectRows<Table extends TableName>(db: Db, table: Table, 
   return (await db.select().from(sqliteTable).where(condition)) as Row<Table>[];
 }
 
-export function findRows<Table extends TableName>(db: Db, table: Table, ids: string[]) {
-  return selectRows(db, table, isInList(SYNCED_TABLES[table].id, ids));
+const getRowsByIdQuery = definePreparedQuery((db, table: TableName) =>
+  db
+    .select()
+    .from(SYNCED_TABLES[table])
+    .where(isInList(SYNCED_TABLES[table].id, sql.placeholder('ids'))),
+);
+
+export async function findRows<Table extends TableName>(db: Db, table: Table, ids: string[]) {
+  return (await getRowsByIdQuery(db, table).all({ ids: JSON.stringify(ids) })) as Row<Table>[];
 }
 
 export async function getRow<Table extends TableName>(db: Db, table: Table, id: string) {

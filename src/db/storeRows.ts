@@ -31,8 +31,9 @@ export async function storeRows<Table extends TableName>(
   table: Table,
   records: PulledRecord[],
 ): Promise<void> {
+  if (records.length === 0) return;
   const derived = records.map((record) => DERIVED_COLUMNS[table]?.(record as FieldValues<Table>, tx.userId));
-  const rows = records.map((record, index) => ({ ...record, ...derived[index] }));
+  const rows = records.map((record, index) => (derived[index] ? { ...record, ...derived[index] } : record));
   const overwrittenColumns = ['generation', 'stamps', ...Object.keys({ ...getFields(table), ...derived[0] })];
   await upsertRows(tx.db, SYNCED_TABLES[table], rows, overwrittenColumns);
 }

@@ -1,5 +1,4 @@
 import type { Transaction } from '../db/database';
-import { enforceUniqueStepNumbers } from './entries/stepNumbers';
 import { enforceRepeatRules } from './repeats/repeatRules';
 import { enforceUniqueTagNames } from './tags/tagLinks';
 import { enforceCompletionRules } from './tasks/completionRules';
@@ -14,5 +13,4 @@ export async function enforceRules(tx: Transaction): Promise<void> {
   await enforceRepeatRules(tx);
   await enforceTimerRules(tx);
   await enforceUniqueTagNames(tx);
-  await enforceUniqueStepNumbers(tx);
 }

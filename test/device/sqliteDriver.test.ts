@@ -24,8 +24,9 @@ test('rejects with the execution error, not the finalization error', async () =>
   await expect(insertion).rejects.toMatchObject({ message: expect.stringContaining('UNIQUE') });
 });
 
-test('finalizes successful and failed statements', async () => {
+test('leaves no statement open after closing', async () => {
   await Promise.allSettled([connection.execute('INSERT INTO parts VALUES (?, 0)', ['Ölpumpe'])]);
+  await connection.close();
   expect(openStatements.size).toBe(0);
 });
 

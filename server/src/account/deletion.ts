@@ -3,6 +3,7 @@ import { resetCodes, users } from '../auth/schema';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
 import { clearRateLimits } from '../rateLimits/rateLimiter';
+import { deleteSyncRecords } from '../sync/recordStore';
 import { pendingAccountDeletions } from './schema';
 
 /** The account's other rows cascade. If the removal of its files is interrupted, the sweep completes it. */
@@ -12,6 +13,7 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
     await tx.delete(resetCodes).where(eq(resetCodes.userId, userId));
     const [user] = await tx.delete(users).where(eq(users.id, userId)).returning({ email: users.email });
     if (!user) throw new ApiError('account_deleted');
+    await deleteSyncRecords(tx, userId);
     await clearRateLimits(tx, user.email);
     await tx.insert(pendingAccountDeletions).values({ userId });
   });

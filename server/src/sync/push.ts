@@ -1,21 +1,15 @@
-import { randomBytes } from 'node:crypto';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { applyChanges } from '../../../protocol/sync/applyChanges';
 import { formatCursor, parseCursor, type Cursor } from '../../../protocol/sync/cursor';
 import type { PushRequest, PushResponse } from '../../../protocol/sync/messages';
-import type { ServerRecord } from '../../../protocol/sync/serverRecord';
 import { users } from '../auth/schema';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../db/connection';
 import { ApiError } from '../http/ApiError';
+import { commitOutcome, type Head } from './commit';
 import { isCursorInHistory } from './history';
-import { createRecordStore, insertAppliedChangeIds, upsertRecords } from './recordStore';
-import { syncCommits, syncHeads } from './schema';
-
-interface Head {
-  version: number;
-  token: string;
-}
+import { createRecordStore } from './recordStore';
+import { syncHeads } from './schema';
 
 /** Locks the account's head row until the transaction ends, creating it on the first push. */
 async function lockHead(tx: Transaction, userId: string, cursor: Cursor): Promise<Head> {
@@ -34,20 +28,6 @@ async function lockHead(tx: Transaction, userId: string, cursor: Cursor): Promis
   return head;
 }
 
-async function commitRecords(
-  tx: Transaction,
-  userId: string,
-  records: ServerRecord[],
-  head: Head,
-): Promise<Head> {
-  if (records.length === 0) return head;
-  const nextHead = { version: head.version + records.length, token: randomBytes(9).toString('base64url') };
-  await upsertRecords(tx, userId, records, head.version);
-  await tx.insert(syncCommits).values({ userId, ...nextHead });
-  await tx.update(syncHeads).set(nextHead).where(eq(syncHeads.userId, userId));
-  return nextHead;
-}
-
 export function pushChanges(
   { db, clock }: ServerContext,
   userId: string,
@@ -59,8 +39,7 @@ export function pushChanges(
   return db.transaction(async (tx) => {
     const previousHead = await lockHead(tx, userId, cursor);
     const outcome = await applyChanges(createRecordStore(tx, userId), request, receivedAt);
-    const head = await commitRecords(tx, userId, outcome.writtenRecords, previousHead);
-    await insertAppliedChangeIds(tx, userId, outcome.appliedChangeIds);
+    const head = await commitOutcome(tx, userId, outcome, previousHead);
 
     const isUpToDate = cursor.position === previousHead.version && outcome.isKnownToSender;
     const position = isUpToDate ? head.version : cursor.position;

@@ -27,11 +27,14 @@ export const syncCommits = pgTable(
   (table) => [primaryKey({ columns: [table.userId, table.version] })],
 );
 
+// The next two tables have no foreign key: PostgreSQL checks one row by row, which slows a large push.
+// `deleteSyncRecords` removes their rows with the account.
+
 /** The records of every synced table, so that a new table or field needs no server migration. */
 export const syncRecords = pgTable(
   'sync_records',
   {
-    userId: createUserIdColumn(),
+    userId: uuid().notNull(),
     id: text().notNull(),
     tableName: text().$type<TableName>().notNull(),
     version: bigint({ mode: 'number' }).notNull(),
@@ -51,6 +54,6 @@ export const syncRecords = pgTable(
 
 export const appliedChanges = pgTable(
   'applied_changes',
-  { userId: createUserIdColumn(), changeId: uuid().notNull() },
+  { userId: uuid().notNull(), changeId: uuid().notNull() },
   (table) => [primaryKey({ columns: [table.userId, table.changeId] })],
 );

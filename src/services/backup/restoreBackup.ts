@@ -6,6 +6,7 @@ import { restoreRecords } from '../../db/writeRecords';
 import type { AccountContext } from '../accountContext';
 import { commitPendingDeletion } from '../deletion/deleteRecords';
 import { enforceRules } from '../enforceRules';
+import { enforceUniqueStepNumbers } from '../entries/stepNumbers';
 import { enqueueUploads } from '../photos/enqueuePhotos';
 import { BACKUP_TABLES } from './backupFormat';
 import { reportProgress, type JobOptions } from './jobProgress';
@@ -38,6 +39,10 @@ async function writeRecords(tx: Transaction, records: PlannedRecord[], options: 
   }
 }
 
+function listTaskIds(plan: PlannedRecord[]): string[] {
+  return plan.filter((record) => record.table === 'tasks').map((task) => task.id);
+}
+
 function listInsertedPhotoIds(plan: PlannedRecord[], { photoIds }: Backup): string[] {
   const insertedRecords = plan.filter(({ outcome }) => outcome === 'added' || outcome === 'undeleted');
   const insertedIds = new Set(insertedRecords.map((record) => record.id));
@@ -67,6 +72,7 @@ export async function restoreBackup(
       await writeRecords(tx, isSynced ? selectChangedWithAncestors(plan) : plan, options);
       await linkPhotoFiles(tx, backup.photoIds);
       await enqueueUploads(tx, listInsertedPhotoIds(plan, backup));
+      await enforceUniqueStepNumbers(tx, listTaskIds(plan));
       await enforceRules(tx);
       await reportProgress(options, 1);
     });

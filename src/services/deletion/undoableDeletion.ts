@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { TABLE_NAMES } from '../../../protocol/records/metadata';
 import type { Db } from '../../db/database';
+import { definePreparedQuery } from '../../db/preparedQuery';
 import { pendingDeletions } from '../../db/schema/localTables';
 import { storeRows } from '../../db/storeRows';
 import type { AccountContext } from '../accountContext';
@@ -11,9 +12,13 @@ export const UNDO_PERIOD_MS = 8000;
 
 export type PendingDeletion = Omit<typeof pendingDeletions.$inferSelect, 'rows'>;
 
-export async function findPendingDeletion(db: Db): Promise<PendingDeletion | null> {
+const getPendingDeletionQuery = definePreparedQuery((db) => {
   const { recordId, table, deletedAt } = pendingDeletions;
-  return (await db.select({ recordId, table, deletedAt }).from(pendingDeletions).get()) ?? null;
+  return db.select({ recordId, table, deletedAt }).from(pendingDeletions);
+});
+
+export async function findPendingDeletion(db: Db): Promise<PendingDeletion | null> {
+  return (await getPendingDeletionQuery(db).get()) ?? null;
 }
 
 export function getPendingDeletion({ database }: AccountContext): Promise<PendingDeletion | null> {

@@ -28,7 +28,7 @@ export interface EntryDetail extends EntryWithParents {
 }
 
 /** Omits an entry whose task or project has not been pulled yet. */
-export async function selectEntriesWithParents(db: Db, condition: SQL): Promise<EntryWithParents[]> {
+export function selectEntriesWithParents(db: Db, condition: SQL) {
   return db
     .select({ entry: entries, task: tasks, project: projects })
     .from(entries)

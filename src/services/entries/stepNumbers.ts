@@ -1,4 +1,5 @@
 import { and, count, eq, gt, max } from 'drizzle-orm';
+import { isInList } from '../../db/bulkSql';
 import type { Transaction } from '../../db/database';
 import { getRow } from '../../db/readRecords';
 import type { Entry } from '../../db/rows';
@@ -43,10 +44,12 @@ function assignSuffixes(entriesOldestFirst: Entry[]): RecordEdit<'entries'>[] {
 }
 
 /** Gives a suffix to the later of two entries that got one step number on different devices. */
-export async function enforceUniqueStepNumbers(tx: Transaction): Promise<void> {
+export async function enforceUniqueStepNumbers(tx: Transaction, taskIds: string[]): Promise<void> {
+  if (taskIds.length === 0) return;
   const collisions = await tx.db
     .select({ taskId: entries.taskId, stepNumber: entries.stepNumber })
     .from(entries)
+    .where(isInList(entries.taskId, taskIds))
     .groupBy(entries.taskId, entries.stepNumber, entries.stepSuffix)
     .having(gt(count(), 1));
 

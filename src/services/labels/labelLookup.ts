@@ -1,5 +1,6 @@
-import { eq, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
+import { definePreparedQuery } from '../../db/preparedQuery';
 import { tombstones } from '../../db/schema/localTables';
 import { entries, preprintedLabels } from '../../db/schema/syncedTables';
 import type { NetworkMonitor } from '../../types/device';
@@ -25,11 +26,19 @@ export function hasCode(table: typeof entries | typeof preprintedLabels, code: L
   return code.kind === 'id' ? eq(table.id, code.id) : eq(table.shortCode, code.shortCode);
 }
 
+const getEntriesByCodeQuery = definePreparedQuery((db, kind: LabelCode['kind']) =>
+  selectEntriesWithParents(db, eq(entries[kind], sql.placeholder(kind))),
+);
+
+const getBagsByCodeQuery = definePreparedQuery((db, kind: LabelCode['kind']) =>
+  selectAttachedBags(db).where(eq(preprintedLabels[kind], sql.placeholder(kind))),
+);
+
 /** Several entries match if different devices gave them one short code, or claimed one blank label. */
 export async function selectMatchesByCode(db: Db, code: LabelCode): Promise<LabelMatch[]> {
-  const ownRows = await selectEntriesWithParents(db, hasCode(entries, code));
+  const ownRows = await getEntriesByCodeQuery(db, code.kind).all(code);
   const matches = ownRows.map((row) => ({ ...row, bag: getOwnBag(row.entry) }));
-  for (const bag of await selectAttachedBags(db).where(hasCode(preprintedLabels, code))) {
+  for (const bag of await getBagsByCodeQuery(db, code.kind).all(code)) {
     const [row] = await selectEntriesWithParents(db, eq(entries.id, bag.entryId));
     if (row) matches.push({ ...row, bag });
   }

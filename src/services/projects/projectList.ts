@@ -1,6 +1,8 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { orderBy } from 'es-toolkit';
 import type { TaskStatus } from '../../../protocol/records/tables';
+import type { Db } from '../../db/database';
+import { definePreparedQuery } from '../../db/preparedQuery';
 import { projects, tasks } from '../../db/schema/syncedTables';
 import type { CalendarDay } from '../../utils/calendarDay';
 import type { AccountContext } from '../accountContext';
@@ -61,38 +63,46 @@ function sortProjects(summaries: ProjectSummary[], sort: ProjectSort): ProjectSu
   }
 }
 
+function selectSummaries(db: Db, archived: boolean, searchCondition?: SQL) {
+  return db
+    .select({
+      id: projects.id,
+      name: projects.name,
+      description: searchCondition ? projects.description : sql<string>`''`,
+      archived: projects.archived,
+      taskCounts: {
+        todo: countTasks('todo'),
+        in_progress: countTasks('in_progress'),
+        blocked: countTasks('blocked'),
+        done: countTasks('done'),
+      },
+      nearestDueDate: sql<CalendarDay | null>`min(${tasks.dueDate}) FILTER (WHERE ${tasks.status} != 'done')`,
+      meterUnit: projects.meterUnit,
+      dueMeter: sql<number | null>`min(${tasks.dueMeter}) FILTER (WHERE ${tasks.status} != 'done')`,
+      meterReading: PROJECT_METER_READING,
+      updatedAt: sql<number>`max(${projects.updatedAt}, coalesce(max(${tasks.updatedAt}), 0))`,
+      closedMs: sql<number>`total(${TASK_CLOSED_MS})`,
+    })
+    .from(projects)
+    .leftJoin(tasks, eq(tasks.projectId, projects.id))
+    .where(and(eq(projects.archived, archived), searchCondition))
+    .groupBy(projects.id);
+}
+
+const getSummariesQuery = definePreparedQuery(selectSummaries);
+
 export function listProjects(
   { database }: AccountContext,
   { archived, search, sort }: ProjectListOptions,
 ): Promise<ProjectSummary[]> {
-  const words = parseSearchWords(search);
+  const searchCondition = containsWords(projects.searchText, parseSearchWords(search));
 
   return database.read(async (db) => {
     const timer = await findRunningTimer(db);
-    const rows = await db
-      .select({
-        id: projects.id,
-        name: projects.name,
-        description: words.length > 0 ? projects.description : sql<string>`''`,
-        archived: projects.archived,
-        taskCounts: {
-          todo: countTasks('todo'),
-          in_progress: countTasks('in_progress'),
-          blocked: countTasks('blocked'),
-          done: countTasks('done'),
-        },
-        nearestDueDate: sql<CalendarDay | null>`min(${tasks.dueDate}) FILTER (WHERE ${tasks.status} != 'done')`,
-        meterUnit: projects.meterUnit,
-        dueMeter: sql<number | null>`min(${tasks.dueMeter}) FILTER (WHERE ${tasks.status} != 'done')`,
-        meterReading: PROJECT_METER_READING,
-        updatedAt: sql<number>`max(${projects.updatedAt}, coalesce(max(${tasks.updatedAt}), 0))`,
-        closedMs: sql<number>`total(${TASK_CLOSED_MS})`,
-      })
-      .from(projects)
-      .leftJoin(tasks, eq(tasks.projectId, projects.id))
-      .where(and(eq(projects.archived, archived), containsWords(projects.searchText, words)))
-      .groupBy(projects.id);
-
+    const query = searchCondition
+      ? selectSummaries(db, archived, searchCondition)
+      : getSummariesQuery(db, archived);
+    const rows = await query.all();
     const summaries = rows.map((row) => ({
       ...row,
       runningSince: timer?.task.projectId === row.id ? timer.session.startedAt : null,

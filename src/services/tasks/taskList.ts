@@ -1,6 +1,7 @@
-import { and, count, eq, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { isInList } from '../../db/bulkSql';
 import type { Db } from '../../db/database';
+import { definePreparedQuery } from '../../db/preparedQuery';
 import { selectRows } from '../../db/readRecords';
 import type { Project, Task } from '../../db/rows';
 import { entryTags, projects, tasks } from '../../db/schema/syncedTables';
@@ -30,28 +31,40 @@ export interface ProjectDetail extends TotalTime {
   entryCount: number;
 }
 
-export function createTagCondition(tagIds: string[]): SQL | undefined {
-  if (tagIds.length === 0) return undefined;
+export function createTagCondition(tagIds: string[] | Placeholder): SQL | undefined {
+  if (Array.isArray(tagIds) && tagIds.length === 0) return undefined;
   // CROSS JOIN and the unary plus keep SQLite from reading every link of the tag for each task.
   return sql`EXISTS (
     SELECT 1 FROM entries CROSS JOIN entryTags ON entryTags.entryId = entries.id
     WHERE entries.taskId = tasks.id AND +${isInList(entryTags.tagId, tagIds)})`;
 }
 
-/** `condition` may refer to `tasks` and `projects`. */
-export async function selectTaskSummaries(db: Db, condition: SQL | undefined): Promise<TaskSummary[]> {
+function buildSummaryQuery(db: Db, condition: SQL | undefined) {
   const { id, title, status, priority, dueDate, sortIndex, repeat } = tasks;
   const taskColumns = { id, title, status, priority, dueDate, sortIndex, repeat };
-  const timer = await findRunningTimer(db);
-  const rows = await db
+  return db
     .select({ ...taskColumns, ...METER_STATUS_COLUMNS, projectName: projects.name, closedMs: TASK_CLOSED_MS })
     .from(tasks)
     .innerJoin(projects, eq(projects.id, tasks.projectId))
     .where(condition);
+}
+
+const getProjectTasksQuery = definePreparedQuery((db, hasTagFilter: boolean) => {
+  const tagCondition = hasTagFilter ? createTagCondition(sql.placeholder('tagIds')) : undefined;
+  return buildSummaryQuery(db, and(eq(tasks.projectId, sql.placeholder('projectId')), tagCondition));
+});
+
+async function addRunningTimer(db: Db, rows: Omit<TaskSummary, 'runningSince'>[]): Promise<TaskSummary[]> {
+  const timer = await findRunningTimer(db);
   return rows.map((row) => ({
     ...row,
     runningSince: timer?.task.id === row.id ? timer.session.startedAt : null,
   }));
+}
+
+/** `condition` may refer to `tasks` and `projects`. */
+export async function selectTaskSummaries(db: Db, condition: SQL | undefined): Promise<TaskSummary[]> {
+  return addRunningTimer(db, await buildSummaryQuery(db, condition));
 }
 
 export async function listTasks(
@@ -59,8 +72,10 @@ export async function listTasks(
   projectId: string,
   { filters, sort, today }: TaskListOptions,
 ): Promise<TaskSummary[]> {
-  const condition = and(eq(tasks.projectId, projectId), createTagCondition(filters.tagIds));
-  const summaries = await database.read((db) => selectTaskSummaries(db, condition));
+  const parameters = { projectId, tagIds: JSON.stringify(filters.tagIds) };
+  const summaries = await database.read(async (db) =>
+    addRunningTimer(db, await getProjectTasksQuery(db, filters.tagIds.length > 0).all(parameters)),
+  );
   return sortTasks(filterTasks(summaries, filters, today), sort);
 }
 

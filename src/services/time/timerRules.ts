@@ -1,5 +1,6 @@
 import { eq, isNull } from 'drizzle-orm';
 import type { Db, Transaction } from '../../db/database';
+import { definePreparedQuery } from '../../db/preparedQuery';
 import type { Task, TimeSession } from '../../db/rows';
 import { tasks, timeSessions } from '../../db/schema/syncedTables';
 import { updateRecords } from '../../db/writeRecords';
@@ -9,14 +10,18 @@ export interface RunningTimer {
   task: Task;
 }
 
-/** Oldest first. There is more than one only until `enforceTimerRules` has run. */
-export async function listRunningTimers(db: Db): Promise<RunningTimer[]> {
-  return db
+const getRunningTimersQuery = definePreparedQuery((db) =>
+  db
     .select({ session: timeSessions, task: tasks })
     .from(timeSessions)
     .innerJoin(tasks, eq(tasks.id, timeSessions.taskId))
     .where(isNull(timeSessions.endedAt))
-    .orderBy(timeSessions.startedAt, timeSessions.id);
+    .orderBy(timeSessions.startedAt, timeSessions.id),
+);
+
+/** Oldest first. There is more than one only until `enforceTimerRules` has run. */
+function listRunningTimers(db: Db): Promise<RunningTimer[]> {
+  return getRunningTimersQuery(db).all();
 }
 
 export async function findRunningTimer(db: Db): Promise<RunningTimer | null> {

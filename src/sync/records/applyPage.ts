@@ -6,6 +6,7 @@ import { outbox, users } from '../../db/schema/localTables';
 import { removeTombstones, storeRows } from '../../db/storeRows';
 import { findPendingDeletion } from '../../services/deletion/undoableDeletion';
 import { enforceRules } from '../../services/enforceRules';
+import { enforceUniqueStepNumbers } from '../../services/entries/stepNumbers';
 import {
   applyTombstones,
   findIdsWithAncestors,
@@ -43,6 +44,7 @@ async function storeRecords(tx: Transaction, page: PullResponse): Promise<void> 
     await storeRows(tx, table, records);
   }
   await removeTombstones(tx, getRecordIds(page));
+  await enforceUniqueStepNumbers(tx, page.records.entries?.map((entry) => String(entry.taskId)) ?? []);
 }
 
 /**

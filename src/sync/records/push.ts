@@ -1,9 +1,10 @@
-import { eq, isNull } from 'drizzle-orm';
+import { eq, isNull, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import { LIMITS } from '../../../protocol/limits';
 import type { ChangeResult } from '../../../protocol/sync/messages';
 import { isInList } from '../../db/bulkSql';
 import type { Db, Transaction } from '../../db/database';
+import { definePreparedQuery } from '../../db/preparedQuery';
 import { outbox } from '../../db/schema/localTables';
 import { findPendingDeletion } from '../../services/deletion/undoableDeletion';
 import type { SyncContext } from '../syncContext';
@@ -15,14 +16,17 @@ type OutboxRow = typeof outbox.$inferSelect;
 /** A UTF-16 code unit takes at most three bytes of UTF-8, so a batch stays within the body limit. */
 const MAX_BATCH_LENGTH = LIMITS.jsonBodyBytes / 4;
 
-async function readBatch(db: Db, maxChangeCount: number = LIMITS.changesPerPush): Promise<OutboxRow[]> {
-  const rows = await db
+const getPendingChangesQuery = definePreparedQuery((db) =>
+  db
     .select()
     .from(outbox)
     .where(isNull(outbox.refusal))
     .orderBy(outbox.sequence)
-    .limit(maxChangeCount);
+    .limit(sql.placeholder('limit')),
+);
 
+async function readBatch(db: Db, maxChangeCount: number = LIMITS.changesPerPush): Promise<OutboxRow[]> {
+  const rows = await getPendingChangesQuery(db).all({ limit: maxChangeCount });
   const batch: OutboxRow[] = [];
   let batchLength = 0;
   for (const row of rows) {

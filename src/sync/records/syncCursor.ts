@@ -1,15 +1,17 @@
 import { getFields, TABLE_NAMES } from '../../../protocol/records/metadata';
 import { formatCursor, parseCursor } from '../../../protocol/sync/cursor';
 import type { Db, LocalDatabase, Transaction } from '../../db/database';
+import { definePreparedQuery } from '../../db/preparedQuery';
 import { users } from '../../db/schema/localTables';
 
 const SYNCED_FIELDS = TABLE_NAMES.map((table) => `${table}:${Object.keys(getFields(table)).join()}`).join(
   ' ',
 );
 
+const getUserQuery = definePreparedQuery((db) => db.select().from(users));
+
 export async function readCursor(db: Db): Promise<string | null> {
-  const [user] = await db.select({ cursor: users.syncCursor }).from(users);
-  return user?.cursor ?? null;
+  return (await getUserQuery(db).get())?.syncCursor ?? null;
 }
 
 export async function writeCursor(tx: Transaction, syncCursor: string | null): Promise<void> {
@@ -23,7 +25,7 @@ export async function requestFullPull(tx: Transaction): Promise<void> {
 
 /** Rewinds the cursor on request, and after an app update that knows fields which earlier pulls ignored. */
 export async function rewindCursorIfNeeded(database: LocalDatabase): Promise<void> {
-  const [user] = await database.read((db) => db.select().from(users));
+  const user = await database.read((db) => getUserQuery(db).get());
   if (user?.syncedFields === SYNCED_FIELDS) return;
   const syncCursor = user?.syncCursor ? formatCursor({ ...parseCursor(user.syncCursor), position: 0 }) : null;
   await database.write((tx) => tx.db.update(users).set({ syncCursor, syncedFields: SYNCED_FIELDS }), 'sync');
