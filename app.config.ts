@@ -3,6 +3,8 @@ import englishTexts from './locales/en.json';
 import packageJson from './package.json';
 
 const APPLICATION_ID = 'app.benchtag';
+// Expo transpiles only this file, so it cannot import protocol/languages.ts. `check:native` compares them.
+const LANGUAGES = ['en', 'de', 'es', 'fr', 'it', 'pl', 'tr'];
 const DARK_PAGE_COLOR = '#1a1533';
 const LIGHT_PAGE_COLOR = '#fcf7ee';
 
@@ -39,7 +41,7 @@ export default function createConfig(): ExpoConfig {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
-    locales: { en: './locales/en.json' },
+    locales: Object.fromEntries(LANGUAGES.map((language) => [language, `./locales/${language}.json`])),
     extra: { apiUrl: readApiUrl() },
     ios: {
       bundleIdentifier: APPLICATION_ID,
@@ -67,7 +69,8 @@ export default function createConfig(): ExpoConfig {
       ],
       ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
       ['expo-image-picker', { microphonePermission: false }],
-      ['expo-secure-store', { faceIDPermission: false }],
+      'expo-local-authentication',
+      'expo-secure-store',
       [
         'expo-splash-screen',
         {

@@ -1,10 +1,11 @@
 // Generates the iOS and Android projects in a temporary directory, with and without Firebase, and checks them.
 import { AndroidConfig } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
-import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import englishTexts from '../../locales/en.json';
+import { LANGUAGES, type Language } from '../../protocol/languages';
 import { runExpo } from './expoCli';
 
 const CONFIG_SOURCES = ['app.config.ts', 'assets', 'locales', 'package.json'];
@@ -14,13 +15,17 @@ const FIREBASE_FILES = {
 };
 const USAGE_DESCRIPTION_PATTERN = /<key>(NS\w+UsageDescription)<\/key>\s*<string>(.*?)<\/string>/g;
 
-function checkPermissionTexts(): void {
-  for (const fileName of readdirSync('locales')) {
-    const texts: Record<string, string> = JSON.parse(readFileSync(`locales/${fileName}`, 'utf8')).ios;
-    assert.deepEqual(Object.keys(texts), Object.keys(englishTexts.ios), `${fileName} differs from en.json`);
-    // Expo writes these texts into InfoPlist.strings without escaping.
-    assert.doesNotMatch(Object.values(texts).join(), /["\\]/, `${fileName} has a quote or a backslash`);
-  }
+function checkPermissionTexts(iosDirectory: string, language: Language): void {
+  const sourcePath = `locales/${language}.json`;
+  const texts: Record<string, string> = JSON.parse(readFileSync(sourcePath, 'utf8')).ios;
+  assert.deepEqual(Object.keys(texts), Object.keys(englishTexts.ios), `${sourcePath} differs from en.json`);
+  // Expo writes these texts into InfoPlist.strings without escaping.
+  assert.doesNotMatch(Object.values(texts).join(), /["\\]/, `${sourcePath} has a quote or a backslash`);
+
+  const stringsPath = path.join(iosDirectory, `Benchtag/Supporting/${language}.lproj/InfoPlist.strings`);
+  const strings = readFileSync(stringsPath, 'utf8');
+  for (const [key, text] of Object.entries(texts))
+    assert(strings.includes(text), `${stringsPath} lacks ${key}`);
 }
 
 function checkIosProject(directory: string, hasFirebase: boolean): void {
@@ -33,6 +38,7 @@ function checkIosProject(directory: string, hasFirebase: boolean): void {
     // expo-dev-client adds this key, and a build phase that removes it from releases.
     .filter(([key]) => key !== 'NSLocalNetworkUsageDescription');
   assert.deepEqual(Object.fromEntries(usageDescriptions), englishTexts.ios);
+  for (const language of LANGUAGES) checkPermissionTexts(directory, language);
 
   const appDelegate = readFileSync(path.join(directory, 'Benchtag/AppDelegate.swift'), 'utf8');
   assert.equal(appDelegate.includes('FirebaseApp.configure()'), hasFirebase);
@@ -78,7 +84,6 @@ async function checkBuildVariant({ hasFirebase }: { hasFirebase: boolean }): Pro
 }
 
 async function checkNativeProjects(): Promise<void> {
-  checkPermissionTexts();
   await checkBuildVariant({ hasFirebase: false });
   await checkBuildVariant({ hasFirebase: true });
   console.log('The scheme, the permissions and their texts are as expected');

@@ -6,7 +6,7 @@ import { changeSchema, type Change, type ChangeResult } from './messages';
 export type ValidChange = Change & { table: TableName };
 export type Refusal = Extract<ChangeResult, { status: 'refused' }>;
 
-const MESSAGE_BY_REFUSAL_CODE = {
+export const MESSAGE_BY_REFUSAL_CODE = {
   invalid_change: 'The server found this change not valid.',
   server_outdated: 'The server is older than this app and needs an update.',
   parent_missing: 'The server does not have the record that this belongs to.',

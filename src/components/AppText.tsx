@@ -1,6 +1,12 @@
-import type { ComponentPropsWithRef } from 'react';
+import { Children, useContext, type ComponentPropsWithRef, type ReactNode } from 'react';
 import { Text } from 'react-native';
-import { getForegroundColor, typography, usePalette, type ForegroundColor, type TextVariant } from '../theme';
+import {
+  getForegroundColor,
+  TypesettingContext,
+  usePalette,
+  type ForegroundColor,
+  type TextVariant,
+} from '../theme';
 
 // Large variants scale less, as the platforms' own titles do.
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, title: 1.4, heading: 1.6 };
@@ -12,17 +18,34 @@ interface AppTextProps extends ComponentPropsWithRef<typeof Text> {
   align?: 'center' | 'right';
 }
 
-export function AppText({ variant = 'body', color = 'default', align, style, ...textProps }: AppTextProps) {
+export function AppText({
+  variant = 'body',
+  color = 'default',
+  align,
+  style,
+  children,
+  ...textProps
+}: AppTextProps) {
   const palette = usePalette();
+  const { textStyles, upperCaseLocale } = useContext(TypesettingContext);
+  const isUpperCase = textStyles[variant].textTransform === 'uppercase';
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       style={[
-        typography[variant],
+        textStyles[variant],
         { color: getForegroundColor(palette, color), textAlign: align, flexShrink: 1, minWidth: 0 },
         style,
       ]}
       {...textProps}
-    />
+    >
+      {isUpperCase && upperCaseLocale ? convertToUpperCase(children, upperCaseLocale) : children}
+    </Text>
+  );
+}
+
+function convertToUpperCase(children: ReactNode, locale: string): ReactNode {
+  return Children.map(children, (child) =>
+    typeof child === 'string' ? child.toLocaleUpperCase(locale) : child,
   );
 }

@@ -1,15 +1,14 @@
 import { useFonts } from 'expo-font';
 import type { PropsWithChildren } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useToastLifecycle } from '../hooks/useToastLifecycle';
-import { i18n } from '../i18n';
 import { fontAssets } from '../theme/fontAssets';
 import { AppearanceProvider } from './AppearanceProvider';
+import { LanguageProvider } from './LanguageProvider';
 
-/** Requires `ServicesContext`. Mounts `children` once the fonts and the appearance setting are loaded. */
+/** Requires `ServicesContext`. Mounts `children` once the fonts, language and appearance are loaded. */
 export function UiProvider({ children }: PropsWithChildren) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   useToastLifecycle();
@@ -20,9 +19,9 @@ export function UiProvider({ children }: PropsWithChildren) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <I18nextProvider i18n={i18n}>
+          <LanguageProvider>
             <AppearanceProvider>{isReady && children}</AppearanceProvider>
-          </I18nextProvider>
+          </LanguageProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -5,6 +5,7 @@ import { Screen } from '../components/Screen';
 import { AboutSection } from '../components/settings/AboutSection';
 import { AccountActions } from '../components/settings/AccountActions';
 import { AccountSection } from '../components/settings/AccountSection';
+import { LanguageSection } from '../components/settings/LanguageSection';
 import { ScannerSection } from '../components/settings/ScannerSection';
 import { SyncSection } from '../components/settings/SyncSection';
 import { TagsSection } from '../components/settings/TagsSection';
@@ -23,6 +24,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <TagsSection onOpenTags={() => navigation.navigate('TagManager')} />
       <ScannerSection />
       <ThemeSection />
+      <LanguageSection />
       <AboutSection />
       <View style={styles.accountActions}>
         <AccountActions onDeleteAccount={() => navigation.navigate('DeleteAccount')} />

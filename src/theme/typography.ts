@@ -1,6 +1,10 @@
 import type { TextStyle } from 'react-native';
 
-export const fontFamilies = { display: 'Fredoka_600SemiBold', mono: 'JetBrainsMono_500Medium' } as const;
+export const fontFamilies = {
+  display: 'Fredoka_600SemiBold',
+  extendedDisplay: 'Nunito_800ExtraBold',
+  mono: 'JetBrainsMono_500Medium',
+} as const;
 
 export const typography = {
   display: { fontFamily: fontFamilies.display, fontSize: 40, lineHeight: 48 },

@@ -1,5 +1,6 @@
 import type { UploadFields, UploadResponse } from '../../protocol/attachments';
 import type { AuthSession, Credentials, ResetConfirmation } from '../../protocol/auth';
+import type { Language } from '../../protocol/languages';
 import type { PullResponse, PushRequest, PushResponse } from '../../protocol/sync/messages';
 
 /** Every method rejects with `ApiError` or `NetworkError`. */
@@ -8,7 +9,7 @@ export interface AuthApi {
   login(credentials: Credentials): Promise<AuthSession>;
   refreshSession(refreshToken: string): Promise<AuthSession>;
   logout(refreshToken: string): Promise<void>;
-  requestPasswordReset(email: string): Promise<void>;
+  requestPasswordReset(email: string, mailLanguage: Language): Promise<void>;
   confirmPasswordReset(confirmation: ResetConfirmation): Promise<void>;
   deleteAccount(accessToken: string): Promise<void>;
 }

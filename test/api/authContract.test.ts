@@ -7,7 +7,7 @@ describe.each(BACKEND_NAMES)('AuthApi on the %s', (backendName) => {
 
   async function requestReset() {
     const { email } = backend.account.credentials;
-    await backend.auth.requestPasswordReset(email);
+    await backend.auth.requestPasswordReset(email, 'en');
     return { email, code: await backend.readResetCode(email), password: 'new-password' };
   }
 
@@ -73,7 +73,7 @@ describe.each(BACKEND_NAMES)('AuthApi on the %s', (backendName) => {
   });
 
   test('a reset request for an unknown address succeeds', async () => {
-    await expect(backend.auth.requestPasswordReset('unknown@example.com')).resolves.toBeUndefined();
+    await expect(backend.auth.requestPasswordReset('unknown@example.com', 'en')).resolves.toBeUndefined();
   });
 
   test('a reset sets the new password', async () => {

@@ -36,7 +36,7 @@ describe.each([200, 401, 403, 404, 410, 511])('an HTML page with status %i', (st
   test.each([
     ['login', ({ auth }) => auth.login(CREDENTIALS)],
     ['refreshSession', ({ auth }) => auth.refreshSession('token')],
-    ['requestPasswordReset', ({ auth }) => auth.requestPasswordReset(CREDENTIALS.email)],
+    ['requestPasswordReset', ({ auth }) => auth.requestPasswordReset(CREDENTIALS.email, 'en')],
     ['deleteAccount', ({ auth }) => auth.deleteAccount('token')],
     [
       'uploadAttachment',

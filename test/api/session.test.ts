@@ -154,7 +154,7 @@ describe('password reset', () => {
   async function requestReset() {
     const fixture = await createSessionFixture();
     await fixture.session.signOut();
-    await fixture.auth.requestPasswordReset(CREDENTIALS.email);
+    await fixture.auth.requestPasswordReset(CREDENTIALS.email, 'en');
     const confirmation = { email: CREDENTIALS.email, code: fixture.resetCodes[0], password: 'new-password' };
     return { ...fixture, confirmation };
   }

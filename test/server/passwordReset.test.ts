@@ -1,3 +1,5 @@
+import { LANGUAGES } from '../../protocol/languages';
+import { createHttpAuthApi } from '../../src/services/api/httpAuthApi';
 import { countStatuses, createApi } from '../support/serverRequests';
 import { dumpRows, waitForBlockedQuery } from '../support/serverState';
 import { setUpTestServer } from './setUpTestServer';
@@ -24,6 +26,23 @@ test('the mailed code replaces the password', async () => {
   await createApi(server)
     .logIn({ ...account, password: NEW_PASSWORD })
     .expect(200);
+});
+
+test.each([
+  ['de-AT', '15 Minuten gültig'],
+  ['uk, pl;q=0.8, en;q=0.5', 'ważny przez 15 minut.'],
+  ['ja', 'within 15 minutes'],
+  [';;=', 'within 15 minutes'],
+])('with Accept-Language %j the mail says %j', async (header, expected) => {
+  await createApi(server).requestReset(account).set('Accept-Language', header).expect(202);
+  await server.readResetCode(account.email);
+  expect(server.mails.at(-1).text).toContain(expected);
+});
+
+test.each(LANGUAGES.slice(1))("the app's client gets a translated mail in %s", async (language) => {
+  await createHttpAuthApi(server.url).requestPasswordReset(account.email, language);
+  await server.readResetCode(account.email);
+  expect(server.mails.at(-1).subject).not.toBe('Reset your Benchtag password');
 });
 
 test('a reset ends every sign-in', async () => {

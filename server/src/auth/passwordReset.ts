@@ -2,16 +2,21 @@ import { randomBytes } from 'node:crypto';
 import { and, eq, gt } from 'drizzle-orm';
 import { RESET_CODE_LENGTH, type ResetConfirmation } from '../../../protocol/auth';
 import { createBase32Code } from '../../../protocol/base32';
+import type { Language } from '../../../protocol/languages';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
-import type { Mail } from '../mail/mailer';
+import { composeResetMail } from './resetMail';
 import { resetCodes, signIns, users } from './schema';
 import { computeDigest, hashPassword } from './secrets';
 
 const RESET_CODE_LIFETIME_MINUTES = 15;
 
 /** Replaces the account's earlier code. Does nothing for an unknown `email`. */
-export async function sendResetCode({ db, clock, mailer }: ServerContext, email: string): Promise<void> {
+export async function sendResetCode(
+  { db, clock, mailer }: ServerContext,
+  email: string,
+  language: Language,
+): Promise<void> {
   const [user] = await db.select({ id: users.id }).from(users).where(eq(users.email, email));
   if (!user) return;
 
@@ -24,7 +29,9 @@ export async function sendResetCode({ db, clock, mailer }: ServerContext, email:
     .insert(resetCodes)
     .values({ userId: user.id, ...columns })
     .onConflictDoUpdate({ target: resetCodes.userId, set: columns });
-  await mailer.send(composeResetMail(email, code));
+  await mailer.send(
+    composeResetMail({ email, code, language, lifetimeMinutes: RESET_CODE_LIFETIME_MINUTES }),
+  );
 }
 
 /** Consumes the code, sets the password and ends every sign-in of the account. */
@@ -48,17 +55,4 @@ export async function resetPassword(
 /** Includes `email`, so that a code is valid for one account only. */
 function hashResetCode(email: string, code: string): string {
   return computeDigest(`${email}:${code}`);
-}
-
-function composeResetMail(email: string, code: string): Mail {
-  return {
-    to: email,
-    subject: 'Reset your Benchtag password',
-    text: [
-      'Enter this code in Benchtag to choose a new password:',
-      code,
-      `It works once, within ${RESET_CODE_LIFETIME_MINUTES} minutes.`,
-      'If you did not ask for it, ignore this message. Your password is unchanged.',
-    ].join('\n\n'),
-  };
 }

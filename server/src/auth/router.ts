@@ -1,4 +1,4 @@
-import { Router } from 'express';
+import { Router, type Request } from 'express';
 import {
   loginSchema,
   refreshTokenSchema,
@@ -6,6 +6,7 @@ import {
   resetConfirmationSchema,
   resetRequestSchema,
 } from '../../../protocol/auth';
+import { FALLBACK_LANGUAGE, LANGUAGES, type Language } from '../../../protocol/languages';
 import type { ServerContext } from '../context';
 import { parseInput } from '../http/input';
 import { clearRateLimits, createRateLimiter } from '../rateLimits/rateLimiter';
@@ -51,7 +52,7 @@ export function createAuthRouter(context: ServerContext): Router {
     await resetMailLimiter.consumeAttempt(email, request.ip);
     // Responds before the lookup, so that neither status nor timing depends on whether `email` is known.
     response.status(202).end();
-    backgroundTasks.track('send reset code', sendResetCode(context, email));
+    backgroundTasks.track('send reset code', sendResetCode(context, email, negotiateLanguage(request)));
   });
 
   router.post('/auth/reset-password/confirm', async (request, response) => {
@@ -63,4 +64,8 @@ export function createAuthRouter(context: ServerContext): Router {
   });
 
   return router;
+}
+
+function negotiateLanguage(request: Request): Language {
+  return (request.acceptsLanguages(...LANGUAGES) as Language | false) || FALLBACK_LANGUAGE;
 }

@@ -73,7 +73,7 @@ export const OPERATIONS: Operation[] = [
   {
     method: 'post',
     path: '/auth/reset-password',
-    summary: 'Mail a reset code if the address has an account',
+    summary: 'Mail a reset code, in the language of Accept-Language, if the address has an account',
     request: { schema: resetRequestSchema },
     successStatuses: [202],
     errorCodes: ['rate_limited'],

@@ -15,9 +15,14 @@ const readSession = createJsonReader(authSessionSchema);
 export function createHttpAuthApi(baseUrl: string): AuthApi {
   const sendRequest = createHttpClient(baseUrl);
 
-  function postJson<Result>(path: string, body: unknown, readResponse: ResponseReader<Result>) {
+  function postJson<Result>(
+    path: string,
+    body: unknown,
+    readResponse: ResponseReader<Result>,
+    language?: string,
+  ) {
     return sendRequest(
-      { method: 'POST', path, timeoutMs: AUTH_TIMEOUT_MS, ...encodeJson(body) },
+      { method: 'POST', path, language, timeoutMs: AUTH_TIMEOUT_MS, ...encodeJson(body) },
       readResponse,
     );
   }
@@ -27,7 +32,8 @@ export function createHttpAuthApi(baseUrl: string): AuthApi {
     login: (credentials) => postJson('/auth/login', credentials, readSession),
     refreshSession: (refreshToken) => postJson('/auth/refresh', { refreshToken }, readSession),
     logout: (refreshToken) => postJson('/auth/logout', { refreshToken }, readEmptyResponse),
-    requestPasswordReset: (email) => postJson('/auth/reset-password', { email }, readEmptyResponse),
+    requestPasswordReset: (email, mailLanguage) =>
+      postJson('/auth/reset-password', { email }, readEmptyResponse, mailLanguage),
     confirmPasswordReset: (confirmation) =>
       postJson('/auth/reset-password/confirm', confirmation, readEmptyResponse),
     deleteAccount: (accessToken) =>

@@ -17,6 +17,8 @@ export interface HttpRequest extends RequestContent {
   method: 'GET' | 'POST' | 'DELETE';
   path: string;
   accessToken?: string;
+  /** Replaces the Accept-Language header that the platform derives from the device's languages. */
+  language?: string;
   /** Covers the whole exchange, including the response body. */
   timeoutMs: number;
 }
@@ -28,7 +30,7 @@ export function createHttpClient(baseUrl: string) {
   const urlPrefix = baseUrl.replace(/\/$/, '');
 
   return async function sendRequest<Result>(
-    { method, path, accessToken, headers, body, timeoutMs }: HttpRequest,
+    { method, path, accessToken, language, headers, body, timeoutMs }: HttpRequest,
     readResponse: ResponseReader<Result>,
   ): Promise<Result> {
     const controller = new AbortController();
@@ -36,7 +38,11 @@ export function createHttpClient(baseUrl: string) {
     try {
       const response = await fetch(urlPrefix + path, {
         method,
-        headers: { ...headers, ...(accessToken && { Authorization: `Bearer ${accessToken}` }) },
+        headers: {
+          ...headers,
+          ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+          ...(language && { 'Accept-Language': language }),
+        },
         body,
         cache: 'no-store',
         credentials: 'omit',

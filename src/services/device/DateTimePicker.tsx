@@ -1,14 +1,19 @@
 import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useLocales } from 'expo-localization';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { i18n } from '../../i18n';
 import type { DateTimePickerComponent, DateTimePickerProps } from '../../types/device';
 
 function InlinePicker(props: DateTimePickerProps) {
+  const [deviceLocale] = useLocales();
   return (
     <NativeDateTimePicker
       mode={props.mode}
       display={props.mode === 'date' ? 'inline' : 'spinner'}
       value={props.value}
+      // An explicit locale also replaces the device's clock format and first weekday.
+      locale={deviceLocale.languageCode === i18n.language ? undefined : i18n.language}
       accessibilityLabel={props.accessibilityLabel}
       themeVariant={props.colorScheme}
       accentColor={props.accentColor}
