@@ -1,5 +1,6 @@
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { getDefaultValues } from '../../protocol/records/metadata';
 import { deleteAccount } from '../../server/src/account/deletion';
 import { users } from '../../server/src/auth/schema';
 import { createSignIn } from '../../server/src/auth/signIns';
@@ -55,7 +56,7 @@ export async function createServerAccount({ context, url, logLines }: TestServer
       return {
         rows: records
           .filter((record) => !record.is_deleted)
-          .map((record) => ({ ...JSON.parse(record.json), table: record.table_name })),
+          .map(({ json, table_name: table }) => ({ ...getDefaultValues(table), ...JSON.parse(json), table })),
         unsentRows: [],
         drafts: [],
         deletedIds: records.filter((record) => record.is_deleted).map((record) => record.id),
