@@ -83,6 +83,16 @@ test("another device's queued photo deletion does not remove the restored photo"
   await expectRestoredEverywhere();
 });
 
+test('a photo that was deleted elsewhere and is missing from the backup stays deleted', async () => {
+  const fileWithoutPhoto = await backUpAccount(second);
+  await deletePermanently(first, 'projects', projectId);
+  await syncDevices(first);
+
+  await restoreAccount(second, fileWithoutPhoto, OFFLINE);
+
+  expect(await syncAndDump(second)).toEqual({ ...expectedData, attachments: [], photos: [] });
+});
+
 test('a synced device sends only what it restores, and the parents of that', async () => {
   await addTask(first);
   const fullFile = await backUpAccount(first);

@@ -19,12 +19,19 @@ interface RestoreOptions extends JobOptions {
   trySync: () => Promise<boolean>;
 }
 
-function selectChangedWithAncestors(plan: PlannedRecord[]): PlannedRecord[] {
+/**
+ * Returns the changed records with their ancestors. Without a sync, any other record may have been deleted
+ * elsewhere, so those are sent too, except where that would bring back a photo without its file.
+ */
+function selectRecordsToSend(plan: PlannedRecord[], backup: Backup, isSynced: boolean): PlannedRecord[] {
+  const missingPhotoIds = new Set(backup.manifest.missingPhotoIds);
   const selectedIds = new Set<string>();
   for (const { table, id, fields, outcome } of [...plan].reverse()) {
-    if (outcome === 'unchanged' && !selectedIds.has(id)) continue;
-    selectedIds.add(id);
-    getParents(table, fields).forEach((parent) => selectedIds.add(parent.id));
+    const requiredIds = [id, ...getParents(table, fields).map((parent) => parent.id)];
+    const needsResend = !isSynced && !requiredIds.some((requiredId) => missingPhotoIds.has(requiredId));
+    if (outcome !== 'unchanged' || needsResend || selectedIds.has(id)) {
+      requiredIds.forEach((requiredId) => selectedIds.add(requiredId));
+    }
   }
   return plan.filter((record) => selectedIds.has(record.id));
 }
@@ -68,8 +75,7 @@ export async function restoreBackup(
       // A deletion that was pulled meanwhile has removed its photos.
       await extractor.extractAbsentPhotos();
       const plan = await planRestore(tx.db, backup);
-      // Without a sync, any record may have been deleted elsewhere, so the server must be sent them all.
-      await writeRecords(tx, isSynced ? selectChangedWithAncestors(plan) : plan, options);
+      await writeRecords(tx, selectRecordsToSend(plan, backup, isSynced), options);
       await linkPhotoFiles(tx, backup.photoIds);
       await enqueueUploads(tx, listInsertedPhotoIds(plan, backup));
       await enforceUniqueStepNumbers(tx, listTaskIds(plan));
