@@ -30,6 +30,7 @@ test('a project backed up offline is restored into another account', async ({
   const shortCode = await readShortCode(page);
   await page.reload();
   await getButton(page, 'More actions for Coolant pump').click();
+  await getButton(page, 'Import, export and backup').click();
   await getButton(page, 'Back up project').click();
   const file = await device.receiveSharedFile(getButton(page, 'Save or share'));
 

@@ -18,6 +18,7 @@ test('a typed spreadsheet is corrected in the preview, imported offline and expo
   await createProject(page, 'Van');
   await device.goOffline();
   await getButton(page, 'More actions').click();
+  await getButton(page, 'Import, export and backup').click();
   await getButton(page, 'Import tasks from CSV').click();
 
   await device.pickFile(getButton(page, 'Choose file'), {
@@ -41,6 +42,7 @@ test('a typed spreadsheet is corrected in the preview, imported offline and expo
   await expect(getCard(page, 'Vidange')).toBeVisible();
 
   await getButton(page, 'More actions').click();
+  await getButton(page, 'Import, export and backup').click();
   const { fileName, bytes } = await device.receiveSharedFile(getButton(page, 'Export tasks as CSV'));
   expect(fileName).toBe('Van.csv');
   expect(bytes.toString().split('\r\n')).toEqual([

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Project } from '../../db/rows';
 import { useAccountMutation } from '../../hooks/useAccountMutation';
-import { useBackup } from '../../hooks/useBackup';
 import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
-import { useTaskExport } from '../../hooks/useTaskExport';
 import { setProjectArchived } from '../../services/projects/projects';
 import { showToast } from '../../stores/toastStore';
 import type { RootNavigation } from '../../types/navigation';
-import { BackupSheet } from '../backup/BackupSheet';
 import { MenuSheet, type MenuItem } from '../MenuSheet';
 import type { SheetProps } from '../Sheet';
+import { ProjectFilesMenu } from './ProjectFilesMenu';
 
 interface ProjectMenuProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   project: Pick<Project, 'id' | 'name' | 'archived'>;
@@ -20,8 +19,7 @@ export function ProjectMenu({ project, ...sheetProps }: ProjectMenuProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const deleteProject = useConfirmedDeletion('projects');
-  const backupJob = useBackup(project.id);
-  const exportTasks = useTaskExport(project);
+  const [isFilesMenuOpen, setIsFilesMenuOpen] = useState(false);
   const { mutate: setArchived } = useAccountMutation(async (account, archived: boolean) => {
     await setProjectArchived(account, project.id, archived);
     showToast({ message: t(archived ? 'projects.actions.archived' : 'projects.actions.unarchived') });
@@ -53,13 +51,7 @@ export function ProjectMenu({ project, ...sheetProps }: ProjectMenuProps) {
       label: t('repeats.again.title'),
       onPress: () => navigation.navigate('ProjectForm', { earlierProjectId: project.id }),
     },
-    {
-      icon: 'download-outline',
-      label: t('csv.import'),
-      onPress: () => navigation.navigate('TaskImport', { projectId: project.id }),
-    },
-    { icon: 'share-outline', label: t('csv.export'), onPress: exportTasks },
-    { icon: 'save-outline', label: t('backup.project'), onPress: backupJob.startBackup },
+    { icon: 'folder-open-outline', label: t('files.menu'), onPress: () => setIsFilesMenuOpen(true) },
     {
       icon: project.archived ? 'arrow-undo-outline' : 'archive-outline',
       label: t(project.archived ? 'projects.actions.unarchive' : 'projects.actions.archive'),
@@ -76,7 +68,11 @@ export function ProjectMenu({ project, ...sheetProps }: ProjectMenuProps) {
   return (
     <>
       <MenuSheet title={project.name} items={items} {...sheetProps} />
-      <BackupSheet job={backupJob} />
+      <ProjectFilesMenu
+        project={project}
+        isOpen={isFilesMenuOpen}
+        onClose={() => setIsFilesMenuOpen(false)}
+      />
     </>
   );
 }
