@@ -5,6 +5,7 @@ import { createActionContext, type Action } from './actionContext';
 import { DELETION_ACTIONS } from './deletions';
 import { ENTRY_ACTIONS } from './entries';
 import { ISSUE_ACTIONS } from './issues';
+import { PART_ACTIONS } from './parts';
 import { PROJECT_ACTIONS } from './projects';
 import { TAG_ACTIONS } from './tags';
 import { TASK_ACTIONS } from './tasks';
@@ -17,6 +18,7 @@ export const ACTIONS: Action[] = [
   ...TASK_ACTIONS,
   ...TIME_ACTIONS,
   ...ENTRY_ACTIONS,
+  ...PART_ACTIONS,
   ...TAG_ACTIONS,
   ...DELETION_ACTIONS,
   ...ISSUE_ACTIONS,

@@ -1,6 +1,7 @@
 import { groupBy } from 'es-toolkit';
 import { toRecordFact, type Fact, type Row } from '../ledger/facts';
 import type { Deletion, Edit, Ledger } from '../ledger/ledger';
+import { LEDGER_TABLES } from '../ledger/tables';
 
 /** What a new device holds once the history has healed. */
 export interface Outcome {
@@ -24,12 +25,24 @@ function findMergeableIds({ createdRows, tagAliases }: Ledger): string[] {
   return createdRows.filter((row) => isMergeable(row.tagId ?? row.id)).map((row) => row.id);
 }
 
+/** Returns the ids of the records that the deletion of an ancestor may have removed unseen. */
+function findCascadedIds(ledger: Ledger): string[] {
+  return ledger.createdRows
+    .filter((row) => LEDGER_TABLES[row.table].isDeletedWithParent)
+    .map((row) => row.id)
+    .filter((id) =>
+      [...ledger.parents.findReachable([id])].some((ancestorId) => wasDeleted(ledger, ancestorId)),
+    );
+}
+
 /** No record, word or photo is gone unless a user who had seen it removed it. */
 function findLostWork({ ledger, facts }: Outcome): string[] {
   const linkIds = ledger.createdRows.filter((row) => row.table === 'entryTags').map((row) => row.id);
-  const tagFacts = [...findMergeableIds(ledger), ...linkIds].map(toRecordFact);
+  const excusedFacts = [...findMergeableIds(ledger), ...linkIds, ...findCascadedIds(ledger)].map(
+    toRecordFact,
+  );
   return [...ledger.addedFacts].filter(
-    (fact) => !facts.has(fact) && !wasRemovedByUser(ledger, fact) && !tagFacts.includes(fact),
+    (fact) => !facts.has(fact) && !wasRemovedByUser(ledger, fact) && !excusedFacts.includes(fact),
   );
 }
 
@@ -72,14 +85,19 @@ function isUnique(writes: { fact: Fact }[], fact: Fact): boolean {
 /** The later edit of a field stands. One made after seeing another beats it, whatever the clocks say. */
 function findWrongWinners(outcome: Outcome): string[] {
   const mergeableIds = findMergeableIds(outcome.ledger);
-  const edits = outcome.ledger.edits.filter(({ recordId }) => !mergeableIds.includes(recordId));
+  const removedIds = findCascadedIds(outcome.ledger).filter((id) => !outcome.facts.has(toRecordFact(id)));
+  const edits = outcome.ledger.edits.filter(
+    ({ recordId }) => ![...mergeableIds, ...removedIds].includes(recordId),
+  );
   const editsByField = groupBy(edits, ({ recordId, field }) => `${recordId}.${field}`);
   return Object.values(editsByField).flatMap((fieldEdits) => findWrongWinner(outcome, fieldEdits));
 }
 
 /** Whether the deleting user had seen all the work that was ever done on or under the record. */
 function coversAllWork(ledger: Ledger, deletion: Deletion, recordId: string): boolean {
-  const creations = ledger.createdRows.map(({ id }) => ({ recordId: id, fact: toRecordFact(id) }));
+  const creations = ledger.createdRows
+    .filter(({ table }) => !LEDGER_TABLES[table].isDeletedWithParent)
+    .map(({ id }) => ({ recordId: id, fact: toRecordFact(id) }));
   const writes = [...creations, ...ledger.edits.filter((edit) => edit.isWork)].filter((write) =>
     ledger.parents.findReachable([write.recordId]).has(recordId),
   );

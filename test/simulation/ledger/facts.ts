@@ -20,7 +20,11 @@ export interface Copy {
 
 export const toRecordFact = (id: string): Fact => `record ${id}`;
 export const toPhotoFact = (id: string): Fact => `photo ${id}`;
-export const toValueFact = (id: string, field: string, value: unknown): Fact => `${id}.${field} = "${value}"`;
+
+/** An object and the JSON text that SQLite stores for it give the same fact. */
+export function toValueFact(id: string, field: string, value: unknown): Fact {
+  return `${id}.${field} = "${typeof value === 'object' ? JSON.stringify(value) : value}"`;
+}
 
 export function splitWords(text = ''): string[] {
   return text.match(/\S+/g) ?? [];

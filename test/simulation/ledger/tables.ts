@@ -10,6 +10,8 @@ interface LedgerTable {
   work?: string[];
   /** The later edit wins. */
   settings?: string[];
+  /** The record rescues nothing: an ancestor's deletion removes it even if it had not seen it. */
+  isDeletedWithParent?: boolean;
 }
 
 /** What the product promises about each table, parents first. It is not derived from the protocol. */
@@ -17,11 +19,11 @@ export const LEDGER_TABLES: Record<TableName, LedgerTable> = {
   projects: { texts: ['description'], work: ['name'] },
   tasks: { parents: ['projectId'], texts: ['notes'], work: ['title'], settings: ['dueDate'] },
   timeSessions: { parents: ['taskId'], work: ['startedAt', 'endedAt'] },
-  entries: { parents: ['taskId'], texts: ['note'], settings: ['stepNumber', 'shortCode'] },
+  entries: { parents: ['taskId'], texts: ['note'], settings: ['stepNumber', 'shortCode', 'storageLocation'] },
   attachments: { parents: ['entryId'] },
-  parts: { parents: ['entryId'], work: ['name', 'count'] },
-  pins: { parents: ['attachmentId', 'partId'] },
-  arrows: { parents: ['attachmentId'] },
+  parts: { parents: ['entryId'], work: ['name', 'count', 'torque'] },
+  pins: { parents: ['attachmentId', 'partId'], settings: ['position'], isDeletedWithParent: true },
+  arrows: { parents: ['attachmentId'], settings: ['tail', 'head'], isDeletedWithParent: true },
   tags: { work: ['name'] },
   entryTags: { parents: ['entryId', 'tagId'] },
   meterReadings: { parents: ['projectId'], settings: ['value'] },

@@ -1,0 +1,78 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { sql } from 'drizzle-orm';
+import { openScreen } from '../../support/renderApp';
+import { addMarkedEntry, readEntry } from '../../support/sampleParts';
+import { addEntry, editEntry, readRows } from '../../support/sampleRecords';
+import { findButton, pressButton, renderTask, saveAndClose, typeText } from './entryFixture';
+
+describe('the parts section', () => {
+  async function renderPartsSection() {
+    const app = await renderTask(async (account, taskId) => {
+      await editEntry(account, await addEntry(account, taskId), { storageLocation: 'Tray B' });
+      return addMarkedEntry(account, taskId);
+    });
+    await openScreen('EntryEditor', { taskId: app.taskId, entryId: app.seeded.entryId });
+    await pressButton(/^Parts and location/);
+    return app;
+  }
+
+  test('opens again to show an ambiguous torque', async () => {
+    await renderPartsSection();
+    await typeText('Torque', '1,250');
+    await pressButton(/^Parts and location/);
+    await pressButton('Save');
+    expect(await screen.findByText(/^Torque could mean thousands or decimals/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Torque')).toHaveDisplayValue('1,250');
+  });
+
+  test('saves a suggested place, and no part that was left blank', async () => {
+    const { account, seeded } = await renderPartsSection();
+    await pressButton('Tray B');
+    await pressButton('Add part');
+    await saveAndClose();
+    expect(await readEntry(account, seeded.entryId)).toMatchObject({
+      storageLocation: 'Tray B',
+      parts: [{ name: 'M8 bolt' }],
+    });
+  });
+
+  test('asks before removing a pinned part', async () => {
+    await renderPartsSection();
+    fireEvent.press(await findButton('Remove part 1'));
+    expect(await screen.findByText('Its pins are removed from the photos too.')).toBeOnTheScreen();
+  });
+});
+
+describe('the markup screen', () => {
+  async function renderMarkup() {
+    const { account, seeded } = await renderTask(addMarkedEntry);
+    await openScreen('PhotoMarkup', { entryId: seeded.entryId, attachmentId: seeded.photo.id });
+    const layout = { width: 400, height: 300 };
+    fireEvent(await screen.findByLabelText(/^Photo\./), 'layout', { nativeEvent: { layout } });
+    return account;
+  }
+
+  test('adds and moves a pin without a gesture', async () => {
+    const account = await renderMarkup();
+    await pressButton('All marks');
+    await pressButton('Add a pin in the centre');
+    await pressButton('Move right');
+    const expected = expect.objectContaining({ position: { x: 0.52, y: 0.5 } });
+    await waitFor(async () => expect(await readRows(account, 'pins')).toContainEqual(expected));
+  });
+
+  test('a failed save can be repeated', async () => {
+    const account = await renderMarkup();
+    const runSql = (statement: string) => account.database.write((tx) => tx.db.run(sql.raw(statement)));
+    await runSql(
+      `CREATE TRIGGER failUpdate BEFORE UPDATE ON attachments BEGIN SELECT RAISE(FAIL, 'I/O error'); END`,
+    );
+    await pressButton('Rotate photo');
+    await findButton('Try again');
+    await runSql('DROP TRIGGER failUpdate');
+    await pressButton('Try again');
+    await waitFor(async () =>
+      expect(await readRows(account, 'attachments')).toMatchObject([{ rotation: 90 }]),
+    );
+  });
+});
