@@ -96,7 +96,7 @@ function findWrongWinners(outcome: Outcome): string[] {
 /** Whether the deleting user had seen all the work that was ever done on or under the record. */
 function coversAllWork(ledger: Ledger, deletion: Deletion, recordId: string): boolean {
   const creations = ledger.createdRows
-    .filter(({ table }) => !LEDGER_TABLES[table].isDeletedWithParent)
+    .filter(({ table, id }) => id === recordId || !LEDGER_TABLES[table].isDeletedWithParent)
     .map(({ id }) => ({ recordId: id, fact: toRecordFact(id) }));
   const writes = [...creations, ...ledger.edits.filter((edit) => edit.isWork)].filter((write) =>
     ledger.parents.findReachable([write.recordId]).has(recordId),
