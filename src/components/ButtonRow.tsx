@@ -4,9 +4,13 @@ import { spacing } from '../theme';
 
 const NARROW_WINDOW_WIDTH = 375;
 
+export function useIsNarrowWindow(): boolean {
+  return useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+}
+
 /** Lays out two buttons side by side, and stacks them when their labels do not fit on one line. */
 export function ButtonRow({ children }: PropsWithChildren) {
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const cellStyle = [styles.cell, !isNarrow && styles.balancedCell];
   return (
     <View style={styles.row}>

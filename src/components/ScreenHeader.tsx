@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { contentColumn, spacing } from '../theme';
+import { contentColumn, sizes, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 
@@ -30,5 +30,5 @@ export function ScreenHeader({ onBack, onClose, headerLeft, headerRight }: Scree
 
 const styles = StyleSheet.create({
   header: { ...contentColumn, paddingTop: spacing.md, paddingBottom: spacing.sm, pointerEvents: 'box-none' },
-  right: { flex: 1, pointerEvents: 'box-none' },
+  right: { flex: 1, minWidth: sizes.touchTarget, pointerEvents: 'box-none' },
 });

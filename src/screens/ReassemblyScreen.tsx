@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { ButtonRow } from '../components/ButtonRow';
 import { IconButton } from '../components/IconButton';
@@ -12,16 +13,18 @@ import { RecordLoader } from '../components/RecordLoader';
 import { Row } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { SectionTitle } from '../components/SectionTitle';
+import { useChangeStepStatus } from '../hooks/useChangeStepStatus';
+import { useHasJustChanged } from '../hooks/useHasJustChanged';
 import { useItemSheet } from '../hooks/useItemSheet';
 import { useKeepAwakeWhileFocused } from '../hooks/useKeepAwakeWhileFocused';
 import { useReassembly } from '../hooks/useReassembly';
-import { useStepStatus } from '../hooks/useStepStatus';
 import type { Reassembly } from '../services/reassembly/reassemblyQueries';
 import type { ReassemblyStep, StepStatus } from '../services/reassembly/steps';
 import { spacing } from '../theme';
 import type { ScreenProps } from '../types/navigation';
 
 const FOLLOWING_STEP_COUNT = 2;
+const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 export function ReassemblyScreen(screenProps: ScreenProps<'Reassembly'>) {
   const loaderProps = useReassembly(screenProps.route.params);
@@ -35,7 +38,9 @@ export function ReassemblyScreen(screenProps: ScreenProps<'Reassembly'>) {
 
 function LoadedReassembly({ navigation, route, steps, next }: ScreenProps<'Reassembly'> & Reassembly) {
   const { t } = useTranslation();
-  const { changeStatus, isChanging } = useStepStatus();
+  const changeStatus = useChangeStepStatus();
+  // The buttons stay in place, so a double tap would otherwise tick the following step unseen.
+  const isCardNew = useHasJustChanged(next?.step.id, DOUBLE_TAP_TIMEOUT_MS);
   const menu = useItemSheet<ReassemblyStep>();
   const listedSteps = next
     ? steps.filter(({ status }) => status === 'pending').slice(1, 1 + FOLLOWING_STEP_COUNT)
@@ -43,13 +48,18 @@ function LoadedReassembly({ navigation, route, steps, next }: ScreenProps<'Reass
   const canScan = next !== null || listedSteps.length > 0;
 
   function getStatusButtonProps(status: StepStatus) {
-    return { disabled: isChanging, onPress: () => next && changeStatus(next.step, status) };
+    return { disabled: isCardNew, onPress: () => next && changeStatus(next.step, status) };
   }
 
   return (
     <Screen
-      title={t('reassembly.title')}
       onBack={navigation.goBack}
+      // A title in the body would push the torques off a small screen.
+      headerLeft={
+        <AppText role="heading" variant="heading" numberOfLines={1}>
+          {t('reassembly.title')}
+        </AppText>
+      }
       headerRight={
         steps.length > 0 && (
           <IconButton
@@ -72,7 +82,7 @@ function LoadedReassembly({ navigation, route, steps, next }: ScreenProps<'Reass
             <Button
               variant={canScan ? 'secondary' : 'primary'}
               label={t('common.done')}
-              disabled={isChanging}
+              disabled={isCardNew}
               onPress={navigation.goBack}
             />
           )}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
-import { ButtonRow } from '../components/ButtonRow';
+import { ButtonRow, useIsNarrowWindow } from '../components/ButtonRow';
 import { ExpandableText } from '../components/ExpandableText';
 import { IconButton } from '../components/IconButton';
 import { RecordLoader } from '../components/RecordLoader';
@@ -26,6 +26,7 @@ export function TaskDetailScreen({ navigation, route }: ScreenProps<'TaskDetail'
   const { data: canReassemble } = useAccountQuery(['hasSteps', taskId], (account) =>
     hasSteps(account, taskId),
   );
+  const isNarrow = useIsNarrowWindow();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const openEntryEditor = () => navigation.navigate('EntryEditor', { taskId });
 
@@ -54,7 +55,7 @@ export function TaskDetailScreen({ navigation, route }: ScreenProps<'TaskDetail'
               {canReassemble && (
                 <Button
                   variant="secondary"
-                  icon="swap-vertical"
+                  icon={isNarrow ? undefined : 'swap-vertical'}
                   label={t('reassembly.action')}
                   onPress={() => navigation.navigate('Reassembly', { taskId })}
                 />

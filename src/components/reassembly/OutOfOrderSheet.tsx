@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { formatStepNumber } from '../../services/entries/stepNumbers';
 import type { OutOfOrderBag } from '../../services/reassembly/bagScans';
 import type { RootNavigation } from '../../types/navigation';
 import { AppText } from '../AppText';
@@ -21,11 +20,10 @@ export function OutOfOrderSheet({ check, onConfirm, ...sheetProps }: OutOfOrderS
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const { step, earlierSteps } = check;
-  const [firstStep = step] = earlierSteps;
   const unlistedCount = earlierSteps.length - LISTED_STEP_COUNT;
   return (
     <Sheet
-      title={t('reassembly.outOfOrder.title', { number: formatStepNumber(firstStep) })}
+      title={t('reassembly.outOfOrder.title', { count: earlierSteps.length })}
       footer={
         <ButtonRow>
           <Button
@@ -38,8 +36,8 @@ export function OutOfOrderSheet({ check, onConfirm, ...sheetProps }: OutOfOrderS
       }
       {...sheetProps}
     >
-      {earlierSteps.slice(0, LISTED_STEP_COUNT).map((earlierStep) => (
-        <StepRow key={earlierStep.id} step={earlierStep} isHighlighted={earlierStep === firstStep} />
+      {earlierSteps.slice(0, LISTED_STEP_COUNT).map((earlierStep, index) => (
+        <StepRow key={earlierStep.id} step={earlierStep} isHighlighted={index === 0} />
       ))}
       {unlistedCount > 0 && (
         <AppText variant="caption" color="muted" align="center">

@@ -16,8 +16,8 @@ import { RingBadge } from '../RingBadge';
 import { Row } from '../Row';
 import { TextConflictNotice } from '../sync/TextConflictNotice';
 import { Touchable } from '../Touchable';
-import { BagBadges } from './BagBadges';
-import { describeStep, joinPartNames } from './describeStep';
+import { BagProgress } from './BagProgress';
+import { describeStep } from './describeStep';
 
 /** Everything that the user needs to refit one step. */
 export function StepCard({ step, entry }: { step: ReassemblyStep; entry: TimelineEntry }) {
@@ -39,7 +39,7 @@ export function StepCard({ step, entry }: { step: ReassemblyStep; entry: Timelin
         <RingBadge label={number} tone="primary" size={40} />
         <View style={styles.titles}>
           <AppText variant="subheading" numberOfLines={2}>
-            {joinPartNames(step) || t('entries.step', { number })}
+            {step.partNames ?? t('entries.step', { number })}
           </AppText>
           <AppText variant="mono" color="muted" numberOfLines={1}>
             {step.taskTitle}
@@ -50,7 +50,7 @@ export function StepCard({ step, entry }: { step: ReassemblyStep; entry: Timelin
       {(step.storageLocation !== '' || step.bags.length > 0) && (
         <Row wrap>
           <StorageLocationBadge storageLocation={step.storageLocation} />
-          <BagBadges bags={step.bags} />
+          <BagProgress bags={step.bags} />
         </Row>
       )}
       {entry.photos.length > 0 && (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useStepStatus } from '../../hooks/useStepStatus';
+import { useChangeStepStatus } from '../../hooks/useChangeStepStatus';
 import type { ReassemblyStep } from '../../services/reassembly/steps';
 import type { RootNavigation } from '../../types/navigation';
 import { MenuSheet, type MenuItem } from '../MenuSheet';
@@ -22,7 +22,7 @@ interface StepMenuProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
 export function StepMenu({ step, extraItems = [], ...sheetProps }: StepMenuProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
-  const { changeStatus } = useStepStatus();
+  const changeStatus = useChangeStepStatus();
 
   const items: MenuItem[] = [
     ...STATUS_ACTIONS.filter(({ status }) => status !== step.status).map(({ status, labelKey }) => ({

@@ -9,7 +9,7 @@ import type { IconName } from '../Icon';
 import { StorageLocationBadge } from '../parts/StorageLocationBadge';
 import { RingBadge } from '../RingBadge';
 import { Row } from '../Row';
-import { BagBadges } from './BagBadges';
+import { BagProgress } from './BagProgress';
 import { describeStep } from './describeStep';
 
 export const STEP_APPEARANCES: Record<StepStatus, { icon: IconName; tone: Tone }> = {
@@ -51,7 +51,7 @@ export function StepRow({ step, showsBags = false, ...cardProps }: StepRowProps)
         </Row>
         {showsBags && step.bags.length > 0 && (
           <Row wrap>
-            <BagBadges bags={step.bags} />
+            <BagProgress bags={step.bags} />
           </Row>
         )}
       </View>

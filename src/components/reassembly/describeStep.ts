@@ -2,13 +2,9 @@ import type { TFunction } from 'i18next';
 import { formatStepNumber } from '../../services/entries/stepNumbers';
 import type { ReassemblyStep } from '../../services/reassembly/steps';
 
-export function joinPartNames(step: ReassemblyStep): string {
-  return step.partNames.join(', ');
-}
-
 /** Returns "Step 3 · Wear ring". A step without parts is described by the first line of its note. */
 export function describeStep(t: TFunction, step: ReassemblyStep): string {
   const number = formatStepNumber(step);
-  const summary = joinPartNames(step) || step.noteExcerpt.split('\n')[0];
+  const summary = step.partNames ?? step.noteExcerpt.split('\n')[0];
   return summary ? t('reassembly.stepWithSummary', { number, summary }) : t('entries.step', { number });
 }

@@ -3,12 +3,16 @@ import { groupBy, unionBy } from 'es-toolkit';
 import { isInList } from '../../db/bulkSql';
 import type { Db } from '../../db/database';
 import type { Entry } from '../../db/rows';
-import { bagScans, entries, parts, tasks } from '../../db/schema/syncedTables';
+import { bagScans, entries, tasks } from '../../db/schema/syncedTables';
 import { getOwnBag, loadBags, type Bag } from '../labels/bags';
 import { sortForReassembly, type OrderedFields, type Ranked } from './order';
 
 /** More than a row can show. Whole notes would make a large project slow to load. */
 const NOTE_EXCERPT_LENGTH = 200;
+
+const PART_NAMES = sql<string | null>`(
+  SELECT group_concat(name, ', ')
+  FROM (SELECT name FROM parts WHERE parts.entryId = entries.id ORDER BY parts."order", parts.id))`;
 
 export type StepStatus = 'pending' | 'refitted' | NonNullable<Entry['skipReason']>;
 
@@ -22,12 +26,13 @@ interface StepRow
     Pick<Entry, 'shortCode' | 'printedAt' | 'storageLocation' | 'refittedAt' | 'skipReason'> {
   taskTitle: string;
   noteExcerpt: string;
+  /** Separated by commas. `null` for a step without parts. */
+  partNames: string | null;
 }
 
 export interface ReassemblyStep extends StepRow {
   status: StepStatus;
   bags: StepBag[];
-  partNames: string[];
 }
 
 /** In reassembly order. `condition` may refer to `entries` and `tasks`. */
@@ -47,6 +52,7 @@ export async function selectStepRows(db: Db, condition: SQL): Promise<StepRow[]>
       skipReason: entries.skipReason,
       taskTitle: tasks.title,
       noteExcerpt: sql<string>`substr(${entries.note}, 1, ${NOTE_EXCERPT_LENGTH})`,
+      partNames: PART_NAMES,
     })
     .from(entries)
     .innerJoin(tasks, eq(tasks.id, entries.taskId))
@@ -68,7 +74,7 @@ function joinScans(row: StepRow & { bags: Bag[] }, scans: { bagId: string; creat
   return bags.map((bag) => ({ ...bag, scannedAt: scanTimeByBag.get(bag.id) ?? null }));
 }
 
-/** As `selectStepRows`, with each step's progress and part names. */
+/** As `selectStepRows`, with each step's bags and status. */
 export async function selectSteps(db: Db, condition: SQL): Promise<ReassemblyStep[]> {
   const rows = await loadBags(db, await selectStepRows(db, condition));
   const entryIds = rows.map((row) => row.id);
@@ -76,14 +82,8 @@ export async function selectSteps(db: Db, condition: SQL): Promise<ReassemblySte
     .select({ entryId: bagScans.entryId, bagId: bagScans.bagId, createdAt: bagScans.createdAt })
     .from(bagScans)
     .where(isInList(bagScans.entryId, entryIds));
-  const partRows = await db
-    .select({ entryId: parts.entryId, name: parts.name })
-    .from(parts)
-    .where(isInList(parts.entryId, entryIds))
-    .orderBy(parts.order, parts.id);
 
   const scansByEntry = groupBy(scanRows, (scan) => scan.entryId);
-  const partsByEntry = groupBy(partRows, (part) => part.entryId);
   return rows.map((row) => {
     const bags = joinScans(row, scansByEntry[row.id] ?? []);
     // If two devices each scanned some of the bags, neither has set `refittedAt`.
@@ -93,7 +93,6 @@ export async function selectSteps(db: Db, condition: SQL): Promise<ReassemblySte
       bags,
       refittedAt,
       status: refittedAt === null ? (row.skipReason ?? 'pending') : 'refitted',
-      partNames: partsByEntry[row.id]?.map((part) => part.name) ?? [],
     };
   });
 }

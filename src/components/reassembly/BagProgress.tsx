@@ -5,7 +5,7 @@ import type { StepBag } from '../../services/reassembly/steps';
 import { Badge } from '../Badge';
 
 /** The codes on a step's bags, ticked once scanned. Put it in a `Row`. */
-export function BagBadges({ bags }: { bags: StepBag[] }) {
+export function BagProgress({ bags }: { bags: StepBag[] }) {
   const { t } = useTranslation();
   return bags.map(({ id, shortCode, scannedAt }) => {
     const code = formatShortCode(shortCode);
@@ -20,7 +20,7 @@ export function BagBadges({ bags }: { bags: StepBag[] }) {
         <Badge
           label={code}
           tone={isScanned ? 'accent' : 'neutral'}
-          icon={isScanned ? 'checkmark-circle' : 'qr-code-outline'}
+          icon={isScanned ? 'checkmark-circle' : 'bag-outline'}
         />
       </View>
     );

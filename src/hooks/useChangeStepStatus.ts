@@ -1,4 +1,3 @@
-import { delay } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { formatStepNumber } from '../services/entries/stepNumbers';
 import { setStepStatus } from '../services/reassembly/progress';
@@ -6,11 +5,8 @@ import type { ReassemblyStep, StepStatus } from '../services/reassembly/steps';
 import { showToast } from '../stores/toastStore';
 import { useAccountMutation } from './useAccountMutation';
 
-/** The next step appears under the same button, which the second half of a double tap would tick unseen. */
-const DOUBLE_TAP_TIMEOUT_MS = 400;
-
-/** Changes a step's status and offers to undo it. */
-export function useStepStatus() {
+/** Returns a function that changes a step's status and offers to undo it. */
+export function useChangeStepStatus() {
   const { t } = useTranslation();
   const undo = useAccountMutation((account, step: ReassemblyStep) =>
     setStepStatus(account, step.id, step.status),
@@ -23,12 +19,8 @@ export function useStepStatus() {
         kind: status === 'refitted' ? 'success' : 'info',
         action: { label: t('common.undo'), onPress: () => undo.mutate(step) },
       });
-      await delay(DOUBLE_TAP_TIMEOUT_MS);
     },
   );
 
-  return {
-    changeStatus: (step: ReassemblyStep, status: StepStatus) => change.mutate({ step, status }),
-    isChanging: change.isPending,
-  };
+  return (step: ReassemblyStep, status: StepStatus) => change.mutate({ step, status });
 }
