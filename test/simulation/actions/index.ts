@@ -7,6 +7,7 @@ import { ENTRY_ACTIONS } from './entries';
 import { ISSUE_ACTIONS } from './issues';
 import { PART_ACTIONS } from './parts';
 import { PROJECT_ACTIONS } from './projects';
+import { REASSEMBLY_ACTIONS } from './reassembly';
 import { TAG_ACTIONS } from './tags';
 import { TASK_ACTIONS } from './tasks';
 import { TIME_ACTIONS } from './time';
@@ -20,6 +21,7 @@ export const ACTIONS: Action[] = [
   ...ENTRY_ACTIONS,
   ...PART_ACTIONS,
   ...TAG_ACTIONS,
+  ...REASSEMBLY_ACTIONS,
   ...DELETION_ACTIONS,
   ...ISSUE_ACTIONS,
 ];
