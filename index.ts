@@ -5,6 +5,7 @@ import { App } from './App';
 import { getApiUrl } from './src/config/apiUrl';
 import { createHttpAuthApi } from './src/services/api/httpAuthApi';
 import { createHttpStorageApi } from './src/services/api/httpStorageApi';
+import { authenticator } from './src/services/device/authenticator';
 import { beeper } from './src/services/device/beeper';
 import { startCrashReporter } from './src/services/device/crashReporter';
 import { DateTimePicker } from './src/services/device/DateTimePicker';
@@ -43,6 +44,7 @@ const services: AppServices = {
   beeper,
   sharer: fileSharer,
   network: networkMonitor,
+  authenticator,
   crashReporter,
   DateTimePicker,
   openSystemSettings: openSettings,

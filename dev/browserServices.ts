@@ -15,6 +15,7 @@ import { iframePrinter } from './standIns/iframePrinter';
 import { indexedDbFileStore } from './standIns/indexedDbFileStore';
 import { inputFilePicker } from './standIns/inputFilePicker';
 import { localSecureStore } from './standIns/localSecureStore';
+import { switchableAuthenticator } from './standIns/switchableAuthenticator';
 import { switchablePhotoPicker } from './standIns/switchablePhotoPicker';
 import { showSystemSettingsNotice } from './standIns/systemSettings';
 
@@ -35,6 +36,7 @@ export const browserServices: Omit<AppServices, 'auth' | 'storage'> = {
   photoPicker: switchablePhotoPicker,
   printer: iframePrinter,
   sharer: downloadSharer,
+  authenticator: switchableAuthenticator,
   crashReporter: consoleCrashReporter,
   DateTimePicker: DateTimeInput,
   openSystemSettings: showSystemSettingsNotice,

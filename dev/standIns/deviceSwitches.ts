@@ -3,6 +3,7 @@ export const DEVICE_SWITCHES = {
   camera: { label: 'Camera for photos', values: ['granted', 'denied'] },
   library: { label: 'Photo library', values: ['granted', 'denied'] },
   printing: { label: 'Printing', values: ['submitted', 'cancelled', 'failed'] },
+  authentication: { label: 'Unlock prompt', values: ['authenticated', 'rejected', 'noPasscode'] },
 } as const;
 
 export type DeviceSwitchName = keyof typeof DEVICE_SWITCHES;

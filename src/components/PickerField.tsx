@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { useIsAppLocked } from '../hooks/useAppLock';
 import { useDateFormatters } from '../hooks/useDateFormatters';
 import { useServices } from '../hooks/useServices';
 import { sizes, spacing, usePalette } from '../theme';
@@ -35,6 +36,8 @@ export function PickerField({
   const { formatDay, formatTime } = useDateFormatters();
   const palette = usePalette();
   const [isOpen, setIsOpen] = useState(false);
+  // Android's dialog is a separate window, which the lock screen cannot cover.
+  const isLocked = useIsAppLocked();
   const pickerValue = value ?? new Date(clock.now());
   const formatValue = mode === 'date' ? formatDay : formatTime;
   const text = value ? formatValue(value) : (placeholder ?? t('common.fields.notSet'));
@@ -72,7 +75,7 @@ export function PickerField({
           />
         )}
       </InputFrame>
-      {isOpen && (
+      {isOpen && !isLocked && (
         <DateTimePicker
           mode={mode}
           value={pickerValue}

@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useIsAppLocked } from './useAppLock';
 
-/** Announces `message` to screen readers whenever it changes. iOS has no live regions. */
+/** Announces `message` to screen readers whenever it changes, unless locked. iOS has no live regions. */
 export function useAnnouncement(message: string | undefined): void {
+  const isLocked = useIsAppLocked();
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message && !isLocked) AccessibilityInfo.announceForAccessibility(message);
+  }, [message, isLocked]);
 }

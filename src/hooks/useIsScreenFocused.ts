@@ -1,9 +1,14 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { useIsAppLocked } from './useAppLock';
 
-/** Unlike `useIsFocused`, this also works outside a navigator, as in an error boundary, and is true there. */
+/**
+ * Unlike `useIsFocused`, this is true outside a navigator, as in an error boundary, and false for every
+ * screen while the app is locked.
+ */
 export function useIsScreenFocused(): boolean {
   const navigation = useContext(NavigationContext);
+  const isLocked = useIsAppLocked();
   const subscribe = useCallback(
     (listener: () => void) => {
       const unsubscribeFocus = navigation?.addListener('focus', listener);
@@ -15,5 +20,5 @@ export function useIsScreenFocused(): boolean {
     },
     [navigation],
   );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true) && !isLocked;
 }

@@ -12,6 +12,7 @@ import { EntryEditorScreen } from '../screens/EntryEditorScreen';
 import { PhotoMarkupScreen } from '../screens/PhotoMarkupScreen';
 import { MeterScreen } from '../screens/MeterScreen';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
+import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { ProjectDetailScreen } from '../screens/ProjectDetailScreen';
 import { ProjectFormScreen } from '../screens/ProjectFormScreen';
 import { ProjectPartsScreen } from '../screens/ProjectPartsScreen';
@@ -30,6 +31,7 @@ import { TaskFormScreen } from '../screens/TaskFormScreen';
 import { TaskImportScreen } from '../screens/TaskImportScreen';
 import { TimeSessionFormScreen } from '../screens/TimeSessionFormScreen';
 import { SyncIssuesScreen } from '../screens/SyncIssuesScreen';
+import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { useNavigationTheme } from '../theme';
 import type { RootStackParamList } from '../types/navigation';
 
@@ -38,8 +40,14 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 // The iOS back swipe would compete with swiping between photos and dragging on them.
 const PHOTO_VIEWER_OPTIONS = { animation: 'fade', gestureEnabled: false } as const;
 
+interface RootNavigatorProps {
+  hasAccount: boolean;
+  /** While this is set, the welcome page replaces Sign-in as the initial route. */
+  onDismissWelcome?: () => void;
+}
+
 /** The first screen of each group is its initial route. */
-export function RootNavigator({ hasAccount }: { hasAccount: boolean }) {
+export function RootNavigator({ hasAccount, onDismissWelcome }: RootNavigatorProps) {
   const theme = useNavigationTheme();
   useHideSplashScreen();
 
@@ -88,10 +96,16 @@ export function RootNavigator({ hasAccount }: { hasAccount: boolean }) {
           </Stack.Group>
         ) : (
           <Stack.Group>
+            {onDismissWelcome && (
+              <Stack.Screen name="Welcome">
+                {(props) => <WelcomeScreen {...props} onDismiss={onDismissWelcome} />}
+              </Stack.Screen>
+            )}
             <Stack.Screen name="SignIn" component={SignInScreen} />
             <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
           </Stack.Group>
         )}
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
       {hasAccount && <InterruptedPickRecovery />}
     </NavigationContainer>

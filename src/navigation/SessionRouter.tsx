@@ -1,15 +1,23 @@
+import { z } from 'zod';
 import { AccountProvider } from '../components/account/AccountProvider';
+import { WELCOME_DISMISSAL } from '../config/welcome';
 import { useSessionState, useSessionUser } from '../hooks/useSession';
+import { useStoredPreference } from '../hooks/useStoredPreference';
 import { AccountDeletedScreen } from '../screens/AccountDeletedScreen';
 import { ErasingScreen } from '../screens/ErasingScreen';
 import { RootNavigator } from './RootNavigator';
 
+const welcomeStatusSchema = z.enum(['pending', WELCOME_DISMISSAL.value]).catch('pending');
+
 export function SessionRouter() {
   const status = useSessionState((state) => state.status);
   const user = useSessionUser();
+  const [welcomeStatus, saveWelcomeStatus] = useStoredPreference(WELCOME_DISMISSAL.name, welcomeStatusSchema);
+  const dismissWelcome =
+    welcomeStatus === 'pending' ? () => saveWelcomeStatus(WELCOME_DISMISSAL.value) : undefined;
 
-  if (status === 'restoring') return null;
-  if (!user) return <RootNavigator hasAccount={false} />;
+  if (status === 'restoring' || !welcomeStatus) return null;
+  if (!user) return <RootNavigator hasAccount={false} onDismissWelcome={dismissWelcome} />;
   if (status === 'erasing') return <ErasingScreen />;
   return (
     <AccountProvider key={user.id} user={user}>

@@ -6,6 +6,7 @@ import { AboutSection } from '../components/settings/AboutSection';
 import { AccountActions } from '../components/settings/AccountActions';
 import { AccountSection } from '../components/settings/AccountSection';
 import { LanguageSection } from '../components/settings/LanguageSection';
+import { PrivacySection } from '../components/settings/PrivacySection';
 import { ScannerSection } from '../components/settings/ScannerSection';
 import { SyncSection } from '../components/settings/SyncSection';
 import { TagsSection } from '../components/settings/TagsSection';
@@ -25,6 +26,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <ScannerSection />
       <ThemeSection />
       <LanguageSection />
+      <PrivacySection onOpenPrivacy={() => navigation.navigate('Privacy')} />
       <AboutSection />
       <View style={styles.accountActions}>
         <AccountActions onDeleteAccount={() => navigation.navigate('DeleteAccount')} />

@@ -66,7 +66,22 @@ export interface NetworkMonitor {
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 
+export type AuthenticationResult = 'authenticated' | 'rejected' | 'noPasscode';
+
+export interface DeviceAuthenticator {
+  /** Opens the system prompt for biometrics or the device's passcode. Cancelling it gives `rejected`. */
+  authenticateUser(promptMessage: string): Promise<AuthenticationResult>;
+}
+
+/** The user's choice. The reporter stores it, because native crash reporting starts before JavaScript. */
+export interface CrashCollection {
+  isEnabled: () => boolean;
+  setEnabled: (isEnabled: boolean) => Promise<void>;
+}
+
 export interface CrashReporter {
+  /** Absent in a build that cannot send reports. */
+  collection?: CrashCollection;
   /** Reports the error's type and stack frames. Its message may hold user text and is not sent. */
   reportError(error: unknown): void;
 }

@@ -3,6 +3,8 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 export type ReassemblyScope = { projectId: string } | { taskId: string };
 
 export type RootStackParamList = {
+  Welcome: undefined;
+  Privacy: undefined;
   SignIn: undefined;
   ResetPassword: { email: string };
   Projects: undefined;

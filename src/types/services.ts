@@ -4,6 +4,7 @@ import type {
   Clock,
   CrashReporter,
   DateTimePickerComponent,
+  DeviceAuthenticator,
   FileSharer,
   ImageResizer,
   NetworkMonitor,
@@ -32,6 +33,7 @@ export interface AppServices {
   beeper: Beeper;
   sharer: FileSharer;
   network: NetworkMonitor;
+  authenticator: DeviceAuthenticator;
   crashReporter: CrashReporter;
   DateTimePicker: DateTimePickerComponent;
   openSystemSettings: () => Promise<void>;

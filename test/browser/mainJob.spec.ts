@@ -8,11 +8,14 @@ import { createProject, createTask, getButton, getCard, getHeading } from './sup
 
 const NOTE = 'Cover off. The two long bolts sit at 12 and 6 o’clock.';
 
+test.use({ isFirstLaunch: true });
+
 test('main job', async ({ page, device, camera }) => {
   const getVisibleText = (text: string) => page.getByText(text, { exact: true }).filter({ visible: true });
 
   await test.step('create an account', async () => {
     await page.goto('/');
+    await getButton(page, 'Get started').click();
     await submitCredentials(
       page,
       { email: `${randomUUID()}@example.com`, password: 'torque wrench 42' },

@@ -1,5 +1,10 @@
 import { getApps } from '@react-native-firebase/app';
-import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
+import {
+  deleteUnsentReports,
+  getCrashlytics,
+  recordError,
+  setCrashlyticsCollectionEnabled,
+} from '@react-native-firebase/crashlytics';
 import fc from 'fast-check';
 import { startCrashReporter } from '../../src/services/device/crashReporter';
 import { redactError } from '../../src/services/device/redactError';
@@ -8,6 +13,10 @@ jest.mock('@react-native-firebase/app', () => ({ getApps: jest.fn() }));
 jest.mock('@react-native-firebase/crashlytics', () => ({
   getCrashlytics: jest.fn(),
   recordError: jest.fn(),
+  deleteUnsentReports: jest.fn(),
+  setCrashlyticsCollectionEnabled: jest.fn(async (crashlytics, isEnabled) => {
+    crashlytics.isCrashlyticsCollectionEnabled = isEnabled;
+  }),
 }));
 
 const FRAMES = '    at saveEntry (address at index.android.bundle:1:4711)\n    at apply (native)';
@@ -76,4 +85,37 @@ test('leaves the global handler alone while collection is disabled', () => {
   getCrashlytics.mockReturnValue({ isCrashlyticsCollectionEnabled: false });
   startCrashReporter();
   expect(ErrorUtils.getGlobalHandler()).toBe(previousHandler);
+});
+
+test('offers no switch in a build without the Firebase files', () => {
+  getApps.mockReturnValue([]);
+  expect(startCrashReporter().collection).toBeUndefined();
+});
+
+test('switching off disables native collection', async () => {
+  await startCrashReporter().collection.setEnabled(false);
+  expect(setCrashlyticsCollectionEnabled).toHaveBeenCalledWith(getCrashlytics(), false);
+});
+
+test('records no error after switching off', async () => {
+  const reporter = startCrashReporter();
+  await reporter.collection.setEnabled(false);
+  reporter.reportError(createHermesError());
+  expect(recordError).not.toHaveBeenCalled();
+});
+
+describe('switching on', () => {
+  beforeEach(async () => {
+    getCrashlytics.mockReturnValue({ isCrashlyticsCollectionEnabled: false });
+    await startCrashReporter().collection.setEnabled(true);
+  });
+
+  test('deletes the crashes stored while collection was off', () => {
+    expect(deleteUnsentReports).toHaveBeenCalled();
+  });
+
+  test('redacts uncaught errors without a restart', () => {
+    ErrorUtils.getGlobalHandler()(createHermesError(), true);
+    expect(getOwnProperties(previousHandler.mock.lastCall[0])).toEqual(REDACTED_PROPERTIES);
+  });
 });

@@ -44,6 +44,7 @@ test("signs in and opens the account's database through the phone's services", a
   };
   await renderAsync(<RootComponent />);
 
+  await userEvent.press(await screen.findByRole('button', { name: 'Get started' }));
   await userEvent.paste(await screen.findByLabelText('E-mail'), SESSION.user.email);
   await userEvent.paste(screen.getByLabelText('Password'), 'torque wrench 42');
   await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));

@@ -3,6 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { App } from '../../App';
+import { WELCOME_DISMISSAL } from '../../src/config/welcome';
 import { openAccount } from '../../src/services/account';
 import type { AccountContext } from '../../src/services/accountContext';
 import { createSession } from '../../src/services/session/createSession';
@@ -18,6 +19,8 @@ interface RenderAppOptions<SeedResult> {
   services?: Partial<AppServices>;
   /** With `false`, the account of `TEST_CREDENTIALS` exists and the app opens on Sign-in. */
   isSignedIn?: boolean;
+  /** With `true`, a signed-out app opens on the welcome page. */
+  isFirstLaunch?: boolean;
 }
 
 const rootDirectory = mkdtempSync(path.join(tmpdir(), 'benchtag-screens-'));
@@ -52,10 +55,12 @@ export async function openScreen<Name extends keyof RootStackParamList>(
 
 /** Mounts the real app for a new account, and waits for its first screen. */
 export async function renderApp<SeedResult>(options: RenderAppOptions<SeedResult> = {}) {
-  const { seed, services: overrides, isSignedIn = true } = options;
+  const { seed, services: overrides, isSignedIn = true, isFirstLaunch = false } = options;
   const directory = mkdtempSync(path.join(rootDirectory, 'device-'));
   const { services: defaultServices, backend } = createScreenServices(directory, overrides?.clock);
 
+  if (!isFirstLaunch)
+    await defaultServices.preferences.setItem(WELCOME_DISMISSAL.name, WELCOME_DISMISSAL.value);
   const { user } = await backend.auth.register(TEST_CREDENTIALS);
   if (isSignedIn) await createSession(defaultServices).signIn(TEST_CREDENTIALS);
   const account = await openAccount(defaultServices, user);

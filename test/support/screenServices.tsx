@@ -29,6 +29,7 @@ export function createScreenServices(directory: string, clock?: Clock) {
     printer: { printHtml: jest.fn().mockResolvedValue('submitted') },
     filePicker: { pickFile: jest.fn().mockResolvedValue(null) },
     sharer: { shareFile: jest.fn().mockResolvedValue(undefined) },
+    authenticator: { authenticateUser: jest.fn().mockResolvedValue('authenticated') },
     crashReporter: { reportError: jest.fn() },
     DateTimePicker: TestDateTimePicker,
     openSystemSettings: jest.fn().mockResolvedValue(undefined),

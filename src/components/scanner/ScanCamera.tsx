@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { CameraView, type BarcodeBounds, type BarcodeSettings, type CameraViewProps } from 'expo-camera';
 import { StyleSheet } from 'react-native';
+import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr'] };
 
@@ -11,7 +11,7 @@ interface ScanCameraProps extends CameraViewProps {
 
 /** Mounted only while its screen is in focus, which frees the camera for photos and saves the battery. */
 export function ScanCamera({ onScan, ...cameraProps }: ScanCameraProps) {
-  const isFocused = useIsFocused();
+  const isFocused = useIsScreenFocused();
   if (!isFocused) return null;
   return (
     <CameraView

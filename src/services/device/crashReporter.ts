@@ -1,6 +1,11 @@
 import { getApps } from '@react-native-firebase/app';
-import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
-import { noop } from 'es-toolkit';
+import {
+  deleteUnsentReports,
+  getCrashlytics,
+  recordError,
+  setCrashlyticsCollectionEnabled,
+} from '@react-native-firebase/crashlytics';
+import { noop, once } from 'es-toolkit';
 import type { CrashReporter } from '../../types/device';
 import { redactError } from './redactError';
 
@@ -17,10 +22,29 @@ const DISABLED_REPORTER: CrashReporter = { reportError: noop };
 export function startCrashReporter(): CrashReporter {
   if (getApps().length === 0) return DISABLED_REPORTER;
   const crashlytics = getCrashlytics();
-  if (!crashlytics.isCrashlyticsCollectionEnabled) return DISABLED_REPORTER;
+  const isEnabled = () => crashlytics.isCrashlyticsCollectionEnabled;
 
-  const reportError = (error: unknown) => recordError(crashlytics, redactError(error));
+  function reportError(error: unknown): void {
+    if (isEnabled()) recordError(crashlytics, redactError(error));
+  }
 
+  const installHandlersOnce = once(() => installErrorHandlers(reportError));
+
+  async function setEnabled(value: boolean): Promise<void> {
+    if (value) {
+      installHandlersOnce();
+      // While disabled, Crashlytics still stores native crashes, and would send them once enabled.
+      await deleteUnsentReports(crashlytics);
+    }
+    // This stores the value natively. It reaches the native SDK at the next launch.
+    await setCrashlyticsCollectionEnabled(crashlytics, value);
+  }
+
+  if (isEnabled()) installHandlersOnce();
+  return { reportError, collection: { isEnabled, setEnabled } };
+}
+
+function installErrorHandlers(reportError: CrashReporter['reportError']): void {
   // getCrashlytics has installed a handler that sends the message, as does the native crash after it.
   const handleUncaughtError = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, isFatal) => handleUncaughtError(redactError(error), isFatal));
@@ -30,6 +54,4 @@ export function startCrashReporter(): CrashReporter {
     allRejections: true,
     onUnhandled: (_rejectionId, error) => reportError(error),
   });
-
-  return { reportError };
 }

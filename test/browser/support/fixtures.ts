@@ -3,6 +3,7 @@ import { test as baseTest, expect, type BrowserContext } from '@playwright/test'
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { WELCOME_DISMISSAL } from '../../../src/config/welcome';
 import type { TestAccount } from '../../support/testServer';
 import { findChromium } from './chromium';
 import { createDevice, type Device } from './device';
@@ -10,6 +11,8 @@ import { createFakeCamera, type FakeCamera } from './fakeCamera';
 import { startTestSite, type TestSite } from './testSite';
 
 interface TestFixtures {
+  /** With `true`, a signed-out app opens on the welcome page. */
+  isFirstLaunch: boolean;
   /** A new, empty account on the server. */
   account: TestAccount;
   /** The phone around `page`. */
@@ -50,6 +53,14 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   ],
 
   baseURL: ({ site }, provide) => provide(site.url),
+
+  isFirstLaunch: [false, { option: true }],
+
+  storageState: ({ site, isFirstLaunch }, provide) =>
+    provide({
+      cookies: [],
+      origins: isFirstLaunch ? [] : [{ origin: site.url, localStorage: [WELCOME_DISMISSAL] }],
+    }),
 
   pageErrors: async ({}, provide) => {
     const errors: Error[] = [];

@@ -8,10 +8,12 @@ import entries from './entries.json';
 import errors from './errors.json';
 import files from './files.json';
 import labels from './labels.json';
+import lock from './lock.json';
 import markup from './markup.json';
 import meters from './meters.json';
 import parts from './parts.json';
 import photos from './photos.json';
+import privacy from './privacy.json';
 import projects from './projects.json';
 import reassembly from './reassembly.json';
 import repeats from './repeats.json';
@@ -23,6 +25,7 @@ import tags from './tags.json';
 import tasks from './tasks.json';
 import time from './time.json';
 import validation from './validation.json';
+import welcome from './welcome.json';
 
 export const en = {
   auth,
@@ -35,10 +38,12 @@ export const en = {
   errors,
   files,
   labels,
+  lock,
   markup,
   meters,
   parts,
   photos,
+  privacy,
   projects,
   reassembly,
   repeats,
@@ -50,4 +55,5 @@ export const en = {
   tasks,
   time,
   validation,
+  welcome,
 };
