@@ -12,6 +12,7 @@ import { DateTimePicker } from './src/services/device/DateTimePicker';
 import { filePicker } from './src/services/device/filePicker';
 import { fileSharer } from './src/services/device/fileSharer';
 import { fileStore } from './src/services/device/fileStore';
+import { getFirstWeekday } from './src/services/device/firstWeekday';
 import { imageResizer } from './src/services/device/imageResizer';
 import { networkMonitor } from './src/services/device/networkMonitor';
 import { photoPicker } from './src/services/device/photoPicker';
@@ -47,6 +48,7 @@ const services: AppServices = {
   authenticator,
   crashReporter,
   DateTimePicker,
+  getFirstWeekday,
   openSystemSettings: openSettings,
 };
 

@@ -14,6 +14,7 @@ import { downloadSharer } from './standIns/downloadSharer';
 import { iframePrinter } from './standIns/iframePrinter';
 import { indexedDbFileStore } from './standIns/indexedDbFileStore';
 import { inputFilePicker } from './standIns/inputFilePicker';
+import { getLocaleFirstWeekday } from './standIns/localeFirstWeekday';
 import { localSecureStore } from './standIns/localSecureStore';
 import { switchableAuthenticator } from './standIns/switchableAuthenticator';
 import { switchablePhotoPicker } from './standIns/switchablePhotoPicker';
@@ -39,5 +40,6 @@ export const browserServices: Omit<AppServices, 'auth' | 'storage'> = {
   authenticator: switchableAuthenticator,
   crashReporter: consoleCrashReporter,
   DateTimePicker: DateTimeInput,
+  getFirstWeekday: getLocaleFirstWeekday,
   openSystemSettings: showSystemSettingsNotice,
 };

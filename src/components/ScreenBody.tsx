@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { contentColumn, spacing } from '../theme';
 import { AppText } from './AppText';
+import { Row } from './Row';
 
 // Keeps a focused field's padding and error message visible above the footer.
 const FOCUSED_FIELD_MARGIN = 56;
@@ -17,6 +18,8 @@ export interface ScreenListProps {
 
 export interface ScreenBodyProps {
   title?: string;
+  /** A control at the end of the title's line. */
+  titleAction?: ReactNode;
   children?: ReactNode;
   /** Renders a list as the body. Spread `listProps` onto it: `title` and `children` become its header. */
   renderList?: (listProps: ScreenListProps) => ReactNode;
@@ -31,6 +34,7 @@ interface MeasuredBodyProps extends ScreenBodyProps {
 
 export function ScreenBody({
   title,
+  titleAction,
   children,
   renderList,
   isFullBleed,
@@ -41,9 +45,12 @@ export function ScreenBody({
   const content = (
     <>
       {!!title && (
-        <AppText role="heading" variant="title">
-          {title}
-        </AppText>
+        <Row justify="space-between">
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          {titleAction}
+        </Row>
       )}
       {children}
     </>

@@ -5,7 +5,11 @@ import type { Clock } from '../types/device';
 /** A `Date`, epoch milliseconds, an ISO timestamp, or a calendar day as 'YYYY-MM-DD'. */
 type DateValue = Date | number | string;
 
+type DateFormatName = 'day' | 'dayWithYear' | 'dayWithWeekday' | 'dayOfMonth' | 'shortWeekday' | 'month';
+
 export interface DateFormatters {
+  /** Applies the pattern of that name in `common.formats`. */
+  formatDate: (value: DateValue, formatName: DateFormatName) => string;
   /** "14 Jan", with the year if it is not the current one. */
   formatDay: (value: DateValue) => string;
   /** "09:14" or "9:14 AM". */
@@ -21,12 +25,12 @@ interface DateFormatOptions {
 }
 
 export function createDateFormatters({ t, clock, uses24HourClock }: DateFormatOptions): DateFormatters {
+  function formatDate(value: DateValue, formatName: DateFormatName): string {
+    return format(parseDateValue(value), t(`common.formats.${formatName}`));
+  }
+
   function formatDay(value: DateValue): string {
-    const date = parseDateValue(value);
-    return format(
-      date,
-      t(isSameYear(date, clock.now()) ? 'common.formats.day' : 'common.formats.dayWithYear'),
-    );
+    return formatDate(value, isSameYear(parseDateValue(value), clock.now()) ? 'day' : 'dayWithYear');
   }
 
   function formatTime(value: DateValue): string {
@@ -37,7 +41,7 @@ export function createDateFormatters({ t, clock, uses24HourClock }: DateFormatOp
     return t('common.formats.dateTime', { day: formatDay(value), time: formatTime(value) });
   }
 
-  return { formatDay, formatTime, formatDateTime };
+  return { formatDate, formatDay, formatTime, formatDateTime };
 }
 
 function parseDateValue(value: DateValue): Date {

@@ -29,6 +29,7 @@ import { TagManagerScreen } from '../screens/TagManagerScreen';
 import { TaskDetailScreen } from '../screens/TaskDetailScreen';
 import { TaskFormScreen } from '../screens/TaskFormScreen';
 import { TaskImportScreen } from '../screens/TaskImportScreen';
+import { TimeOverviewScreen } from '../screens/TimeOverviewScreen';
 import { TimeSessionFormScreen } from '../screens/TimeSessionFormScreen';
 import { SyncIssuesScreen } from '../screens/SyncIssuesScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
@@ -76,6 +77,7 @@ export function RootNavigator({ hasAccount, onDismissWelcome }: RootNavigatorPro
             />
             <Stack.Screen name="TaskImport" component={TaskImportScreen} />
             <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+            <Stack.Screen name="TimeOverview" component={TimeOverviewScreen} />
             <Stack.Screen name="TimeSessionForm" component={TimeSessionFormScreen} />
             <Stack.Screen name="Label" component={LabelScreen} />
             <Stack.Screen name="LabelSelection" component={LabelSelectionScreen} />

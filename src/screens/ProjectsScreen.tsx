@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { DueButton } from '../components/due/DueButton';
+import { Chip } from '../components/Chip';
 import { FloatingAddButton } from '../components/FloatingAddButton';
 import { IconButton } from '../components/IconButton';
 import { ProjectFilterBar } from '../components/projects/ProjectFilterBar';
@@ -25,6 +26,13 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>) {
   return (
     <Screen
       title={t('projects.title')}
+      titleAction={
+        <Chip
+          icon="stats-chart"
+          label={t('timeOverview.title')}
+          onPress={() => navigation.navigate('TimeOverview')}
+        />
+      }
       headerLeft={
         <IconButton
           icon="settings-outline"

@@ -16,6 +16,7 @@ export type RootStackParamList = {
   TaskImport: { projectId: string };
   TaskDetail: { taskId: string };
   TimeSessionForm: { taskId: string; sessionId?: string };
+  TimeOverview: undefined;
   EntryEditor: { taskId: string; entryId?: string; recoveredPhotoUris?: string[] };
   EntryDetail: { entryId: string };
   PhotoViewer: { entryId: string; attachmentId: string };

@@ -1,3 +1,4 @@
+import type { Day } from 'date-fns';
 import type { AuthApi, StorageApi } from './api';
 import type {
   Beeper,
@@ -36,5 +37,7 @@ export interface AppServices {
   authenticator: DeviceAuthenticator;
   crashReporter: CrashReporter;
   DateTimePicker: DateTimePickerComponent;
+  /** 0 is Sunday. */
+  getFirstWeekday: () => Day;
   openSystemSettings: () => Promise<void>;
 }

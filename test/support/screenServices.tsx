@@ -32,6 +32,7 @@ export function createScreenServices(directory: string, clock?: Clock) {
     authenticator: { authenticateUser: jest.fn().mockResolvedValue('authenticated') },
     crashReporter: { reportError: jest.fn() },
     DateTimePicker: TestDateTimePicker,
+    getFirstWeekday: () => 1,
     openSystemSettings: jest.fn().mockResolvedValue(undefined),
   };
   return { services, backend };

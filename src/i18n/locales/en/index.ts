@@ -24,6 +24,7 @@ import sync from './sync.json';
 import tags from './tags.json';
 import tasks from './tasks.json';
 import time from './time.json';
+import timeOverview from './timeOverview.json';
 import validation from './validation.json';
 import welcome from './welcome.json';
 
@@ -54,6 +55,7 @@ export const en = {
   tags,
   tasks,
   time,
+  timeOverview,
   validation,
   welcome,
 };

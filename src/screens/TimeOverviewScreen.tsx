@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/Button';
+import { Chip } from '../components/Chip';
+import { EmptyState } from '../components/EmptyState';
+import { ErrorState } from '../components/ErrorState';
+import { LoadingState } from '../components/LoadingState';
+import { Screen } from '../components/Screen';
+import { PeriodPicker } from '../components/timeOverview/PeriodPicker';
+import { PeriodSummary } from '../components/timeOverview/PeriodSummary';
+import { useAccountMutation } from '../hooks/useAccountMutation';
+import { useServices } from '../hooks/useServices';
+import { usePeriodSelection, useTimeOverview } from '../hooks/useTimeOverview';
+import { useToday } from '../hooks/useToday';
+import { shareCsv } from '../services/csv/shareCsv';
+import { createTimesheet } from '../services/timeOverview/timesheet';
+import type { ScreenProps } from '../types/navigation';
+
+export function TimeOverviewScreen({ navigation }: ScreenProps<'TimeOverview'>) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const today = useToday();
+  const selection = usePeriodSelection(today);
+  const { data: overview, isError, refetch } = useTimeOverview(selection.period);
+  const { mutate: shareTimesheet, isPending: isSharing } = useAccountMutation(async (account) => {
+    const { fileName, rows } = await createTimesheet(account, selection.period);
+    await shareCsv(services, fileName, rows);
+  });
+
+  function renderOverview() {
+    if (isError) return <ErrorState onRetry={refetch} />;
+    if (!overview) return <LoadingState />;
+    if (overview.durationMs > 0) return <PeriodSummary overview={overview} today={today} />;
+    return (
+      <EmptyState
+        icon="time-outline"
+        title={t('timeOverview.empty.title')}
+        message={t('timeOverview.empty.message')}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('timeOverview.title')}
+      onBack={navigation.goBack}
+      headerRight={
+        !selection.isCurrent && (
+          <Chip
+            label={t(`timeOverview.${selection.period.unit}.current`)}
+            onPress={selection.selectCurrent}
+          />
+        )
+      }
+      footer={
+        !!overview?.durationMs && (
+          <Button
+            icon="share-outline"
+            label={t('timeOverview.timesheet.share')}
+            isLoading={isSharing}
+            onPress={() => shareTimesheet()}
+          />
+        )
+      }
+    >
+      <PeriodPicker selection={selection} />
+      {renderOverview()}
+    </Screen>
+  );
+}

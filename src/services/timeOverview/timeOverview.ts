@@ -1,0 +1,115 @@
+import { parseISO } from 'date-fns/parseISO';
+import { and, eq, gt, isNull, lt, or } from 'drizzle-orm';
+import { groupBy, sortBy, uniqBy } from 'es-toolkit';
+import { projects, tasks, timeSessions } from '../../db/schema/syncedTables';
+import type { CalendarDay } from '../../utils/calendarDay';
+import type { AccountContext } from '../accountContext';
+import { getDayEnd, splitAtMidnight, sumDurations, type DaySegment } from './daySegments';
+import { listDays, type Period } from './periods';
+
+export interface SessionSegment extends DaySegment {
+  sessionId: string;
+  taskId: string;
+  taskTitle: string;
+  projectId: string;
+  projectName: string;
+  manual: boolean;
+  /** The segment ends now, and its timer has not been stopped. */
+  isRunning: boolean;
+}
+
+export interface ProjectTotal {
+  id: string;
+  name: string;
+  durationMs: number;
+  /** The project's index by its time in the whole period, longest first. */
+  rank: number;
+}
+
+export interface DayTotal {
+  day: CalendarDay;
+  durationMs: number;
+  projects: (ProjectTotal & { segments: SessionSegment[] })[];
+}
+
+export interface TimeOverview {
+  period: Period;
+  durationMs: number;
+  /** By the start of their session. */
+  segments: SessionSegment[];
+  projects: ProjectTotal[];
+  /** Every day of the period, with or without time. */
+  days: DayTotal[];
+}
+
+async function listSegments({ database, clock }: AccountContext, period: Period): Promise<SessionSegment[]> {
+  const periodStart = parseISO(period.firstDay).getTime();
+  const periodEnd = getDayEnd(period.lastDay);
+  const rows = await database.read((db) =>
+    db
+      .select({
+        sessionId: timeSessions.id,
+        startedAt: timeSessions.startedAt,
+        endedAt: timeSessions.endedAt,
+        manual: timeSessions.manual,
+        taskId: timeSessions.taskId,
+        taskTitle: tasks.title,
+        projectId: tasks.projectId,
+        projectName: projects.name,
+      })
+      .from(timeSessions)
+      .innerJoin(tasks, eq(tasks.id, timeSessions.taskId))
+      .innerJoin(projects, eq(projects.id, tasks.projectId))
+      .where(
+        and(
+          lt(timeSessions.startedAt, periodEnd),
+          or(isNull(timeSessions.endedAt), gt(timeSessions.endedAt, periodStart)),
+        ),
+      )
+      .orderBy(timeSessions.startedAt, timeSessions.id),
+  );
+
+  const now = clock.now();
+  return rows.flatMap((row) =>
+    splitAtMidnight({
+      startedAt: Math.max(row.startedAt, periodStart),
+      endedAt: Math.min(row.endedAt ?? now, periodEnd),
+    }).map((segment) => ({ ...row, ...segment, isRunning: row.endedAt === null && segment.endedAt === now })),
+  );
+}
+
+function rankProjects(segments: SessionSegment[]): ProjectTotal[] {
+  const segmentsByProject = groupBy(segments, (segment) => segment.projectId);
+  const totals = uniqBy(segments, (segment) => segment.projectId).map(({ projectId, projectName }) => ({
+    id: projectId,
+    name: projectName,
+    durationMs: sumDurations(segmentsByProject[projectId] ?? []),
+  }));
+  return sortBy(totals, [(total) => -total.durationMs]).map((total, rank) => ({ ...total, rank }));
+}
+
+function summarizeDay(day: CalendarDay, daySegments: SessionSegment[], ranking: ProjectTotal[]): DayTotal {
+  const segmentsByProject = groupBy(daySegments, (segment) => segment.projectId);
+  return {
+    day,
+    durationMs: sumDurations(daySegments),
+    projects: ranking.flatMap((project) => {
+      const segments = segmentsByProject[project.id];
+      return segments ? [{ ...project, segments, durationMs: sumDurations(segments) }] : [];
+    }),
+  };
+}
+
+/** Includes archived projects, and a running session up to now. */
+export async function getTimeOverview(account: AccountContext, period: Period): Promise<TimeOverview> {
+  const segments = await listSegments(account, period);
+  const segmentsByDay = groupBy(segments, (segment) => segment.day);
+  const ranking = rankProjects(segments);
+  return {
+    period,
+    segments,
+    durationMs: sumDurations(segments),
+    projects: ranking,
+    days: listDays(period).map((day) => summarizeDay(day, segmentsByDay[day] ?? [], ranking)),
+  };
+}
