@@ -15,6 +15,7 @@ import { fileStore } from './src/services/device/fileStore';
 import { getFirstWeekday } from './src/services/device/firstWeekday';
 import { imageResizer } from './src/services/device/imageResizer';
 import { networkMonitor } from './src/services/device/networkMonitor';
+import { pdfRenderer } from './src/services/device/pdfRenderer';
 import { photoPicker } from './src/services/device/photoPicker';
 import { preferenceStore } from './src/services/device/preferenceStore';
 import { printer } from './src/services/device/printer';
@@ -42,6 +43,7 @@ const services: AppServices = {
   images: imageResizer,
   photoPicker,
   printer,
+  pdfRenderer,
   beeper,
   sharer: fileSharer,
   network: networkMonitor,

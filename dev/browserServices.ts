@@ -8,6 +8,7 @@ import { systemClock } from '../src/services/device/systemClock';
 import type { AppServices } from '../src/types/services';
 import './standIns/appearancePolyfill';
 import { blobTemporaryFileStore } from './standIns/blobTemporaryFileStore';
+import { chromiumPdfRenderer } from './standIns/chromiumPdfRenderer';
 import { consoleCrashReporter } from './standIns/consoleCrashReporter';
 import { DateTimeInput } from './standIns/DateTimeInput';
 import { downloadSharer } from './standIns/downloadSharer';
@@ -36,6 +37,7 @@ export const browserServices: Omit<AppServices, 'auth' | 'storage'> = {
   secureStore: localSecureStore,
   photoPicker: switchablePhotoPicker,
   printer: iframePrinter,
+  pdfRenderer: chromiumPdfRenderer,
   sharer: downloadSharer,
   authenticator: switchableAuthenticator,
   crashReporter: consoleCrashReporter,

@@ -3,6 +3,7 @@ import { createProxyMiddleware } from 'http-proxy-middleware';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { API_PATH } from './apiPath';
+import { pdfRouter } from './pdfRouter';
 
 interface WebServerOptions {
   port: number;
@@ -15,7 +16,7 @@ interface WebServerOptions {
 export async function startWebServer({ port, apiUrl, pageHandler }: WebServerOptions) {
   const app = express();
   if (apiUrl) app.use(API_PATH, createProxyMiddleware({ target: apiUrl }));
-  const server = app.use(pageHandler).listen(port, '127.0.0.1');
+  const server = app.use(pdfRouter, pageHandler).listen(port, '127.0.0.1');
   await once(server, 'listening');
 
   return {

@@ -49,6 +49,18 @@ export interface Printer {
   printHtml(job: PrintJob): Promise<'submitted' | 'cancelled'>;
 }
 
+export interface PdfJob extends Pick<PrintJob, 'pageWidthMm' | 'pageHeightMm'> {
+  /** A document with a `head` and no `@page` rule. iOS prints no image from a `file://` URI. */
+  html: string;
+  marginMm: number;
+  fileName: string;
+}
+
+export interface PdfRenderer {
+  /** Returns the URI of a temporary file for `FileSharer`. */
+  renderPdf(job: PdfJob): Promise<string>;
+}
+
 export interface FileSharer {
   /** Opens the system share sheet for the temporary file at `uri`. */
   shareFile(file: { uri: string; fileName: string; mimeType: string }): Promise<void>;

@@ -6,6 +6,8 @@ export interface TemporaryFileStore {
    * If `writeContent` rejects, the partial file is deleted. A complete file is deleted once it is stale.
    */
   writeFile(fileName: string, writeContent: (writeChunk: WriteChunk) => Promise<void>): Promise<string>;
+  /** Returns the content of a temporary file, such as a resized image, and deletes the file. */
+  takeBase64(uri: string): Promise<string>;
 }
 
 export interface PickedFile {

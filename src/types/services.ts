@@ -9,6 +9,7 @@ import type {
   FileSharer,
   ImageResizer,
   NetworkMonitor,
+  PdfRenderer,
   PhotoPicker,
   Printer,
   RandomSource,
@@ -31,6 +32,7 @@ export interface AppServices {
   images: ImageResizer;
   photoPicker: PhotoPicker;
   printer: Printer;
+  pdfRenderer: PdfRenderer;
   beeper: Beeper;
   sharer: FileSharer;
   network: NetworkMonitor;

@@ -1,4 +1,4 @@
-import { mkdir, mkdtemp, open, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, open, readFile, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import type { PickedFile, TemporaryFileStore } from '../../src/types/files';
 import { sanitizeFileName } from '../../src/utils/sanitizeFileName';
@@ -19,6 +19,7 @@ export function createNodeTemporaryFileStore(rootDirectory: string): TemporaryFi
         throw error;
       }
     },
+    takeBase64: (path) => readFile(path, 'base64').finally(() => rm(path)),
   };
 }
 

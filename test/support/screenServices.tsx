@@ -27,6 +27,7 @@ export function createScreenServices(directory: string, clock?: Clock) {
     },
     beeper: { playBeep: jest.fn().mockResolvedValue(undefined) },
     printer: { printHtml: jest.fn().mockResolvedValue('submitted') },
+    pdfRenderer: { renderPdf: jest.fn().mockResolvedValue('file:///cache/report.pdf') },
     filePicker: { pickFile: jest.fn().mockResolvedValue(null) },
     sharer: { shareFile: jest.fn().mockResolvedValue(undefined) },
     authenticator: { authenticateUser: jest.fn().mockResolvedValue('authenticated') },

@@ -8,6 +8,7 @@ import { setProjectArchived } from '../../services/projects/projects';
 import { showToast } from '../../stores/toastStore';
 import type { RootNavigation } from '../../types/navigation';
 import { MenuSheet, type MenuItem } from '../MenuSheet';
+import { ReportSheet } from '../report/ReportSheet';
 import type { SheetProps } from '../Sheet';
 import { ProjectFilesMenu } from './ProjectFilesMenu';
 
@@ -18,6 +19,7 @@ interface ProjectMenuProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
 export function ProjectMenu({ project, ...sheetProps }: ProjectMenuProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
+  const [isReportOpen, setIsReportOpen] = useState(false);
   const deleteProject = useConfirmedDeletion('projects');
   const [isFilesMenuOpen, setIsFilesMenuOpen] = useState(false);
   const { mutate: setArchived } = useAccountMutation(async (account, archived: boolean) => {
@@ -41,6 +43,7 @@ export function ProjectMenu({ project, ...sheetProps }: ProjectMenuProps) {
       label: t('parts.list.title'),
       onPress: () => navigation.navigate('ProjectParts', { projectId: project.id }),
     },
+    { icon: 'document-text-outline', label: t('report.title'), onPress: () => setIsReportOpen(true) },
     {
       icon: 'speedometer-outline',
       label: t('meters.add'),
@@ -72,6 +75,11 @@ export function ProjectMenu({ project, ...sheetProps }: ProjectMenuProps) {
         project={project}
         isOpen={isFilesMenuOpen}
         onClose={() => setIsFilesMenuOpen(false)}
+      />
+      <ReportSheet
+        scope={{ projectId: project.id }}
+        isOpen={isReportOpen}
+        onClose={() => setIsReportOpen(false)}
       />
     </>
   );

@@ -1,25 +1,30 @@
 import { round } from 'es-toolkit';
-import { printAsync, printToFileAsync } from 'expo-print';
-import type { Printer } from '../../types/device';
+import { printAsync, printToFileAsync, type PageMargins } from 'expo-print';
+import type { Printer, PrintJob } from '../../types/device';
 import { hasErrorCode } from './hasErrorCode';
 
 const POINTS_PER_MM = 72 / 25.4;
 
 /** Android takes whole points. Rounding down would overflow each page onto a blank one. */
-function convertToPoints(millimetres: number): number {
+export function convertToPoints(millimetres: number): number {
   return Math.ceil(round(millimetres * POINTS_PER_MM, 2));
+}
+
+export function printToFile({ html, pageWidthMm, pageHeightMm }: PrintJob, margins?: PageMargins) {
+  return printToFileAsync({
+    html,
+    width: convertToPoints(pageWidthMm),
+    height: convertToPoints(pageHeightMm),
+    ...(margins && { margins }),
+    // Android would otherwise apply the system font scale.
+    textZoom: 100,
+  });
 }
 
 export const printer: Printer = {
   async printHtml({ html, pageWidthMm, pageHeightMm }) {
     // Android's print dialog lays HTML out again for its default paper. A PDF keeps the page size.
-    const pdf = await printToFileAsync({
-      html,
-      width: convertToPoints(pageWidthMm),
-      height: convertToPoints(pageHeightMm),
-      // Android would otherwise apply the system font scale.
-      textZoom: 100,
-    });
+    const pdf = await printToFile({ html, pageWidthMm, pageHeightMm });
     try {
       await printAsync({ uri: pdf.uri, orientation: pageWidthMm > pageHeightMm ? 'landscape' : 'portrait' });
       return 'submitted';

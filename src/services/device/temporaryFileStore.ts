@@ -46,4 +46,9 @@ export const temporaryFileStore: TemporaryFileStore = {
       throw error;
     }
   },
+
+  takeBase64(uri) {
+    const file = new File(uri);
+    return file.base64().finally(() => file.delete());
+  },
 };

@@ -29,8 +29,8 @@ export interface LabelStock {
 
 type Pair = [horizontal: number, vertical: number];
 
-const A4: Size = { width: 210, height: 297 };
-const LETTER: Size = { width: 215.9, height: 279.4 };
+export const A4: Size = { width: 210, height: 297 };
+export const LETTER: Size = { width: 215.9, height: 279.4 };
 /** Office printers cannot print to the edge of the paper. */
 const PLAIN_PAPER_MARGIN: Point = { x: 5, y: 10 };
 

@@ -2,6 +2,7 @@ import type { Locator, Page, Route } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { API_PATH } from '../../../dev/server/apiPath';
+import { PDF_PATH } from '../../../dev/server/pdfPath';
 import {
   getSwitchKey,
   type DeviceSwitchName,
@@ -63,9 +64,10 @@ export function createDevice(page: Page, site: TestSite) {
       await page.goto('/');
     },
 
-    /** A phone has its bundle installed, so a reload keeps working while the API is unreachable. */
+    /** A phone has its bundle and PDF renderer installed, so both work while the API is unreachable. */
     async goOffline() {
       await context.route(isBundleUrl, serveBundleFile);
+      await context.route(PDF_PATH, async (route) => route.fulfill({ response: await route.fetch() }));
       await context.setOffline(true);
     },
 

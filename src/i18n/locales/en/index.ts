@@ -17,6 +17,7 @@ import privacy from './privacy.json';
 import projects from './projects.json';
 import reassembly from './reassembly.json';
 import repeats from './repeats.json';
+import report from './report.json';
 import scanner from './scanner.json';
 import search from './search.json';
 import settings from './settings.json';
@@ -48,6 +49,7 @@ export const en = {
   projects,
   reassembly,
   repeats,
+  report,
   scanner,
   search,
   settings,

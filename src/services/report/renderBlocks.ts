@@ -1,0 +1,32 @@
+import type { TaskStatus } from '../../../protocol/records/tables';
+import { i18n } from '../../i18n';
+import { markup, type Markup, type MarkupValue } from './markup';
+
+interface TableColumn {
+  title: string;
+  /** One for each row. */
+  cells: MarkupValue[];
+  total?: MarkupValue;
+}
+
+/** Omits a column that is `false`. Adds a last row if any column has a `total`. */
+export function renderTable(firstColumn: TableColumn, ...otherColumns: (TableColumn | false)[]): Markup {
+  const columns = [firstColumn, ...otherColumns].filter((column) => column !== false);
+  const renderCells = (getCell: (column: TableColumn) => MarkupValue | undefined) =>
+    columns.map((column) => markup`<td>${getCell(column) ?? null}</td>`);
+  const hasTotals = columns.some((column) => column.total !== undefined);
+  return markup`
+    <table>
+      <thead><tr>${columns.map((column) => markup`<th>${column.title}</th>`)}</tr></thead>
+      ${firstColumn.cells.map((_, index) => markup`<tr>${renderCells((column) => column.cells[index])}</tr>`)}
+      ${hasTotals && markup`<tr class="total">${renderCells((column) => column.total)}</tr>`}
+    </table>`;
+}
+
+export function renderStatus(status: TaskStatus): Markup {
+  return markup`<span class="badge ${status}">${i18n.t(`tasks.statuses.${status}`)}</span>`;
+}
+
+export function renderNote(text: string): Markup | null {
+  return text.trim() ? markup`<p class="note" dir="auto">${text.trim()}</p>` : null;
+}
