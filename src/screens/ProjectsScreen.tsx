@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { DueButton } from '../components/due/DueButton';
 import { Chip } from '../components/Chip';
+import { DueButton } from '../components/due/DueButton';
 import { FloatingAddButton } from '../components/FloatingAddButton';
 import { IconButton } from '../components/IconButton';
 import { ProjectFilterBar } from '../components/projects/ProjectFilterBar';

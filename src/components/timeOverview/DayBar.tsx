@@ -41,5 +41,5 @@ export function DayBar({ total: { day, durationMs, projects }, axisMaxMs, onPres
 
 const styles = StyleSheet.create({
   column: { flex: 1, minWidth: 0, alignItems: 'center', justifyContent: 'flex-end' },
-  bar: { flexDirection: 'column-reverse', width: '88%', maxWidth: 28, minHeight: 4 },
+  bar: { flexDirection: 'column-reverse', width: '80%', maxWidth: 28, minHeight: 4 },
 });

@@ -1,3 +1,4 @@
+import { transparentize } from 'color2k';
 import { useId } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
@@ -10,7 +11,10 @@ export function SeriesFill({ seriesIndex, style }: { seriesIndex: number; style:
   const patternId = useId();
   const { fill, pattern } = getSeriesStyle(seriesIndex);
   return (
-    <View aria-hidden style={[styles.box, { backgroundColor: fill, borderColor: palette.onFill }, style]}>
+    <View
+      aria-hidden
+      style={[styles.box, { backgroundColor: fill, borderColor: transparentize(palette.onFill, 0.5) }, style]}
+    >
       {pattern && (
         <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
           <Defs>
@@ -31,5 +35,5 @@ export function SeriesFill({ seriesIndex, style }: { seriesIndex: number; style:
 }
 
 const styles = StyleSheet.create({
-  box: { overflow: 'hidden', borderRadius: 4, borderWidth: StyleSheet.hairlineWidth, pointerEvents: 'none' },
+  box: { overflow: 'hidden', borderRadius: 2, borderWidth: StyleSheet.hairlineWidth, pointerEvents: 'none' },
 });

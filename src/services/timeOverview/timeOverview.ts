@@ -4,6 +4,7 @@ import { groupBy, sortBy, uniqBy } from 'es-toolkit';
 import { projects, tasks, timeSessions } from '../../db/schema/syncedTables';
 import type { CalendarDay } from '../../utils/calendarDay';
 import type { AccountContext } from '../accountContext';
+import { apportionMinutes } from './apportionMinutes';
 import { getDayEnd, splitAtMidnight, sumDurations, type DaySegment } from './daySegments';
 import { listDays, type Period } from './periods';
 
@@ -37,6 +38,7 @@ export interface TimeOverview {
   durationMs: number;
   /** By the start of their session. */
   segments: SessionSegment[];
+  /** In whole minutes that add up to the period's. */
   projects: ProjectTotal[];
   /** Every day of the period, with or without time. */
   days: DayTotal[];
@@ -85,7 +87,9 @@ function rankProjects(segments: SessionSegment[]): ProjectTotal[] {
     name: projectName,
     durationMs: sumDurations(segmentsByProject[projectId] ?? []),
   }));
-  return sortBy(totals, [(total) => -total.durationMs]).map((total, rank) => ({ ...total, rank }));
+  const sortedTotals = sortBy(totals, [(total) => -total.durationMs]);
+  const roundedDurations = apportionMinutes(sortedTotals.map((total) => total.durationMs));
+  return sortedTotals.map((total, rank) => ({ ...total, rank, durationMs: roundedDurations[rank] ?? 0 }));
 }
 
 function summarizeDay(day: CalendarDay, daySegments: SessionSegment[], ranking: ProjectTotal[]): DayTotal {

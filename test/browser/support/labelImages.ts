@@ -28,7 +28,10 @@ export async function printPages(context: BrowserContext, html: string): Promise
   await tab.setContent(html);
   const pdf = await tab.pdf({ preferCSSPageSize: true });
   await tab.close();
+  return readPdfPages(pdf);
+}
 
+export async function readPdfPages(pdf: Buffer): Promise<PrintedPage[]> {
   const library = await PDFiumLibrary.init();
   const document = await library.loadDocument(pdf);
   const pages: PrintedPage[] = [];
