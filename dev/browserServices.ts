@@ -1,5 +1,4 @@
 import { beeper } from '../src/services/device/beeper';
-import { imageResizer } from '../src/services/device/imageResizer';
 import { networkMonitor } from '../src/services/device/networkMonitor';
 import { preferenceStore } from '../src/services/device/preferenceStore';
 import { randomSource } from '../src/services/device/randomSource';
@@ -8,6 +7,7 @@ import { systemClock } from '../src/services/device/systemClock';
 import type { AppServices } from '../src/types/services';
 import './standIns/appearancePolyfill';
 import { blobTemporaryFileStore } from './standIns/blobTemporaryFileStore';
+import { canvasImageResizer } from './standIns/canvasImageResizer';
 import { chromiumPdfRenderer } from './standIns/chromiumPdfRenderer';
 import { consoleCrashReporter } from './standIns/consoleCrashReporter';
 import { DateTimeInput } from './standIns/DateTimeInput';
@@ -27,12 +27,12 @@ export const browserServices: Omit<AppServices, 'auth' | 'storage'> = {
   preferences: preferenceStore,
   clock: systemClock,
   random: randomSource,
-  images: imageResizer,
   network: networkMonitor,
   beeper,
 
   files: indexedDbFileStore,
   temporaryFiles: blobTemporaryFileStore,
+  images: canvasImageResizer,
   filePicker: inputFilePicker,
   secureStore: localSecureStore,
   photoPicker: switchablePhotoPicker,

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountQuery } from '../../hooks/useAccountQuery';
 import { useReportCreation } from '../../hooks/useReportCreation';
+import { PHOTOS_PERCENT } from '../../services/report/createReport';
 import {
   describeExceededLimit,
   getDefaultReportOptions,
@@ -10,11 +11,11 @@ import {
 } from '../../services/report/reportOptions';
 import { getReportCounts } from '../../services/report/reportQueries';
 import { Button } from '../Button';
+import { JobProgress } from '../files/JobProgress';
 import { Notice } from '../Notice';
 import { Sheet, type SheetProps } from '../Sheet';
 import { ReportOptionFields } from './ReportOptionFields';
 import { ReportOutcome } from './ReportOutcome';
-import { ReportProgress } from './ReportProgress';
 
 interface ReportSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   scope: ReportScope;
@@ -24,28 +25,37 @@ interface ReportSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
 export function ReportSheet({ scope, isOpen, onClose }: ReportSheetProps) {
   const { t } = useTranslation();
   const [options, setOptions] = useState(() => getDefaultReportOptions(getLocales()[0].regionCode));
-  const { state, startCreation, resetCreation, shareReport } = useReportCreation(scope);
+  const { percent, report, failureMessage, isSharing, startCreation, resetCreation, shareReport } =
+    useReportCreation(scope);
   const { data: counts = null } = useAccountQuery(['reportCounts', isOpen && scope], async (account) =>
     isOpen ? getReportCounts(account, scope) : null,
   );
   const limitMessage = counts && describeExceededLimit(counts, options);
-  const errorMessage = limitMessage ?? state.errorMessage;
+  const errorMessage = limitMessage ?? failureMessage;
 
   function closeSheet(): void {
     resetCreation();
     onClose();
   }
 
+  function renderBody() {
+    if (report) return <ReportOutcome report={report} onRetry={() => startCreation(options)} />;
+    if (percent === null)
+      return <ReportOptionFields options={options} counts={counts} onChange={setOptions} />;
+    const stage = options.photos && percent < PHOTOS_PERCENT ? 'photos' : 'pages';
+    return <JobProgress label={t(`report.progress.${stage}`)} percent={percent} />;
+  }
+
   function renderAction() {
-    if (state.status === 'creating')
+    if (percent !== null)
       return <Button variant="secondary" label={t('common.cancel')} onPress={resetCreation} />;
-    if (state.status === 'created') {
+    if (report) {
       return (
         <Button
           icon="share-outline"
           label={t('report.share')}
-          isLoading={state.isSharing}
-          onPress={() => shareReport(state)}
+          isLoading={isSharing}
+          onPress={() => shareReport(report)}
         />
       );
     }
@@ -62,11 +72,7 @@ export function ReportSheet({ scope, isOpen, onClose }: ReportSheetProps) {
   return (
     <Sheet title={t('report.title')} isOpen={isOpen} onClose={closeSheet} footer={renderAction()}>
       {!!errorMessage && <Notice tone="danger" message={errorMessage} />}
-      {state.status === 'idle' && (
-        <ReportOptionFields options={options} counts={counts} onChange={setOptions} />
-      )}
-      {state.status === 'creating' && <ReportProgress {...state.progress} />}
-      {state.status === 'created' && <ReportOutcome report={state} onRetry={() => startCreation(options)} />}
+      {renderBody()}
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { i18n } from '../../i18n';
 import type { DateFormatters } from '../../i18n/dateFormatters';
 import type { PdfRenderer } from '../../types/device';
 import { getCalendarDay } from '../../utils/calendarDay';
+import { reportProgress } from '../backup/jobProgress';
 import { encodePhotos, type PhotoEncodingContext } from './encodePhotos';
 import { describePhoto } from './renderPhotos';
 import { renderReport } from './renderReport';
@@ -14,6 +15,9 @@ import {
 } from './reportOptions';
 import { getReportCounts, loadReportData, type ReportData } from './reportQueries';
 import { PAGE_MARGIN_MM } from './reportStyles';
+
+/** The progress once the photos are ready. The rest stands for rendering the PDF. */
+export const PHOTOS_PERCENT = 90;
 
 interface ReportContext extends PhotoEncodingContext {
   pdfRenderer: PdfRenderer;
@@ -29,7 +33,7 @@ export interface CreatedReport {
 }
 
 /** `reason` is translated. */
-export type ReportResult = CreatedReport | { status: 'refused'; reason: string } | { status: 'cancelled' };
+export type ReportResult = CreatedReport | { status: 'refused'; reason: string };
 
 function listNamedPhotos({ tasks }: ReportData) {
   return tasks.flatMap(({ title, steps }) =>
@@ -39,12 +43,13 @@ function listNamedPhotos({ tasks }: ReportData) {
   );
 }
 
+/** Rejects if `context.signal` is aborted. */
 export async function createReport(
   context: ReportContext,
   scope: ReportScope,
   options: ReportOptions,
 ): Promise<ReportResult> {
-  const { account, formatters, signal } = context;
+  const { account, formatters } = context;
   const reason = describeExceededLimit(await getReportCounts(account, scope), options);
   if (reason) return { status: 'refused', reason };
 
@@ -57,9 +62,13 @@ export async function createReport(
   if (markupBytes > REPORT_LIMITS.markupBytes)
     return { status: 'refused', reason: i18n.t('report.limits.text') };
 
-  const photoUris = await encodePhotos(context, photos, REPORT_LIMITS.htmlBytes - markupBytes);
-  if (signal.aborted) return { status: 'cancelled' };
-  context.onProgress({ completedCount: photos.length, totalCount: photos.length });
+  const onProgress = (fraction: number) => context.onProgress?.((fraction * PHOTOS_PERCENT) / 100);
+  const photoUris = await encodePhotos(
+    { ...context, onProgress },
+    photos,
+    REPORT_LIMITS.htmlBytes - markupBytes,
+  );
+  await reportProgress(context, PHOTOS_PERCENT / 100);
 
   const fileName = `${i18n.t('report.fileName', { day: getCalendarDay(report.createdAt), title: report.title })}.pdf`;
   const { width, height } = PAPER_SIZES[options.paper];
@@ -70,7 +79,7 @@ export async function createReport(
     pageHeightMm: height,
     marginMm: PAGE_MARGIN_MM,
   });
-  if (signal.aborted) return { status: 'cancelled' };
+  await reportProgress(context, 1);
 
   const missingPhotoNames = photos.filter((photo) => !photoUris.has(photo.id)).map((photo) => photo.name);
   return { status: 'created', uri, fileName, missingPhotoNames };

@@ -1,6 +1,7 @@
 import type { TemporaryFileStore } from '../../types/files';
 import type { AccountContext } from '../accountContext';
 import { NetworkError } from '../api/errors';
+import { reportProgress, type JobOptions } from '../backup/jobProgress';
 import type { EntryPhoto } from '../entries/entryQueries';
 import { isStorageFullError } from '../errorMessages';
 import { resolvePhotoUri } from '../photos/photoFiles';
@@ -14,17 +15,10 @@ const ESTIMATED_LENGTH_PER_PIXEL = 0.08;
 /** A file shrinks more slowly than its area, so another attempt aims below the budget. */
 const RETRY_SCALE = 0.93;
 
-export interface PhotoEncodingContext {
+export interface PhotoEncodingContext extends JobOptions {
   account: AccountContext;
   temporaryFiles: TemporaryFileStore;
   downloadPhoto: (attachmentId: string) => Promise<void>;
-  signal: AbortSignal;
-  onProgress: (progress: PhotoProgress) => void;
-}
-
-export interface PhotoProgress {
-  completedCount: number;
-  totalCount: number;
 }
 
 async function encodePhoto(
@@ -48,7 +42,7 @@ async function encodePhoto(
 
 /**
  * Returns data URIs by photo id, whose lengths add up to at most `maxTotalLength`. Omits a photo that
- * cannot be downloaded or decoded. Returns early once `context.signal` is aborted.
+ * cannot be downloaded or decoded. Rejects once `context.signal` is aborted.
  */
 export async function encodePhotos(
   context: PhotoEncodingContext,
@@ -60,8 +54,7 @@ export async function encodePhotos(
   let isServerReachable = true;
 
   for (const [index, photo] of photos.entries()) {
-    if (context.signal.aborted) break;
-    context.onProgress({ completedCount: index, totalCount: photos.length });
+    await reportProgress(context, index / photos.length);
     try {
       if (photo.localUri === null) {
         if (photo.remotePath === null || !isServerReachable) continue;

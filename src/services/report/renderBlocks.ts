@@ -1,6 +1,10 @@
+import { sumBy } from 'es-toolkit';
 import type { TaskStatus } from '../../../protocol/records/tables';
 import { i18n } from '../../i18n';
 import { markup, type Markup, type MarkupValue } from './markup';
+
+const MAX_UNBREAKABLE_LINE_COUNT = 20;
+const CHARACTERS_PER_LINE = 90;
 
 interface TableColumn {
   title: string;
@@ -21,6 +25,15 @@ export function renderTable(firstColumn: TableColumn, ...otherColumns: (TableCol
       ${firstColumn.cells.map((_, index) => markup`<tr>${renderCells((column) => column.cells[index])}</tr>`)}
       ${hasTotals && markup`<tr class="total">${renderCells((column) => column.total)}</tr>`}
     </table>`;
+}
+
+export function estimateLineCount(text: string): number {
+  return sumBy(text.split('\n'), (paragraph) => 1 + Math.floor(paragraph.length / CHARACTERS_PER_LINE));
+}
+
+/** A long block may break, since moving all of it to the next page could leave this one nearly empty. */
+export function getBreakClass(lineCount: number): string {
+  return lineCount <= MAX_UNBREAKABLE_LINE_COUNT ? 'unbreakable' : '';
 }
 
 export function renderStatus(status: TaskStatus): Markup {

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp, round } from 'es-toolkit';
 import { i18n } from '../../i18n';
 import type { EntryPhoto, TimelineEntry } from '../entries/entryQueries';
 import { formatStepNumber } from '../entries/stepNumbers';
@@ -72,7 +72,7 @@ export function renderPhotoRows(step: TimelineEntry, { options, photoUris }: Ren
 
   for (const [index, photo] of step.photos.entries()) {
     const width = height * clamp(getAspectRatio(photo), FRAME_ASPECT_RATIOS.min, FRAME_ASPECT_RATIOS.max);
-    if (Math.floor(width) > freeWidth) {
+    if (round(width - freeWidth, 2) > 0) {
       rows.push([]);
       freeWidth = rowWidth;
     }

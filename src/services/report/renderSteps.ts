@@ -9,7 +9,7 @@ import { createQrMatrix, createQrPath } from '../labels/qrCodes';
 import { formatShortCode } from '../labels/shortCodes';
 import { getPartTone } from '../marks/markShapes';
 import { markup, type Markup, type RenderContext } from './markup';
-import { renderNote, renderTable } from './renderBlocks';
+import { estimateLineCount, getBreakClass, renderNote, renderTable } from './renderBlocks';
 import { renderPhotoRows } from './renderPhotos';
 
 function renderQrCode({ id, shortCode }: TimelineEntry): Markup {
@@ -29,7 +29,7 @@ function renderPartName({ name }: Part, index: number): Markup {
 
 function renderParts(parts: Part[]): Markup {
   return renderTable(
-    { title: i18n.t('parts.title'), cells: parts.map(renderPartName) },
+    { title: i18n.t('report.document.parts'), cells: parts.map(renderPartName) },
     { title: i18n.t('parts.fields.count'), cells: parts.map((part) => part.count) },
     parts.some((part) => part.torque) && {
       title: i18n.t('parts.fields.torque'),
@@ -46,13 +46,13 @@ function describeTimeAndLocation(step: TimelineEntry, { options, formatters }: R
   return `${dateTime} · ${i18n.t('common.fields.labelWithValue', location)}`;
 }
 
-/** Keeps `heading`, the step's text and its first row of photos on one page. */
+/** Keeps `heading`, the step's text and its first row of photos on one page, unless the text is long. */
 function renderStep(step: TimelineEntry, heading: Markup | false, context: RenderContext): Markup {
   const { options } = context;
   const photoRows = options.photos ? renderPhotoRows(step, context) : [];
   const tags = step.tags.map((tag) => markup` <span class="badge">${tag.name}</span>`);
   return markup`
-    <div class="unbreakable">
+    <div class="${getBreakClass(estimateLineCount(step.note) + step.parts.length)}">
       ${heading}
       <div class="step">
         ${options.qrCodes && renderQrCode(step)}

@@ -6,7 +6,7 @@ import { getCalendarDay } from '../../utils/calendarDay';
 import { apportionMinutes } from '../timeOverview/apportionMinutes';
 import { sumDurations, type DaySegment } from '../timeOverview/daySegments';
 import { markup, type Markup, type RenderContext } from './markup';
-import { renderNote, renderStatus, renderTable } from './renderBlocks';
+import { getBreakClass, renderNote, renderStatus, renderTable } from './renderBlocks';
 import type { ReportData, ReportTask } from './reportQueries';
 
 /** From the first to the last day with a step or logged time. */
@@ -88,7 +88,8 @@ function renderHoursByDay(tasks: ReportTask[], { formatters }: RenderContext): M
     },
     createHoursColumn(days.map((day) => segmentsByDay[day] ?? [])),
   );
-  return markup`<section class="unbreakable"><h2>${i18n.t('timeOverview.byDay')}</h2>${table}</section>`;
+  return markup`
+    <section class="${getBreakClass(days.length)}"><h2>${i18n.t('timeOverview.byDay')}</h2>${table}</section>`;
 }
 
 export function renderSummary(report: ReportData, context: RenderContext): Markup {

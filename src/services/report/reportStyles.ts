@@ -24,7 +24,8 @@ h1 { font-size: 24pt; line-height: 1.15; margin: 9mm 0 2mm }
 h2 { font-size: 14pt; line-height: 1.25 }
 h3 { font-size: 11.5pt }
 section { margin-top: 9mm }
-.unbreakable, tr { break-inside: avoid }
+.unbreakable, .code, tr { break-inside: avoid }
+h2, h3, h3 + p, .task-heading { break-after: avoid }
 .muted, figcaption { color: ${mutedText}; font-size: 9pt }
 .subtitle { color: ${mutedText}; font-size: 12pt }
 .note { white-space: pre-wrap; margin-top: 2mm }

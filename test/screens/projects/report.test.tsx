@@ -1,11 +1,16 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import sharp from 'sharp';
 import { getPhotoPath } from '../../../src/services/photos/photoFiles';
-import { addEntry, addTask, readRows } from '../../support/sampleRecords';
+import { addStep, storeJpeg } from '../../support/sampleJob';
+import { addTask, readRows } from '../../support/sampleRecords';
 import { pressButton, renderSeededApp } from './support';
 
 async function openReportSheet() {
+  const jpeg = await sharp({ create: { width: 64, height: 48, channels: 3, background: 'teal' } })
+    .jpeg()
+    .toBuffer();
   const app = await renderSeededApp(async (account) =>
-    addEntry(account, await addTask(account), { photoCount: 1 }),
+    addStep(account, await addTask(account), { photos: [await storeJpeg(account, jpeg)] }),
   );
   await pressButton('More actions for Coolant pump');
   await pressButton('Job report');
@@ -46,6 +51,7 @@ test('a report with a missing photo is shared only on request', async () => {
   expect(services.sharer.shareFile).not.toHaveBeenCalled();
 
   await pressButton('Share PDF');
+  await waitFor(() => expect(services.sharer.shareFile).toHaveBeenCalled());
   expect(services.sharer.shareFile).toHaveBeenCalledWith({
     uri: 'file:///cache/report.pdf',
     fileName: 'Job report 2026-06-15 Coolant pump.pdf',
