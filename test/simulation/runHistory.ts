@@ -43,6 +43,7 @@ async function createWorld(testServer: TestServer, seed: number): Promise<World>
 
 async function findViolations(world: World): Promise<string[]> {
   const copy = readCopy(await addNewDevice(world));
+  world.ledger.recordCopiedTasks(copy.rows);
   const serverCopy = await world.server.readCopy();
   const outcome = {
     world,

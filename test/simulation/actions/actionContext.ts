@@ -23,6 +23,7 @@ export function createActionContext(device: Device) {
   const { account, world } = device;
   const { random, ledger } = world;
   const shownRows = findReachableRows(readRows(device));
+  ledger.recordCopiedTasks(shownRows);
   const listRows = (table: TableName) => shownRows.filter((row) => row.table === table);
   const createWord = () => `w${ledger.createUniqueNumber()}`;
 

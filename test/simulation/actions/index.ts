@@ -8,6 +8,7 @@ import { ISSUE_ACTIONS } from './issues';
 import { PART_ACTIONS } from './parts';
 import { PROJECT_ACTIONS } from './projects';
 import { REASSEMBLY_ACTIONS } from './reassembly';
+import { REPEAT_ACTIONS } from './repeats';
 import { TAG_ACTIONS } from './tags';
 import { TASK_ACTIONS } from './tasks';
 import { TIME_ACTIONS } from './time';
@@ -17,6 +18,7 @@ const ACTION_DURATION_MS = 1000;
 export const ACTIONS: Action[] = [
   ...PROJECT_ACTIONS,
   ...TASK_ACTIONS,
+  ...REPEAT_ACTIONS,
   ...TIME_ACTIONS,
   ...ENTRY_ACTIONS,
   ...PART_ACTIONS,

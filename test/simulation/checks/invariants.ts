@@ -1,6 +1,7 @@
 import { difference, groupBy, xor } from 'es-toolkit';
 import { getFields } from '../../../protocol/records/metadata';
 import { getPhotoPath } from '../../../src/services/photos/photoFiles';
+import { getNextOccurrenceId } from '../../../src/services/repeats/occurrenceIds';
 import { readRows } from '../device/readCopy';
 import { findReachableRows, toRecordFact, type Copy, type Row } from '../ledger/facts';
 import type { World } from '../world';
@@ -101,6 +102,16 @@ function findReusableStepNumbers({ world, rows }: HealedState): string[] {
     .map(describeRow);
 }
 
+/** A completed repeat has its next task, unless a user deleted it or a restore destroyed it. */
+function findMissingOccurrences({ world, serverCopy, rows }: HealedState): string[] {
+  const knownIds = [...rows.map((row) => row.id), ...serverCopy.deletedIds];
+  const hasNextTask = ({ id, hasRepeated }: Row) =>
+    hasRepeated && (world.ledger.hasRestore || knownIds.includes(getNextOccurrenceId(id)));
+  return filterRows(rows, 'tasks')
+    .filter((task) => task.repeat && task.status === 'done' && !hasNextTask(task))
+    .map(describeRow);
+}
+
 /** Each check holds for any healed state, whatever its history, and returns its violations. */
 export const INVARIANT_CHECKS: Record<string, (state: HealedState) => string[]> = {
   'unequal copies': findUnequalCopies,
@@ -111,6 +122,7 @@ export const INVARIANT_CHECKS: Record<string, (state: HealedState) => string[]> 
   'record without parent': ({ rows }) => difference(rows, findReachableRows(rows)).map(describeRow),
   'invalid timer': findInvalidTimers,
   'invalid completion': findInvalidCompletions,
+  'missing occurrence': findMissingOccurrences,
   'reusable step number': findReusableStepNumbers,
   'duplicate step number': ({ rows }) =>
     findDuplicates(filterRows(rows, 'entries'), (entry) =>

@@ -1,4 +1,4 @@
-import { difference, intersection } from 'es-toolkit';
+import { difference, differenceBy, intersection } from 'es-toolkit';
 import {
   findSubtree,
   listCopyFacts,
@@ -81,6 +81,14 @@ export class Ledger {
     this.addedFacts.add(toRecordFact(row.id));
     listParentIds(row).forEach((parentId) => this.parents.addEdge(row.id, parentId));
     this.recordEdit({ table: row.table, id: row.id }, row);
+  }
+
+  /** Records the tasks that a repeat or a repeated job created, which can also happen during a pull. */
+  recordCopiedTasks(rows: Row[]): void {
+    const copiedTasks = rows.filter((row) => row.earlierTaskId);
+    for (const { table, id, projectId } of differenceBy(copiedTasks, this.createdRows, (row) => row.id)) {
+      this.recordCreation({ table, id, projectId });
+    }
   }
 
   /** `baseline` is the record as the user saw it. */
