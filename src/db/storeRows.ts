@@ -1,6 +1,7 @@
 import { getFields, TABLE_NAMES } from '../../protocol/records/metadata';
 import type { FieldValues, TableName } from '../../protocol/records/tables';
 import type { PulledRecord, Tombstone } from '../../protocol/sync/messages';
+import { getCharacterMask } from '../utils/characterMask';
 import { foldCase, foldSearchText } from '../utils/foldText';
 import { isInList, upsertRows } from './bulkSql';
 import type { Transaction } from './database';
@@ -20,7 +21,10 @@ const DERIVED_COLUMNS: { [Table in TableName]?: DeriveColumns<Table> } = {
     searchText: foldSearchText(`${name}\n${description}`),
   }),
   tasks: ({ title, notes }) => ({ searchText: foldSearchText(`${title}\n${notes}`) }),
-  entries: ({ note }) => ({ searchText: foldSearchText(note) }),
+  entries: ({ note }) => {
+    const searchText = foldSearchText(note);
+    return { searchText, searchMask: getCharacterMask(searchText) };
+  },
   parts: ({ name }) => ({ searchText: foldSearchText(name) }),
   tags: ({ name }, userId) => ({ userId, foldedName: foldCase(name) }),
 };

@@ -70,7 +70,7 @@ test.each([
 });
 
 test('every character of a query is literal', async () => {
-  const text = fc.string({ unit: fc.constantFrom(...'ab*?[]^-%_\\\'"'), minLength: 1, maxLength: 4 });
+  const text = fc.string({ unit: fc.constantFrom(...'ab5я*?[]^-%_\\\'"'), minLength: 1, maxLength: 4 });
   const notes = fc.sample(text, { seed: 1, numRuns: 50 });
   await insertEntries(notes.map((note) => ({ note })));
   await fc.assert(

@@ -36,13 +36,18 @@ export const timeSessions = sqliteTable('timeSessions', createSyncedColumns('tim
 
 export const entries = sqliteTable(
   'entries',
-  { ...createSyncedColumns('entries'), searchText: text().notNull().default('') },
+  {
+    ...createSyncedColumns('entries'),
+    searchText: text().notNull().default(''),
+    /** The character mask of `searchText`. */
+    searchMask: integer().notNull().default(-1),
+  },
   (table) => [
     index('entriesByTask').on(table.taskId, table.stepNumber, table.stepSuffix),
     index('entriesByShortCode').on(table.shortCode),
     index('entriesByStorageLocation').on(table.storageLocation, table.updatedAt),
     // Search scans this index alone, newest first, and stops at its limit.
-    index('entriesForSearch').on(table.createdAt, table.searchText),
+    index('entriesForSearch').on(table.createdAt, table.searchMask, table.searchText),
   ],
 );
 

@@ -1,7 +1,8 @@
-import { between, eq, gt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, between, eq, gt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { normalizeBase32Code } from '../../../protocol/base32';
 import { isInList } from '../../db/bulkSql';
 import { entries, entryTags, parts, preprintedLabels, tags } from '../../db/schema/syncedTables';
+import { getCharacterMask } from '../../utils/characterMask';
 import type { AccountContext } from '../accountContext';
 import { parseTypedCode } from '../labels/labelCodes';
 import { listAllTags } from '../tags/tags';
@@ -93,9 +94,11 @@ async function joinChildTable(
 
 /** Returns the newest entries whose note contains every word of `query`. */
 export function searchEntryNotes(account: AccountContext, query: string): Promise<EntryMatch[]> {
-  return selectNewestMatches(account, {
-    condition: containsWords(entries.searchText, parseSearchWords(query)),
-  });
+  const words = parseSearchWords(query);
+  const hasWords = containsWords(entries.searchText, words);
+  // For a part number, this excludes most notes without scanning their text.
+  const hasCharacters = sql`NOT (~${entries.searchMask} & ${getCharacterMask(words.join(''))})`;
+  return selectNewestMatches(account, { condition: hasWords && and(hasCharacters, hasWords) });
 }
 
 export async function searchStorageLocations(account: AccountContext, query: string): Promise<EntryMatch[]> {

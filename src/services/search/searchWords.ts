@@ -2,7 +2,7 @@ import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import { foldSearchText } from '../../utils/foldText';
 
-// Keeps a pasted document within SQLite's limits on pattern length and expression depth.
+// Keeps a pasted document within SQLite's limit on expression depth.
 const MAX_QUERY_LENGTH = 200;
 
 /** Returns the folded words of `query`, longest first, because the longest rejects most rows. */
@@ -14,8 +14,7 @@ export function parseSearchWords(query: string): string[] {
 
 /** Matches rows whose folded `column` contains all of `words`. Without words it is no condition. */
 export function containsWords(column: SQLWrapper, words: string[]): SQL | undefined {
-  // GLOB skips ahead with the C library's vectorised scan, whereas instr() tests every byte.
-  return and(...words.map((word) => sql`${column} GLOB ${`*${word.replace(/[*?[]/g, '[$&]')}*`}`));
+  return and(...words.map((word) => sql`instr(${column}, ${word})`));
 }
 
 /** For lists that are short enough to fold on each search. Without words, nothing matches. */
