@@ -1,6 +1,6 @@
 import { pushBatch } from '../../src/sync/records/push';
 import { enqueueFullResend } from '../../src/sync/records/resend';
-import { addTask, editTask, readRows } from '../support/sampleRecords';
+import { addEntry, addTask, editTask, readRows } from '../support/sampleRecords';
 import { deletePermanently, setUpSyncFixture, syncDevices, type TestDevice } from './syncFixture';
 
 const fixture = setUpSyncFixture();
@@ -30,4 +30,19 @@ describe('a changed priority of a task that a restored server lacks', () => {
 
     expect(await readRows(phone, 'tasks')).toEqual([]);
   });
+});
+
+test('a queued deletion stands although a restore brought back a step that was deleted earlier', async () => {
+  [phone, tablet] = await Promise.all([fixture.addDevice(), fixture.addDevice()]);
+  taskId = await addTask(phone);
+  const entryId = await addEntry(phone, taskId);
+  await syncDevices(phone, tablet);
+  await deletePermanently(phone, 'entries', entryId);
+  await syncDevices(phone);
+  await fixture.server.database.query('truncate sync_heads, sync_commits, sync_records, applied_changes');
+  await deletePermanently(phone, 'tasks', taskId);
+
+  await syncDevices(tablet, phone);
+
+  expect(await readRows(phone, 'tasks')).toEqual([]);
 });

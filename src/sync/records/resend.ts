@@ -1,4 +1,4 @@
-import { and, eq, gt, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, sql } from 'drizzle-orm';
 import { getParentFields, TABLE_NAMES } from '../../../protocol/records/metadata';
 import { isInList } from '../../db/bulkSql';
 import type { Transaction } from '../../db/database';
@@ -46,10 +46,22 @@ async function enqueueInPages(tx: Transaction, loadPage: (afterId: string) => Pr
   }
 }
 
+/** Removes the queued deletions of records that are still deleted, and returns those records' ids. */
+async function dequeueDeletions(tx: Transaction): Promise<Set<string>> {
+  const isDeleted = inArray(outbox.recordId, tx.db.select({ id: tombstones.id }).from(tombstones));
+  const changes = await tx.db
+    .delete(outbox)
+    .where(and(eq(outbox.operation, 'delete'), isDeleted))
+    .returning({ recordId: outbox.recordId });
+  return new Set(changes.map((change) => change.recordId));
+}
+
 /** Offers a server that was restored from a backup every record, deletion and photo of this device. */
 export async function enqueueFullResend(tx: Transaction): Promise<void> {
   // The rest of an interrupted resend would delete parents before their children, which rescues them.
   await tx.db.delete(outbox).where(eq(outbox.operation, 'tombstone'));
+  // So would a queued deletion, if the restore brought back a child that was deleted earlier.
+  const unsentIds = await dequeueDeletions(tx);
   for (const table of TABLE_NAMES) {
     const { id } = SYNCED_TABLES[table];
     await enqueueInPages(tx, async (afterId) => {
@@ -71,7 +83,9 @@ export async function enqueueFullResend(tx: Transaction): Promise<void> {
         .where(isInPage)
         .orderBy(tombstones.id)
         .limit(PAGE_SIZE);
-      return rows.map((tombstone) => createDeletionChange('tombstone', tombstone));
+      return rows.map((tombstone) =>
+        createDeletionChange(unsentIds.has(tombstone.id) ? 'delete' : 'tombstone', tombstone),
+      );
     });
   }
   await tx.db.update(attachments).set({ needsVerification: true }).where(IS_LOCAL_AND_UPLOADED);
