@@ -30,6 +30,8 @@ export function createActionContext(device: Device) {
   /** Call it between opening a form and saving it. */
   async function syncSometimes(): Promise<void> {
     if (random.drawBoolean(0.25)) await runJobs(device, ['records']);
+    // Another user may have saved meanwhile, and the ledger cannot order edits with equal times.
+    world.clock.advance(1);
   }
 
   return {
