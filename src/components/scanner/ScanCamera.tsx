@@ -1,5 +1,5 @@
 import { CameraView, type BarcodeBounds, type BarcodeSettings, type CameraViewProps } from 'expo-camera';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr'] };
@@ -14,12 +14,20 @@ export function ScanCamera({ onScan, ...cameraProps }: ScanCameraProps) {
   const isFocused = useIsScreenFocused();
   if (!isFocused) return null;
   return (
-    <CameraView
-      facing="back"
-      barcodeScannerSettings={BARCODE_SETTINGS}
-      onBarcodeScanned={({ data, bounds }) => onScan(data, bounds)}
-      style={StyleSheet.absoluteFill}
-      {...cameraProps}
-    />
+    <>
+      <CameraView
+        facing="back"
+        barcodeScannerSettings={BARCODE_SETTINGS}
+        onBarcodeScanned={({ data, bounds }) => onScan(data, bounds)}
+        style={StyleSheet.absoluteFill}
+        {...cameraProps}
+      />
+      <View style={[StyleSheet.absoluteFill, styles.scrim]} />
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the frame and the status bar visible over a white label.
+  scrim: { backgroundColor: 'black', opacity: 0.3, pointerEvents: 'none' },
+});

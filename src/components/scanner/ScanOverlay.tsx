@@ -83,7 +83,7 @@ function createStyles(palette: Palette) {
       paddingHorizontal: spacing.page,
       paddingVertical: spacing.md,
       borderRadius: radii.card,
-      backgroundColor: transparentize(palette.page, 0.15),
+      backgroundColor: transparentize(palette.page, 0.04),
     },
     repeat: { marginVertical: -spacing.md },
   });

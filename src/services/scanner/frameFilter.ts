@@ -1,4 +1,5 @@
 import type { Clock } from '../../types/device';
+import { OUT_OF_VIEW_TIMEOUT_MS } from '../labels/scanFilter';
 
 /** The camera reports a motionless code only every 500 to 600 ms. */
 export const DETECTION_TIMEOUT_MS = 800;
@@ -51,12 +52,15 @@ export function createFrameFilter(clock: Clock, { reportsEveryCode }: { reportsE
     if (!position) return 'accept';
     const now = clock.now();
     for (const [seenText, { lastSeenAt }] of detectionByText) {
-      if (now - lastSeenAt > DETECTION_TIMEOUT_MS) detectionByText.delete(seenText);
+      if (now - lastSeenAt >= OUT_OF_VIEW_TIMEOUT_MS) detectionByText.delete(seenText);
     }
     const { distance, isInFrame, coversFrameCenter } = measurePosition(position);
-    const firstSeenAt = detectionByText.get(text)?.firstSeenAt ?? now;
+    const { firstSeenAt = now, lastSeenAt: previouslySeenAt = now } = detectionByText.get(text) ?? {};
     detectionByText.set(text, { firstSeenAt, lastSeenAt: now, distance, isInFrame });
-    const detections = [...detectionByText.values()];
+    // Relative to the previous report, so that a slow decoder's other codes still count as in view.
+    const detections = [...detectionByText.values()].filter(
+      (other) => previouslySeenAt - other.lastSeenAt < DETECTION_TIMEOUT_MS,
+    );
 
     if (coversFrameCenter) return 'accept';
     if (isInFrame) {
