@@ -14,6 +14,7 @@ import { fileSharer } from './src/services/device/fileSharer';
 import { fileStore } from './src/services/device/fileStore';
 import { getFirstWeekday } from './src/services/device/firstWeekday';
 import { imageResizer } from './src/services/device/imageResizer';
+import { linkSource } from './src/services/device/linkSource';
 import { networkMonitor } from './src/services/device/networkMonitor';
 import { pdfRenderer } from './src/services/device/pdfRenderer';
 import { photoPicker } from './src/services/device/photoPicker';
@@ -45,6 +46,7 @@ const services: AppServices = {
   printer,
   pdfRenderer,
   beeper,
+  links: linkSource,
   sharer: fileSharer,
   network: networkMonitor,
   authenticator,

@@ -12,6 +12,7 @@ import { chromiumPdfRenderer } from './standIns/chromiumPdfRenderer';
 import { consoleCrashReporter } from './standIns/consoleCrashReporter';
 import { DateTimeInput } from './standIns/DateTimeInput';
 import { downloadSharer } from './standIns/downloadSharer';
+import { fragmentLinkSource } from './standIns/fragmentLinkSource';
 import { iframePrinter } from './standIns/iframePrinter';
 import { indexedDbFileStore } from './standIns/indexedDbFileStore';
 import { inputFilePicker } from './standIns/inputFilePicker';
@@ -38,6 +39,7 @@ export const browserServices: Omit<AppServices, 'auth' | 'storage'> = {
   photoPicker: switchablePhotoPicker,
   printer: iframePrinter,
   pdfRenderer: chromiumPdfRenderer,
+  links: fragmentLinkSource,
   sharer: downloadSharer,
   authenticator: switchableAuthenticator,
   crashReporter: consoleCrashReporter,

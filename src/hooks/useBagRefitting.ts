@@ -9,16 +9,15 @@ import { showToast } from '../stores/toastStore';
 import type { ReassemblyScope } from '../types/navigation';
 import { useAccount } from './useAccount';
 import { useAccountMutation } from './useAccountMutation';
+import { useBagCodeHandler } from './useBagCodeHandler';
 import { useErrorToast } from './useErrorHandlers';
 import { useItemSheet } from './useItemSheet';
-import { useLabelLookup } from './useLabelLookup';
-import type { CodeHandler, ScanOutcome } from './useScanHandler';
+import type { ScanOutcome } from './useScanHandler';
 
 /** Ticks the bags whose codes are scanned or typed, asking first if a code is ambiguous or out of order. */
 export function useBagRefitting(scope: ReassemblyScope, onStepRefitted: () => void) {
   const { t } = useTranslation();
   const account = useAccount();
-  const lookUpLabel = useLabelLookup();
   const showError = useErrorToast();
   const undo = useAccountMutation(undoBagScan);
   const warning = useItemSheet<OutOfOrderBag>();
@@ -50,13 +49,11 @@ export function useBagRefitting(scope: ReassemblyScope, onStepRefitted: () => vo
     return { status: 'ignored', message: t(`reassembly.scan.${check.kind}`, names) };
   }
 
-  const handleCode: CodeHandler = async (code, onPullStart) => {
-    const foundMatches = await lookUpLabel(code, onPullStart);
-    if (!foundMatches[0]) return { status: 'unknown' };
+  const handleCode = useBagCodeHandler((foundMatches) => {
     if (foundMatches.length === 1) return handleMatch(foundMatches[0]);
     setMatches(foundMatches);
     return { status: 'found' };
-  };
+  });
 
   async function selectMatch(entryId: string): Promise<void> {
     setMatches([]);

@@ -3,6 +3,7 @@ import { listTags } from '../services/tags/tags';
 import { setAddedEntryId } from '../stores/addedEntryStore';
 import type { EntryContent, EntryDraft } from '../types/drafts';
 import { useAccountSnapshot } from './useAccountQuery';
+import { useBagScanning } from './useBagScanning';
 import { useEntryDraft } from './useEntryDraft';
 import { useErrorMessage } from './useErrorHandlers';
 import { usePhotoImport } from './usePhotoImport';
@@ -27,6 +28,7 @@ export function useEntryEditor({ initialDraft, initialPhotoUris = [], onSaved }:
     setPhotos: (photos) => form.setValue('photos', photos),
     storeDraft,
   });
+  const scanBag = useBagScanning(form);
   const isSavingRef = useRef(false);
   const [activeAction, setActiveAction] = useState<SaveAction | null>(null);
   const [saveError, setSaveError] = useState('');
@@ -68,6 +70,7 @@ export function useEntryEditor({ initialDraft, initialPhotoUris = [], onSaved }:
     control: form.control,
     knownTags,
     photoImport,
+    scanBag,
     hasUnsavedWork: hasChanges || photoImport.pendingCount > 0 || photoImport.activeSource !== null,
     storeResult,
     activeAction,

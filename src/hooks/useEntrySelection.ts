@@ -1,16 +1,16 @@
 import { difference, union } from 'es-toolkit';
 import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
-import type { Entry } from '../db/rows';
+import type { EntryWithBags } from '../services/labels/bags';
 
 export const SELECTION_PRESETS = ['unprinted', 'all', 'none'] as const;
 type SelectionPreset = (typeof SELECTION_PRESETS)[number];
 
-/** Starts with the entries that are not printed yet. A preset follows the data; tapping a row fixes the ids. */
-export function useEntrySelection(entries: Entry[]) {
+/** Starts with the entries that have no bag yet. A preset follows the data; tapping a row fixes the ids. */
+export function useEntrySelection(entries: EntryWithBags[]) {
   const [selection, setSelection] = useState<SelectionPreset | string[]>('unprinted');
   const idsByPreset: Record<SelectionPreset, string[]> = {
-    unprinted: entries.filter((entry) => entry.printedAt === null).map((entry) => entry.id),
+    unprinted: entries.filter((entry) => entry.bags.length === 0).map((entry) => entry.id),
     all: entries.map((entry) => entry.id),
     none: [],
   };

@@ -10,12 +10,15 @@ import { useServices } from './useServices';
 /** Records that labels were printed, and resolves to a function that reverts the record. */
 export type RecordPrint = () => Promise<() => Promise<unknown>>;
 
+/** Stores single-use labels before they leave the app, and resolves to the labels to send. */
+export type IssueLabels = (labels: LabelContent[]) => Promise<LabelContent[]>;
+
 export type PrintState =
   | { phase: 'idle' | 'failed' }
   | { phase: 'printing'; preparedCount: number; labelCount: number }
   | { phase: 'submitted'; labelCount: number; undoPrint: () => void };
 
-export function useLabelPrinting(recordPrint?: RecordPrint) {
+export function useLabelPrinting(recordPrint?: RecordPrint, issueLabels?: IssueLabels) {
   const { printer } = useServices();
   const navigation = useNavigation();
   const showError = useErrorToast();
@@ -43,7 +46,9 @@ export function useLabelPrinting(recordPrint?: RecordPrint) {
       setState({ phase: 'printing', preparedCount, labelCount });
     try {
       reportProgress(0);
-      const job = await createLabelJob(labels, setup, { copyCount, onProgress: reportProgress });
+      const issuedLabels = issueLabels ? await issueLabels(labels).catch(showError) : labels;
+      if (!issuedLabels) return setState({ phase: 'idle' });
+      const job = await createLabelJob(issuedLabels, setup, { copyCount, onProgress: reportProgress });
       const outcome = navigation.isFocused() ? await printer.printHtml(job) : 'cancelled';
       if (outcome === 'submitted') await completePrint(labelCount);
       else setState({ phase: 'idle' });

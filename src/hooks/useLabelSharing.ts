@@ -2,8 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { releaseCapture } from 'react-native-view-shot';
-import type { LabelLayout } from '../services/labels/labelLayout';
+import { layOutLabel, type LabelContent, type LabelLayout, type Size } from '../services/labels/labelLayout';
 import { useErrorToast } from './useErrorHandlers';
+import type { IssueLabels } from './useLabelPrinting';
 import { useServices } from './useServices';
 
 export interface CaptureRequest {
@@ -13,7 +14,7 @@ export interface CaptureRequest {
 }
 
 /** Shares a label as a PNG. The caller renders a `LabelImageCapture` while there is a `captureRequest`. */
-export function useLabelSharing() {
+export function useLabelSharing(issueLabels?: IssueLabels) {
   const { t } = useTranslation();
   const { sharer } = useServices();
   const [captureRequest, setCaptureRequest] = useState<CaptureRequest | null>(null);
@@ -24,9 +25,10 @@ export function useLabelSharing() {
   }
 
   const { mutate: shareImage, isPending: isSharing } = useMutation({
-    async mutationFn({ layout, shortCode }: { layout: LabelLayout; shortCode: string }) {
-      const uri = await captureImage(layout);
-      const fileName = `${t('labels.fileName', { shortCode })}.png`;
+    async mutationFn({ label, size }: { label: LabelContent; size: Size }) {
+      const issuedLabel = (await issueLabels?.([label]))?.[0] ?? label;
+      const uri = await captureImage(layOutLabel(issuedLabel, size));
+      const fileName = `${t('labels.fileName', { shortCode: issuedLabel.shortCode })}.png`;
       await sharer.shareFile({ uri, fileName, mimeType: 'image/png' }).finally(() => releaseCapture(uri));
     },
     onError: useErrorToast(),

@@ -89,6 +89,7 @@ export function useScanHandler({ isPaused, onCode }: ScanHandlerOptions) {
     handleScan,
     processScan,
     repeatScan,
+    clearScans: filter.clearScans,
     handleCameraReady: filter.restartTimeouts,
   };
 }

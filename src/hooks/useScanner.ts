@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parseScannedCode, type LabelCode } from '../services/labels/labelCodes';
 import { usePhotoDecoder } from './usePhotoDecoder';
@@ -14,7 +15,12 @@ export interface ScannerOptions {
 export function useScanner({ onCode, isPaused = false, isContinuous }: ScannerOptions) {
   const { t } = useTranslation();
   const { decodePhoto, isDecoding } = usePhotoDecoder();
-  const handler = useScanHandler({ isPaused: isPaused || isDecoding, onCode });
+  const { clearScans, ...handler } = useScanHandler({ isPaused: isPaused || isDecoding, onCode });
+
+  // A label that is still in view when batch mode starts belongs in the batch.
+  useEffect(() => {
+    if (isContinuous) clearScans();
+  }, [isContinuous, clearScans]);
 
   async function scanPhoto(): Promise<void> {
     const texts = await decodePhoto();

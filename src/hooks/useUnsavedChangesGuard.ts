@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '../stores/confirmationStore';
 
 /** Asks before the screen is removed. Call `disableGuard` before navigating away after a save or delete. */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): { disableGuard: () => void } {
+export function useUnsavedChangesGuard(
+  hasUnsavedChanges: boolean,
+  texts?: { title: string; message: string; cancelLabel: string },
+): { disableGuard: () => void } {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isDisabledRef = useRef(false);
@@ -16,6 +19,7 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): { disableGua
       confirmLabel: t('common.unsavedChanges.discard'),
       cancelLabel: t('common.unsavedChanges.keepEditing'),
       isDestructive: true,
+      ...texts,
     });
   }
 

@@ -3,8 +3,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CrashBoundary } from '../components/account/CrashBoundary';
 import { InterruptedPickRecovery } from '../components/photos/InterruptedPickRecovery';
 import { useHideSplashScreen } from '../hooks/useHideSplashScreen';
+import { BagCheckScreen } from '../screens/BagCheckScreen';
+import { BagScannerScreen } from '../screens/BagScannerScreen';
+import { BlankLabelsScreen } from '../screens/BlankLabelsScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
 import { DueScreen } from '../screens/DueScreen';
+import { LabelLinkScreen } from '../screens/LabelLinkScreen';
 import { LabelScreen } from '../screens/LabelScreen';
 import { LabelSelectionScreen } from '../screens/LabelSelectionScreen';
 import { EntryDetailScreen } from '../screens/EntryDetailScreen';
@@ -35,6 +39,7 @@ import { SyncIssuesScreen } from '../screens/SyncIssuesScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { useNavigationTheme } from '../theme';
 import type { RootStackParamList } from '../types/navigation';
+import { PendingLinkOpener } from './PendingLinkOpener';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -81,10 +86,14 @@ export function RootNavigator({ hasAccount, onDismissWelcome }: RootNavigatorPro
             <Stack.Screen name="TimeSessionForm" component={TimeSessionFormScreen} />
             <Stack.Screen name="Label" component={LabelScreen} />
             <Stack.Screen name="LabelSelection" component={LabelSelectionScreen} />
+            <Stack.Screen name="BlankLabels" component={BlankLabelsScreen} />
             <Stack.Screen name="Scanner" component={ScannerScreen} />
             <Stack.Screen name="Reassembly" component={ReassemblyScreen} />
             <Stack.Screen name="ReassemblyOrder" component={ReassemblyOrderScreen} />
             <Stack.Screen name="ReassemblyScanner" component={ReassemblyScannerScreen} />
+            <Stack.Screen name="BagScanner" component={BagScannerScreen} />
+            <Stack.Screen name="BagCheck" component={BagCheckScreen} />
+            <Stack.Screen name="LabelLink" component={LabelLinkScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="SyncIssues" component={SyncIssuesScreen} />
             <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
@@ -110,6 +119,7 @@ export function RootNavigator({ hasAccount, onDismissWelcome }: RootNavigatorPro
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
       {hasAccount && <InterruptedPickRecovery />}
+      {hasAccount && <PendingLinkOpener />}
     </NavigationContainer>
   );
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { AccountProvider } from '../components/account/AccountProvider';
 import { WELCOME_DISMISSAL } from '../config/welcome';
+import { useLinkListener } from '../hooks/useLinkListener';
 import { useSessionState, useSessionUser } from '../hooks/useSession';
 import { useStoredPreference } from '../hooks/useStoredPreference';
 import { AccountDeletedScreen } from '../screens/AccountDeletedScreen';
@@ -15,6 +16,7 @@ export function SessionRouter() {
   const [welcomeStatus, saveWelcomeStatus] = useStoredPreference(WELCOME_DISMISSAL.name, welcomeStatusSchema);
   const dismissWelcome =
     welcomeStatus === 'pending' ? () => saveWelcomeStatus(WELCOME_DISMISSAL.value) : undefined;
+  useLinkListener();
 
   if (status === 'restoring' || !welcomeStatus) return null;
   if (!user) return <RootNavigator hasAccount={false} onDismissWelcome={dismissWelcome} />;

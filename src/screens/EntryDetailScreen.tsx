@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../components/AppText';
+import { EntryBags } from '../components/bags/EntryBags';
 import { Card } from '../components/Card';
 import { Breadcrumb } from '../components/entries/Breadcrumb';
 import { EntryFooter } from '../components/entries/EntryFooter';
@@ -101,6 +102,7 @@ function LoadedEntry({ navigation, entry, task, project, previousEntry, nextEntr
           <PartList parts={entry.parts} />
         </Card>
       )}
+      <EntryBags bags={entry.bags} />
       <EntryTimes entry={entry} />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { groupBy, uniqBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
+import { BlankLabelsRow } from '../components/bags/BlankLabelsRow';
 import { Chip } from '../components/Chip';
 import { ChipRow } from '../components/ChipRow';
 import { EmptyState } from '../components/EmptyState';
@@ -8,15 +9,15 @@ import { ErrorState } from '../components/ErrorState';
 import { SelectableEntryCard } from '../components/labels/SelectableEntryCard';
 import { SelectionBar } from '../components/labels/SelectionBar';
 import { TaskSelectionHeader } from '../components/labels/TaskSelectionHeader';
+import { ListGroup } from '../components/ListGroup';
 import { LoadingState } from '../components/LoadingState';
 import { Screen } from '../components/Screen';
 import { useAccountQuery } from '../hooks/useAccountQuery';
 import { SELECTION_PRESETS, useEntrySelection } from '../hooks/useEntrySelection';
-import type { EntryWithParents } from '../services/entries/entryQueries';
-import { listPrintableEntries } from '../services/labels/entryLabels';
+import { listPrintableEntries, type PrintableEntry } from '../services/labels/entryLabels';
 import type { ScreenProps } from '../types/navigation';
 
-function createSections(rows: EntryWithParents[]) {
+function createSections(rows: PrintableEntry[]) {
   const entriesByTask = groupBy(
     rows.map((row) => row.entry),
     (entry) => entry.taskId,
@@ -89,6 +90,9 @@ export function LabelSelectionScreen({ navigation, route }: ScreenProps<'LabelSe
         />
       )}
     >
+      <ListGroup>
+        <BlankLabelsRow />
+      </ListGroup>
       {rows.length > 0 && (
         <ChipRow>
           {SELECTION_PRESETS.map((preset) => (

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FloatingScanButton } from '../components/bags/FloatingScanButton';
 import { Button } from '../components/Button';
 import { ButtonRow, useIsNarrowWindow } from '../components/ButtonRow';
 import { ExpandableText } from '../components/ExpandableText';
@@ -63,6 +64,7 @@ export function TaskDetailScreen({ navigation, route }: ScreenProps<'TaskDetail'
               <Button icon="camera" label={t('tasks.addEntry')} onPress={openEntryEditor} />
             </ButtonRow>
           }
+          floating={<FloatingScanButton onPress={() => navigation.navigate('Scanner', { taskId })} />}
           renderList={(listProps) => (
             <TimelineList
               {...listProps}

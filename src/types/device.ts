@@ -73,6 +73,13 @@ export interface Beeper {
   playBeep(kind: BeepKind): Promise<void>;
 }
 
+export interface LinkSource {
+  /** Returns the URL that launched the app, if one did. */
+  getInitialUrl(): Promise<string | null>;
+  /** Reports the URLs that are opened while the app runs. */
+  subscribe(listener: (url: string) => void): Unsubscribe;
+}
+
 export interface NetworkMonitor {
   isOnline(): Promise<boolean>;
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;

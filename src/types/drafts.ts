@@ -26,12 +26,19 @@ export interface DraftTag {
   color: string;
 }
 
+/** A label that was printed before it had an entry. */
+export interface PreprintedLabel {
+  id: string;
+  shortCode: string;
+}
+
 export interface EntryContent {
   note: string;
   photos: DraftPhoto[];
   tags: DraftTag[];
   parts: DraftPart[];
   storageLocation: string;
+  attachedLabels: PreprintedLabel[];
 }
 
 export interface EntryDraft extends EntryContent {

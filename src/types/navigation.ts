@@ -1,4 +1,5 @@
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PreprintedLabel } from './drafts';
 
 export type ReassemblyScope = { projectId: string } | { taskId: string };
 
@@ -17,17 +18,28 @@ export type RootStackParamList = {
   TaskDetail: { taskId: string };
   TimeSessionForm: { taskId: string; sessionId?: string };
   TimeOverview: undefined;
-  EntryEditor: { taskId: string; entryId?: string; recoveredPhotoUris?: string[] };
+  EntryEditor: {
+    taskId: string;
+    entryId?: string;
+    recoveredPhotoUris?: string[];
+    scannedLabel?: PreprintedLabel;
+  };
   EntryDetail: { entryId: string };
   PhotoViewer: { entryId: string; attachmentId: string };
   PhotoMarkup: { entryId: string; attachmentId: string };
   ProjectParts: { projectId: string };
   Label: { entryId: string } | { entryIds: string[] };
   LabelSelection: { projectId: string } | { taskId: string };
-  Scanner: undefined;
   Reassembly: ReassemblyScope;
   ReassemblyOrder: ReassemblyScope;
   ReassemblyScanner: ReassemblyScope;
+  BlankLabels: undefined;
+  /** A blank label starts an entry in `taskId`. */
+  Scanner: { taskId: string } | undefined;
+  /** Returns a blank label to the editor with these parameters. */
+  BagScanner: { taskId: string; entryId?: string };
+  BagCheck: { projectId: string; scannedIds?: string[] };
+  LabelLink: { url: string };
   Settings: undefined;
   TagManager: undefined;
   SyncIssues: undefined;

@@ -8,6 +8,7 @@ import type {
   DeviceAuthenticator,
   FileSharer,
   ImageResizer,
+  LinkSource,
   NetworkMonitor,
   PdfRenderer,
   PhotoPicker,
@@ -34,6 +35,7 @@ export interface AppServices {
   printer: Printer;
   pdfRenderer: PdfRenderer;
   beeper: Beeper;
+  links: LinkSource;
   sharer: FileSharer;
   network: NetworkMonitor;
   authenticator: DeviceAuthenticator;

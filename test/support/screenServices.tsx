@@ -26,6 +26,7 @@ export function createScreenServices(directory: string, clock?: Clock) {
       takePendingPhotoUris: jest.fn().mockResolvedValue([]),
     },
     beeper: { playBeep: jest.fn().mockResolvedValue(undefined) },
+    links: { getInitialUrl: async () => null, subscribe: () => () => {} },
     printer: { printHtml: jest.fn().mockResolvedValue('submitted') },
     pdfRenderer: { renderPdf: jest.fn().mockResolvedValue('file:///cache/report.pdf') },
     filePicker: { pickFile: jest.fn().mockResolvedValue(null) },

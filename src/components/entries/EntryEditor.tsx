@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../protocol/limits';
 import { useEntryDetail } from '../../hooks/useEntryDetail';
 import { useEntryEditor, type EntryEditorOptions } from '../../hooks/useEntryEditor';
+import { BagField } from '../bags/BagField';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { FormTextField } from '../FormTextField';
@@ -94,6 +95,7 @@ export function EntryEditor({ onClose, ...options }: EntryEditorProps) {
         scrollEnabled={false}
       />
       <TagField control={control} knownTags={editor.knownTags} />
+      <BagField control={control} onScan={editor.scanBag} />
       <PartsSection control={control} />
       <LeaveDraftSheet editor={editor} />
     </Screen>

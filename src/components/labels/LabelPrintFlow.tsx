@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { RecordPrint } from '../../hooks/useLabelPrinting';
+import type { IssueLabels, RecordPrint } from '../../hooks/useLabelPrinting';
 import { useLabelSharing } from '../../hooks/useLabelSharing';
 import { usePrintSettings } from '../../hooks/usePrintSettings';
 import { layOutLabel, type LabelContent } from '../../services/labels/labelLayout';
@@ -23,20 +23,29 @@ interface LabelPrintFlowProps {
   /** Empty while the contents load. */
   labels: LabelContent[];
   recordPrint?: RecordPrint;
+  /** Makes the labels single-use, so no copies are offered. */
+  issueLabels?: IssueLabels;
   onBack: () => void;
   /** Further options, shown below the preview. */
   children?: ReactNode;
 }
 
 /** A whole screen that previews, prints and shares `labels`, wherever their contents come from. */
-export function LabelPrintFlow({ title, labels, recordPrint, onBack, children }: LabelPrintFlowProps) {
+export function LabelPrintFlow({
+  title,
+  labels,
+  recordPrint,
+  issueLabels,
+  onBack,
+  children,
+}: LabelPrintFlowProps) {
   const { t } = useTranslation();
   const { isLoading, settings, setup, updateSettings } = usePrintSettings();
-  const { shareImage, isSharing, captureRequest } = useLabelSharing();
+  const { shareImage, isSharing, captureRequest } = useLabelSharing(issueLabels);
   const [requestedIndex, setRequestedIndex] = useState(0);
   // The remembered count is for single labels. Applied to a whole project, it would waste many sheets.
   const [batchCopyCount, setBatchCopyCount] = useState(1);
-  const isBatch = labels.length > 1;
+  const isBatch = labels.length > 1 || issueLabels !== undefined;
   const copyCount = isBatch ? batchCopyCount : settings.copyCount;
 
   const previewIndex = Math.min(requestedIndex, labels.length - 1);
@@ -61,8 +70,9 @@ export function LabelPrintFlow({ title, labels, recordPrint, onBack, children }:
             labels={labels}
             copyCount={copyCount}
             recordPrint={recordPrint}
+            issueLabels={issueLabels}
             isSharing={isSharing}
-            onShare={() => !isSharing && shareImage({ layout, shortCode: previewLabel.shortCode })}
+            onShare={() => !isSharing && shareImage({ label: previewLabel, size: setup.stock.label })}
           />
         }
       >
@@ -88,13 +98,15 @@ export function LabelPrintFlow({ title, labels, recordPrint, onBack, children }:
             />
           </>
         )}
-        <Stepper
-          label={t(isBatch ? 'labels.copiesOfEach' : 'labels.copies')}
-          value={copyCount}
-          min={1}
-          max={MAX_COPY_COUNT}
-          onChange={isBatch ? setBatchCopyCount : (count) => updateSettings({ copyCount: count })}
-        />
+        {!issueLabels && (
+          <Stepper
+            label={t(isBatch ? 'labels.copiesOfEach' : 'labels.copies')}
+            value={copyCount}
+            min={1}
+            max={MAX_COPY_COUNT}
+            onChange={isBatch ? setBatchCopyCount : (count) => updateSettings({ copyCount: count })}
+          />
+        )}
         <PaperOptions labelCount={labels.length * copyCount} />
       </Screen>
     </View>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useLabelPrinting, type RecordPrint } from '../../hooks/useLabelPrinting';
+import { useLabelPrinting, type IssueLabels, type RecordPrint } from '../../hooks/useLabelPrinting';
 import { usePrintSettings } from '../../hooks/usePrintSettings';
 import type { LabelContent } from '../../services/labels/labelLayout';
 import { MAX_LABELS_PER_PRINT } from '../../services/labels/printJobs';
@@ -12,15 +12,23 @@ interface PrintActionsProps {
   labels: LabelContent[];
   copyCount: number;
   recordPrint?: RecordPrint;
+  issueLabels?: IssueLabels;
   isSharing: boolean;
   onShare: () => void;
 }
 
 /** Holds the print state, so that progress updates render only the footer. */
-export function PrintActions({ labels, copyCount, recordPrint, isSharing, onShare }: PrintActionsProps) {
+export function PrintActions({
+  labels,
+  copyCount,
+  recordPrint,
+  issueLabels,
+  isSharing,
+  onShare,
+}: PrintActionsProps) {
   const { t } = useTranslation();
   const { setup } = usePrintSettings();
-  const { state, printLabels } = useLabelPrinting(recordPrint);
+  const { state, printLabels } = useLabelPrinting(recordPrint, issueLabels);
   const labelCount = labels.length * copyCount;
   const isPrinting = state.phase === 'printing';
 

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Entry } from '../../db/rows';
 import { formatStepNumber } from '../../services/entries/stepNumbers';
+import type { EntryWithBags } from '../../services/labels/bags';
 import { getNoteExcerpt } from '../../services/labels/entryLabels';
 import { formatShortCode } from '../../services/labels/shortCodes';
 import { spacing } from '../../theme';
@@ -13,7 +13,7 @@ import { Icon } from '../Icon';
 import { Row } from '../Row';
 
 interface SelectableEntryCardProps {
-  entry: Entry;
+  entry: EntryWithBags;
   isSelected: boolean;
   onChange: (entryIds: string[], isSelected: boolean) => void;
 }
@@ -42,6 +42,9 @@ export const SelectableEntryCard = memo(function SelectableEntryCard({
           <Row wrap>
             <AppText variant="subheading">{t('labels.step', { step: formatStepNumber(entry) })}</AppText>
             {entry.printedAt !== null && <Badge tone="neutral" label={t('labels.selection.printed')} />}
+            {entry.printedAt === null && entry.bags.length > 0 && (
+              <Badge tone="neutral" label={t('bags.count', { count: entry.bags.length })} />
+            )}
           </Row>
           <AppText variant="mono" color="muted">
             {formatShortCode(entry.shortCode)}

@@ -5,6 +5,7 @@ import { EmptyState } from '../EmptyState';
 import { ErrorState } from '../ErrorState';
 import { LoadingState } from '../LoadingState';
 import { NoResultsState } from '../NoResultsState';
+import { BlankLabelResult } from '../search/BlankLabelResult';
 
 interface ProjectListEmptyStateProps {
   query: ProjectList['query'];
@@ -29,13 +30,14 @@ export function ProjectListEmptyState({ query, onClearSearch, onCreate }: Projec
     return <EmptyState icon="cloud-download-outline" {...getTexts('downloading')} />;
   }
   if (hasProjects && search.trim()) {
-    return (
+    const noResults = (
       <NoResultsState
         message={t('search.noResults')}
         clearLabel={t('projects.showAll')}
         onClear={onClearSearch}
       />
     );
+    return <BlankLabelResult search={search} fallback={noResults} />;
   }
   if (hasProjects && archived)
     return <EmptyState icon="archive-outline" tone="warning" {...getTexts('noArchived')} />;

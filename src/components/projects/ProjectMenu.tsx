@@ -45,6 +45,11 @@ export function ProjectMenu({ project, ...sheetProps }: ProjectMenuProps) {
     },
     { icon: 'document-text-outline', label: t('report.title'), onPress: () => setIsReportOpen(true) },
     {
+      icon: 'checkmark-done-outline',
+      label: t('bags.check.action'),
+      onPress: () => navigation.navigate('BagCheck', { projectId: project.id }),
+    },
+    {
       icon: 'speedometer-outline',
       label: t('meters.add'),
       onPress: () => navigation.navigate('Meter', { projectId: project.id }),

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useScanSettings } from '../../hooks/useScanSettings';
+import { BlankLabelsRow } from '../bags/BlankLabelsRow';
 import { ListGroup } from '../ListGroup';
 import { SectionTitle } from '../SectionTitle';
 import { SwitchRow } from '../SwitchRow';
@@ -11,6 +12,7 @@ export function ScannerSection() {
     <>
       <SectionTitle title={t('scanner.settings.title')} />
       <ListGroup>
+        <BlankLabelsRow />
         <SwitchRow
           icon="volume-medium-outline"
           label={t('scanner.settings.beep')}

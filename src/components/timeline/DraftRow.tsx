@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { numberPins } from '../../services/marks/markShapes';
 import type { EntryDraft } from '../../types/drafts';
 import { AppText } from '../AppText';
+import { BagBadges } from '../bags/BagBadges';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { RingBadge } from '../RingBadge';
@@ -22,6 +23,7 @@ export function DraftRow({ draft, onOpen }: { draft: EntryDraft; onOpen: () => v
           <Icon name="chevron-forward" size={18} color="primary" />
         </Row>
         <EntrySummary content={{ ...draft, photos }} />
+        <BagBadges labels={draft.attachedLabels} />
       </Card>
     </TimelineRow>
   );

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
 import type { TimelineEntry } from '../../services/entries/entryQueries';
 import { formatStepNumber } from '../../services/entries/stepNumbers';
+import { getAttachedLabels } from '../../services/labels/bags';
 import { formatShortCode } from '../../services/labels/shortCodes';
 import { countUploadStates } from '../../services/photos/uploadStates';
 import { AppText } from '../AppText';
+import { BagBadges } from '../bags/BagBadges';
 import { Card } from '../Card';
 import { UploadSummary } from '../photos/UploadSummary';
 import { RingBadge } from '../RingBadge';
@@ -23,11 +25,13 @@ export function EntryRow({ entry, hasNextRow, onOpen }: EntryRowProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormatters();
   const number = formatStepNumber(entry);
+  const attachedLabels = getAttachedLabels(entry.bags);
   const accessibleName = compact([
     t('entries.step', { number }),
     getNoteExcerpt(entry.note),
     ...entry.tags.map((tag) => tag.name),
     entry.storageLocation,
+    attachedLabels.length > 0 && t('bags.count', { count: entry.bags.length }),
     entry.photos.length > 0 && t('photos.count', { count: entry.photos.length }),
     ...countUploadStates(entry.photos).map(({ state, count }) =>
       t(`photos.uploadCounts.${state}`, { count }),
@@ -38,6 +42,7 @@ export function EntryRow({ entry, hasNextRow, onOpen }: EntryRowProps) {
     <TimelineRow marker={<RingBadge label={number} />} hasNextRow={hasNextRow}>
       <Card aria-label={accessibleName} onPress={() => onOpen(entry.id)}>
         <EntrySummary content={entry} />
+        <BagBadges labels={attachedLabels} />
         {entry.photos.length > 0 && <UploadSummary photos={entry.photos} />}
         <Row wrap justify="space-between">
           <AppText variant="mono" color="muted">

@@ -5,13 +5,14 @@ import { getRow } from '../../db/readRecords';
 import { entryDrafts } from '../../db/schema/localTables';
 import type { DraftPhoto, EntryDraft } from '../../types/drafts';
 import type { AccountContext } from '../accountContext';
+import { getAttachedLabels } from '../labels/bags';
 import { toDraftPart } from '../parts/draftParts';
 import { deleteDrafts, getDraftOwnerId } from './draftRows';
 import { loadPhotosAndTags, type EntryPhoto } from './entryQueries';
 
 export type DraftTarget = Pick<EntryDraft, 'taskId' | 'entryId'>;
 
-const CONTENT_KEYS = ['note', 'photos', 'tags', 'parts', 'storageLocation'] as const;
+const CONTENT_KEYS = ['note', 'photos', 'tags', 'parts', 'storageLocation', 'attachedLabels'] as const;
 
 export function hasDraftChanges(draft: EntryDraft): boolean {
   if (draft.typedTagName?.trim()) return true;
@@ -37,11 +38,14 @@ export function toDraftPhoto(photo: EntryPhoto): DraftPhoto {
 
 async function loadBaseline(db: Db, entryId: string | null): Promise<EntryDraft['baseline']> {
   const [entry] = entryId ? await loadPhotosAndTags(db, [await getRow(db, 'entries', entryId)]) : [];
-  if (!entry) return { note: '', photos: [], tags: [], parts: [], storageLocation: '', stamps: {} };
+  if (!entry) {
+    return { note: '', photos: [], tags: [], parts: [], storageLocation: '', attachedLabels: [], stamps: {} };
+  }
   return {
     ...pick(entry, ['note', 'tags', 'storageLocation', 'stamps']),
     photos: entry.photos.map(toDraftPhoto),
     parts: entry.parts.map(toDraftPart),
+    attachedLabels: getAttachedLabels(entry.bags),
   };
 }
 

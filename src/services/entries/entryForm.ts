@@ -2,7 +2,7 @@ import { dropRightWhile } from 'es-toolkit';
 import { z } from 'zod';
 import { LIMITS } from '../../../protocol/limits';
 import { createTextSchema } from '../../../protocol/records/fields';
-import type { DraftPart, DraftPhoto, DraftTag, EntryDraft } from '../../types/drafts';
+import type { DraftPart, DraftPhoto, DraftTag, EntryDraft, PreprintedLabel } from '../../types/drafts';
 import { isUnusedPart } from '../parts/draftParts';
 import { addTagByName } from '../tags/draftTags';
 import { createEntryContentSchema } from './saveEntry';
@@ -13,14 +13,15 @@ const inputSchema = z.object({
   tags: z.custom<DraftTag[]>(),
   parts: z.custom<DraftPart[]>(),
   storageLocation: z.string(),
+  attachedLabels: z.custom<PreprintedLabel[]>(),
   typedTagName: createTextSchema(LIMITS.tagNameLength),
 });
 
 export type EntryFormValues = z.input<typeof inputSchema>;
 
 export function getEntryFormValues(draft: EntryDraft): EntryFormValues {
-  const { note, photos, tags, parts, storageLocation, typedTagName = '' } = draft;
-  return { note, photos, tags, parts, storageLocation, typedTagName };
+  const { note, photos, tags, parts, storageLocation, attachedLabels, typedTagName = '' } = draft;
+  return { note, photos, tags, parts, storageLocation, attachedLabels, typedTagName };
 }
 
 /** Turns text left in the tag input into a tag, then applies the rules of an entry. */

@@ -6,13 +6,14 @@ import type { Attachment, Entry, Part, Project, Tag, Task } from '../../db/rows'
 import { attachments, entries, entryTags, parts, projects, tags, tasks } from '../../db/schema/syncedTables';
 import type { MarkedPhoto } from '../../types/marks';
 import type { AccountContext } from '../accountContext';
+import { loadBags, type Bag } from '../labels/bags';
 import { loadMarks } from '../marks/markQueries';
 import { numberPins } from '../marks/markShapes';
 
 export type EntryTag = Pick<Tag, 'id' | 'name' | 'color'>;
 export type EntryPhoto = Attachment & MarkedPhoto;
 /** A part's number is its position in `parts`, from 1. */
-export type TimelineEntry = Entry & { photos: EntryPhoto[]; tags: EntryTag[]; parts: Part[] };
+export type TimelineEntry = Entry & { photos: EntryPhoto[]; tags: EntryTag[]; parts: Part[]; bags: Bag[] };
 export type AdjacentEntry = Pick<Entry, 'id' | 'stepNumber' | 'stepSuffix'>;
 
 export interface EntryWithParents {
@@ -60,7 +61,7 @@ export async function loadPhotosAndTags(db: Db, entryRows: Entry[]): Promise<Tim
   const partsByEntry = groupBy(partRows, (part) => part.entryId);
   const photosByEntry = groupBy(await loadMarks(db, photos), (photo) => photo.entryId);
   const linksByEntry = groupBy(links, (link) => link.entryId);
-  return entryRows.map((entry) => ({
+  return (await loadBags(db, entryRows)).map((entry) => ({
     ...entry,
     parts: partsByEntry[entry.id] ?? [],
     photos: photosByEntry[entry.id]?.map((photo) => numberPins(photo, partsByEntry[entry.id] ?? [])) ?? [],

@@ -5,9 +5,10 @@ import { getRecordSchema } from '../../../protocol/records/metadata';
 import type { Transaction } from '../../db/database';
 import { findRows } from '../../db/readRecords';
 import { insertRecords, updateRecord, updateRecords } from '../../db/writeRecords';
-import type { DraftPhoto, EntryDraft } from '../../types/drafts';
+import type { DraftPhoto, EntryDraft, PreprintedLabel } from '../../types/drafts';
 import type { AccountContext } from '../accountContext';
 import { deleteRecords } from '../deletion/deleteRecords';
+import { saveAttachedLabels } from '../labels/labelClaims';
 import { createShortCode } from '../labels/shortCodes';
 import { saveMarks } from '../marks/saveMarks';
 import { validDraftPartSchema } from '../parts/draftParts';
@@ -33,6 +34,7 @@ export function createEntryContentSchema(baseline: EntryDraft['baseline']) {
       tags: z.array(getRecordSchema('tags').extend({ id: z.string().nullable() })),
       parts: z.array(validDraftPartSchema),
       storageLocation: storageLocationSchema,
+      attachedLabels: z.array(z.custom<PreprintedLabel>()),
     })
     .refine((content) => Object.values(content).some((value) => value.length > 0), {
       path: ['note'],
@@ -112,6 +114,7 @@ export function saveEntry({ database }: AccountContext, draft: EntryDraft): Prom
     const entryId = await (draft.entryId ? updateEntry(tx, draft.entryId, draft) : insertEntry(tx, draft));
     await savePhotos(tx, entryId, draft);
     await saveTags(tx, entryId, draft);
+    await saveAttachedLabels(tx, entryId, draft);
     await saveParts(tx, entryId, draft.baseline.parts, draft.parts);
     for (const photo of draft.photos) {
       const baselinePhoto = draft.baseline.photos.find(({ id }) => id === photo.id);

@@ -4,6 +4,7 @@ import { isInList } from '../../db/bulkSql';
 import type { Db } from '../../db/database';
 import type { Entry } from '../../db/rows';
 import { labelClaims, preprintedLabels } from '../../db/schema/syncedTables';
+import type { PreprintedLabel } from '../../types/drafts';
 
 /** A labelled bag of an entry's parts. */
 export interface Bag {
@@ -13,8 +14,15 @@ export interface Bag {
   entryId: string;
 }
 
+export type EntryWithBags = Entry & { bags: Bag[] };
+
 export function getOwnBag({ id, shortCode }: Pick<Entry, 'id' | 'shortCode'>): Bag {
   return { id, shortCode, entryId: id };
+}
+
+/** Omits the entry's own label, which cannot be detached. */
+export function getAttachedLabels(bags: Bag[]): PreprintedLabel[] {
+  return bags.filter((bag) => bag.id !== bag.entryId).map(({ id, shortCode }) => ({ id, shortCode }));
 }
 
 /** Selects the claimed labels as bags, in the order they were attached. */

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { sortBy } from 'es-toolkit';
+import { sortBy, zipWith } from 'es-toolkit';
 import { isInList } from '../../db/bulkSql';
 import { findRows } from '../../db/readRecords';
 import { entries, tasks } from '../../db/schema/syncedTables';
@@ -8,11 +8,16 @@ import { i18n } from '../../i18n';
 import type { AccountContext } from '../accountContext';
 import { selectEntriesWithParents, type EntryWithParents } from '../entries/entryQueries';
 import { formatStepNumber } from '../entries/stepNumbers';
+import { loadBags, type EntryWithBags } from './bags';
 import { createLabelPayload } from './labelCodes';
 import type { LabelContent } from './labelLayout';
 import { truncateText } from './labelText';
 
 const NOTE_EXCERPT_LENGTH = 40;
+
+export interface PrintableEntry extends EntryWithParents {
+  entry: EntryWithBags;
+}
 
 export function getNoteExcerpt({ note }: { note: string }): string {
   return truncateText(note, NOTE_EXCERPT_LENGTH);
@@ -51,9 +56,16 @@ export async function listEntryLabels(
 export async function listPrintableEntries(
   { database }: AccountContext,
   scope: { projectId: string } | { taskId: string },
-): Promise<EntryWithParents[]> {
+): Promise<PrintableEntry[]> {
   const condition = 'taskId' in scope ? eq(tasks.id, scope.taskId) : eq(tasks.projectId, scope.projectId);
-  return sortForPrinting(await database.read((db) => selectEntriesWithParents(db, condition)));
+  return database.read(async (db) => {
+    const rows = sortForPrinting(await selectEntriesWithParents(db, condition));
+    const entriesWithBags = await loadBags(
+      db,
+      rows.map((row) => row.entry),
+    );
+    return zipWith(rows, entriesWithBags, (row, entry) => ({ ...row, entry }));
+  });
 }
 
 /** Returns the ids of the entries that changed, which is what an undo must change back. */

@@ -10,6 +10,11 @@ export function createLabelPayload(id: string): string {
   return `${PAYLOAD_PREFIX}${id}`;
 }
 
+/** Also true for a link with a damaged id, which gets a message instead of being ignored. */
+export function isLabelLink(url: string): boolean {
+  return url.toLowerCase().startsWith(PAYLOAD_PREFIX);
+}
+
 /** Accepts a short code as people type it, or a pasted payload. */
 export function parseTypedCode(text: string): LabelCode | null {
   const id = PAYLOAD_PATTERN.exec(text.trim().toLowerCase())?.[1];

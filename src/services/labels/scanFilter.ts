@@ -18,6 +18,9 @@ export function createScanFilter(clock: Clock) {
       return isNew;
     },
 
+    /** Makes the codes that are in view count as new. */
+    clearScans: () => lastSeenAtByText.clear(),
+
     /** Call when scanning resumes: the codes that were in view before the pause may still be. */
     restartTimeouts(): void {
       for (const text of lastSeenAtByText.keys()) lastSeenAtByText.set(text, clock.now());

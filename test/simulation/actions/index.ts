@@ -6,6 +6,7 @@ import { DELETION_ACTIONS } from './deletions';
 import { ENTRY_ACTIONS } from './entries';
 import { ISSUE_ACTIONS } from './issues';
 import { PART_ACTIONS } from './parts';
+import { LABEL_ACTIONS } from './labels';
 import { PROJECT_ACTIONS } from './projects';
 import { REASSEMBLY_ACTIONS } from './reassembly';
 import { REPEAT_ACTIONS } from './repeats';
@@ -24,6 +25,7 @@ export const ACTIONS: Action[] = [
   ...PART_ACTIONS,
   ...TAG_ACTIONS,
   ...REASSEMBLY_ACTIONS,
+  ...LABEL_ACTIONS,
   ...DELETION_ACTIONS,
   ...ISSUE_ACTIONS,
 ];

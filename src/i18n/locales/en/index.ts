@@ -1,5 +1,6 @@
 import auth from './auth.json';
 import backup from './backup.json';
+import bags from './bags.json';
 import common from './common.json';
 import csv from './csv.json';
 import deletion from './deletion.json';
@@ -32,6 +33,7 @@ import welcome from './welcome.json';
 export const en = {
   auth,
   backup,
+  bags,
   common,
   csv,
   deletion,

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import type { EntryFormControl } from '../../hooks/useEntryDraft';
+import { useFormField } from '../../hooks/useFormField';
+import { formatShortCode } from '../../services/labels/shortCodes';
+import { Chip } from '../Chip';
+import { Field } from '../Field';
+import { Row } from '../Row';
+
+export function BagField({ control, onScan }: { control: EntryFormControl; onScan: () => void }) {
+  const { t } = useTranslation();
+  const title = t('bags.title');
+  const { value: labels, onChange } = useFormField({ control, name: 'attachedLabels', label: title });
+  return (
+    <Field label={title}>
+      <Row wrap>
+        {labels.map(({ id, shortCode }) => (
+          <Chip
+            key={id}
+            isSelected
+            icon="bag-outline"
+            trailingIcon="close"
+            label={formatShortCode(shortCode)}
+            aria-label={t('bags.detach', { code: formatShortCode(shortCode) })}
+            onPress={() => onChange(labels.filter((label) => label.id !== id))}
+          />
+        ))}
+        <Chip icon="scan" label={t('bags.scan.action')} onPress={() => onScan()} />
+      </Row>
+    </Field>
+  );
+}
