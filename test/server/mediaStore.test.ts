@@ -63,6 +63,16 @@ function defineContractTests(createBucket) {
     expect(await store.openFile(key)).toBeNull();
   });
 
+  test('lists the files of one directory with their sizes', async () => {
+    await saveContent(key, 'four');
+    await saveContent(`${directory}2/photo.jpg`);
+    expect(await store.listFiles(directory)).toEqual([{ key, byteCount: 4 }]);
+  });
+
+  test('lists no files for a missing directory', async () => {
+    expect(await store.listFiles(directory)).toEqual([]);
+  });
+
   test('removes only the given file', async () => {
     await saveContent(key);
     await saveContent(`${directory}/other.jpg`);

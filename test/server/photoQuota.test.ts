@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { runSweep } from '../../server/src/sweep/sweep';
 import { countStatuses, createApi, createJpegBytes } from '../support/serverRequests';
 import { setUpTestServer } from './setUpTestServer';
 
@@ -34,6 +35,19 @@ test('a deletion frees its bytes', async () => {
   await fillQuota();
   await api.deletePhoto(attachmentId);
   await api.uploadPhoto(randomUUID(), createJpegBytes(QUOTA_BYTES)).expect(201);
+});
+
+test('a sweep counts a file whose row a database restore has lost', async () => {
+  await fillQuota();
+  await server.database.query('delete from photos; delete from photo_usage');
+  await runSweep(server.context);
+  await api.uploadPhoto(randomUUID()).expect(403);
+});
+
+test('a sweep does not count a file twice', async () => {
+  await api.uploadPhoto(attachmentId, createJpegBytes(QUOTA_BYTES / 2));
+  await runSweep(server.context);
+  await api.uploadPhoto(randomUUID(), createJpegBytes(QUOTA_BYTES / 2)).expect(201);
 });
 
 test('each account has its own quota', async () => {

@@ -94,3 +94,33 @@ describe('a photo whose id has a tombstone', () => {
     expect(await listMediaFiles(server)).toContain(remotePath);
   });
 });
+
+describe('a photo whose row a database restore has lost', () => {
+  beforeEach(() => server.database.query('delete from photos; delete from photo_usage'));
+
+  test('is removed once its id has a tombstone', async () => {
+    await api.pushChanges([createChange('tombstone', 'attachments', attachmentId)]);
+    await sweepAfter(0);
+    await sweepAfter(31 * DAY_MS);
+    expect(await listMediaFiles(server)).not.toContain(remotePath);
+  });
+
+  test('is kept for 30 days after a sweep has found it', async () => {
+    await api.pushChanges([createChange('tombstone', 'attachments', attachmentId)]);
+    await sweepAfter(100 * DAY_MS);
+    await sweepAfter(29 * DAY_MS);
+    expect(await listMediaFiles(server)).toContain(remotePath);
+  });
+
+  test('is kept while it has no sync record', async () => {
+    await sweepAfter(0);
+    await sweepAfter(1000 * DAY_MS);
+    expect(await listMediaFiles(server)).toContain(remotePath);
+  });
+
+  test('gets a row even if its directory holds a file that is not a photo', async () => {
+    await writeFile(path.join(server.mediaDirectory, account.user.id, '.DS_Store'), '');
+    await sweepAfter(0);
+    expect(await dumpRows(server)).toContainEqual(expect.stringMatching(`^photos .*${account.user.id}`));
+  });
+});

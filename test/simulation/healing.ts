@@ -61,8 +61,11 @@ export async function healWorld(world: World): Promise<void> {
   if (openDrafts.length > 0) await syncUntilStable(world);
 
   for (const device of world.devices) await device.launchApp();
-  world.clock.advance(365 * millisecondsInDay);
-  await world.server.runSweep();
+  // The first sweep starts the grace period of the files whose rows a restore has lost.
+  for (let sweepCount = 0; sweepCount < 2; sweepCount += 1) {
+    world.clock.advance(40 * millisecondsInDay);
+    await world.server.runSweep();
+  }
 }
 
 /** Signs in on a new phone and opens every photo. */

@@ -20,4 +20,6 @@ export const photoUsage = pgTable('photo_usage', {
     .primaryKey()
     .references(() => users.id, { onDelete: 'cascade' }),
   byteCount: bigint({ mode: 'number' }).notNull().default(0),
+  /** When the sweep last compared the account's files with `photos`. */
+  listedAt: timestamp({ withTimezone: true }),
 });

@@ -1,7 +1,7 @@
-import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { fsyncPath, ignoreMissingPath } from './fileSystem';
-import type { MediaStore } from './mediaStore';
+import type { ListedFile, MediaStore } from './mediaStore';
 
 /** `saveFile` renames its source, which must be on the same file system as `rootDirectory`. */
 export function createDiskMediaStore(rootDirectory: string): MediaStore {
@@ -29,6 +29,14 @@ export function createDiskMediaStore(rootDirectory: string): MediaStore {
     },
     async hasFile(key) {
       return (await stat(resolveKey(key)).catch(ignoreMissingPath)) !== null;
+    },
+    async listFiles(directory) {
+      const files: ListedFile[] = [];
+      for (const fileName of (await readdir(resolveKey(directory)).catch(ignoreMissingPath)) ?? []) {
+        const key = `${directory}/${fileName}`;
+        files.push({ key, byteCount: (await stat(resolveKey(key))).size });
+      }
+      return files;
     },
     removeFile: removePath,
     removeDirectory: removePath,

@@ -3,7 +3,7 @@ import { stat } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import { paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
 import type { S3Config } from '../config';
-import type { MediaStore } from './mediaStore';
+import type { ListedFile, MediaStore } from './mediaStore';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const SOCKET_TIMEOUT_MS = 30_000;
@@ -34,6 +34,8 @@ export async function openS3MediaStore(config: S3Config): Promise<MediaStore> {
   const client = createS3Client(config);
   const Bucket = config.bucket;
   await client.listObjectsV2({ Bucket, MaxKeys: 1 });
+  const listPages = (directory: string) =>
+    paginateListObjectsV2({ client }, { Bucket, Prefix: `${directory}/` });
 
   return {
     async saveFile(key, sourcePath) {
@@ -52,11 +54,18 @@ export async function openS3MediaStore(config: S3Config): Promise<MediaStore> {
     async hasFile(key) {
       return (await client.headObject({ Bucket, Key: key }).catch(ignoreMissingObject)) !== null;
     },
+    async listFiles(directory) {
+      const files: ListedFile[] = [];
+      for await (const { Contents: objects = [] } of listPages(directory)) {
+        files.push(...objects.map(({ Key, Size }) => ({ key: String(Key), byteCount: Number(Size) })));
+      }
+      return files;
+    },
     async removeFile(key) {
       await client.deleteObject({ Bucket, Key: key });
     },
     async removeDirectory(directory) {
-      for await (const page of paginateListObjectsV2({ client }, { Bucket, Prefix: `${directory}/` })) {
+      for await (const page of listPages(directory)) {
         const objects = page.Contents?.map(({ Key }) => ({ Key })) ?? [];
         if (objects.length === 0) continue;
         const { Errors: errors = [] } = await client.deleteObjects({ Bucket, Delete: { Objects: objects } });

@@ -9,9 +9,11 @@ import { ApiError } from '../http/ApiError';
 import { removeStagedFiles } from '../media/staging';
 import { rateLimits } from '../rateLimits/schema';
 import { syncRecords } from '../sync/schema';
+import { findUnlistedUserIds, registerUntrackedPhotos } from './untrackedPhotos';
 
 const HOUR_MS = 60 * 60_000;
 const SWEEP_INTERVAL_MS = HOUR_MS;
+const FILE_LISTING_INTERVAL_MS = 24 * HOUR_MS;
 /** Far longer than the 5 minutes that Node allows a request. */
 const STAGED_FILE_MAX_AGE_MS = HOUR_MS;
 /** A device that restores a deleted record may upload its photo long before it pushes the record. */
@@ -34,6 +36,7 @@ export async function runSweep(context: ServerContext): Promise<void> {
   await removeStagedFiles(config.mediaDirectory, new Date(clock.now() - STAGED_FILE_MAX_AGE_MS));
   await completeAccountDeletions(context);
   await completePhotoDeletions(context);
+  await reconcilePhotoRows(context);
 }
 
 async function deleteExpiredRows({ db, clock }: ServerContext): Promise<void> {
@@ -72,9 +75,16 @@ async function completePhotoDeletions(context: ServerContext): Promise<void> {
   }
 }
 
-/** One failed deletion must not block the others. The next sweep retries it. */
+async function reconcilePhotoRows(context: ServerContext): Promise<void> {
+  const listedBefore = new Date(context.clock.now() - FILE_LISTING_INTERVAL_MS);
+  for (const userId of await findUnlistedUserIds(context, listedBefore)) {
+    await registerUntrackedPhotos(context, userId).catch((error) => logFailure(context, error));
+  }
+}
+
+/** One failed photo or account must not block the others. The next sweep retries it. */
 function logFailure({ logger }: ServerContext, error: unknown): void {
   // An `ApiError` means that another process has already deleted the photo or its account.
   if (error instanceof ApiError) return;
-  logger.error({ err: error }, 'sweep could not complete a deletion');
+  logger.error({ err: error }, 'sweep failed for one photo or account');
 }

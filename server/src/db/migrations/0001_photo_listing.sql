@@ -1,0 +1,1 @@
+ALTER TABLE "photo_usage" ADD COLUMN "listed_at" timestamp with time zone;
