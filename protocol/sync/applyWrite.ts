@@ -3,7 +3,7 @@ import { getParents, TABLE_NAMES } from '../records/metadata';
 import { rescueRecord, writeTombstone } from './applyDeletion';
 import { getSupersededConflictIds, mergeFields } from './mergeFields';
 import type { ChangeResult } from './messages';
-import { isLiveRecord, type LiveRecord } from './serverRecord';
+import { isLiveRecord, toPulledRecord, type LiveRecord } from './serverRecord';
 import { hasUnseenWork } from './stamps';
 import { createRefusal, type ValidChange } from './validateChange';
 import type { WorkingSet } from './workingSet';
@@ -13,8 +13,9 @@ const NEEDS_RESCUE: ChangeResult = { status: 'needs_rescue' };
 
 function mergeIntoRecord(workingSet: WorkingSet, current: LiveRecord, change: ValidChange): ChangeResult {
   const { mergedRecord, displacedTexts } = mergeFields(current, change);
+  const isChanged = () => !isEqual(toPulledRecord(mergedRecord), toPulledRecord(current));
   // A patch that lost is rewritten too, so that its device pulls the value that won.
-  if (change.operation !== 'put' || !isEqual(mergedRecord, current)) workingSet.writeRecord(mergedRecord);
+  if (change.operation !== 'put' || isChanged()) workingSet.writeRecord(mergedRecord);
 
   for (const conflictId of getSupersededConflictIds(change)) {
     const conflict = workingSet.getRecord(conflictId);

@@ -2,10 +2,24 @@ import { eq } from 'drizzle-orm';
 import { outbox } from '../../src/db/schema/localTables';
 import { pushBatch } from '../../src/sync/records/push';
 import { enqueueFullResend } from '../../src/sync/records/resend';
-import { addProject, addTask } from '../support/sampleRecords';
+import { readCursor } from '../../src/sync/records/syncCursor';
+import { addProject, addTask, readRows } from '../support/sampleRecords';
 import { deletePermanently, setUpSyncFixture, syncDevices } from './syncFixture';
 
+const SYNC_TABLES = ['sync_heads', 'sync_commits', 'sync_records', 'applied_changes'];
+
 const fixture = setUpSyncFixture();
+
+/** Returns a function that restores the server's sync tables. */
+async function backUpServer() {
+  const runForEachTable = (createStatement) =>
+    fixture.server.database.query(SYNC_TABLES.map(createStatement).join(';'));
+  await runForEachTable((table) => `create table ${table}_backup as table ${table}`);
+  return () =>
+    runForEachTable(
+      (table) => `truncate ${table}; insert into ${table} table ${table}_backup; drop table ${table}_backup`,
+    );
+}
 
 test('a resend that interrupts another still deletes children before their parents', async () => {
   const phone = await fixture.addDevice();
@@ -22,4 +36,31 @@ test('a resend that interrupts another still deletes children before their paren
     db.select().from(outbox).where(eq(outbox.operation, 'tombstone')).orderBy(outbox.sequence),
   );
   expect(changes.map((change) => change.table)).toEqual(['tasks', 'projects']);
+});
+
+test('a restore between the batches of a deletion does not rescue the parent', async () => {
+  const phone = await fixture.addDevice();
+  const projectId = await addProject(phone);
+  await addTask(phone, { projectId });
+  await syncDevices(phone);
+  const restoreServer = await backUpServer();
+  await deletePermanently(phone, 'projects', projectId);
+  await pushBatch({ ...phone.syncContext, changesPerPush: 1 });
+
+  await restoreServer();
+  await syncDevices(phone);
+
+  expect(await readRows(phone, 'projects')).toEqual([]);
+});
+
+test('a resend rewrites no record that the server has', async () => {
+  const phone = await fixture.addDevice();
+  await addTask(phone);
+  await syncDevices(phone);
+  const previousCursor = await phone.database.read(readCursor);
+
+  await phone.database.write(enqueueFullResend);
+  await syncDevices(phone);
+
+  expect(await phone.database.read(readCursor)).toBe(previousCursor);
 });
