@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '../stores/confirmationStore';
+import { registerUnsavedForm } from '../stores/unsavedFormStore';
 
 /** Asks before the screen is removed. Call `disableGuard` before navigating away after a save or delete. */
 export function useUnsavedChangesGuard(
@@ -11,6 +12,7 @@ export function useUnsavedChangesGuard(
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isDisabledRef = useRef(false);
+  useEffect(() => (hasUnsavedChanges ? registerUnsavedForm() : undefined), [hasUnsavedChanges]);
 
   function confirmDiscard(): Promise<boolean> {
     return requestConfirmation({

@@ -6,13 +6,17 @@ import { useSessionState, useSessionUser } from '../hooks/useSession';
 import { useStoredPreference } from '../hooks/useStoredPreference';
 import { AccountDeletedScreen } from '../screens/AccountDeletedScreen';
 import { ErasingScreen } from '../screens/ErasingScreen';
+import { useUnsavedFormStore } from '../stores/unsavedFormStore';
 import { RootNavigator } from './RootNavigator';
 
 const welcomeStatusSchema = z.enum(['pending', WELCOME_DISMISSAL.value]).catch('pending');
 
 export function SessionRouter() {
   const status = useSessionState((state) => state.status);
-  const user = useSessionUser();
+  const expiredUser = useSessionState((state) => (state.status === 'signedOut' ? state.expiredUser : null));
+  const hasUnsavedForm = useUnsavedFormStore(({ formCount }) => formCount > 0);
+  // Saving needs no session, so Sign-in waits until the open form is saved or discarded.
+  const user = useSessionUser() ?? (hasUnsavedForm ? expiredUser : null);
   const [welcomeStatus, saveWelcomeStatus] = useStoredPreference(WELCOME_DISMISSAL.name, welcomeStatusSchema);
   const dismissWelcome =
     welcomeStatus === 'pending' ? () => saveWelcomeStatus(WELCOME_DISMISSAL.value) : undefined;

@@ -14,6 +14,7 @@ import { SegmentedSwitch } from '../components/SegmentedSwitch';
 import { useAccount } from '../hooks/useAccount';
 import { useFormSubmission } from '../hooks/useFormSubmission';
 import { useMeter } from '../hooks/useMeter';
+import { useRetainedRecord } from '../hooks/useRetainedRecord';
 import { useUnsavedChangesGuard } from '../hooks/useUnsavedChangesGuard';
 import { useValidatedForm } from '../hooks/useValidatedForm';
 import { formatMeterValue } from '../i18n/formatRepeat';
@@ -35,6 +36,7 @@ function ReadingForm({ meter }: { meter: Meter }) {
   const navigation = useNavigation();
   const account = useAccount();
   const { project, readings } = meter;
+  useRetainedRecord(project.id);
   const [lastReading] = readings;
   const form = useValidatedForm(readingFormSchema, { value: '', unit: project.meterUnit ?? 'hours' });
   const { field: unitField } = useController({ control: form.control, name: 'unit' });

@@ -11,6 +11,7 @@ import { useAccount } from '../hooks/useAccount';
 import { useAccountMutation } from '../hooks/useAccountMutation';
 import { useAccountSnapshot } from '../hooks/useAccountQuery';
 import { useFormSubmission } from '../hooks/useFormSubmission';
+import { useRetainedRecord } from '../hooks/useRetainedRecord';
 import { useTimeRangeForm } from '../hooks/useTimeRangeForm';
 import { useUnsavedChangesGuard } from '../hooks/useUnsavedChangesGuard';
 import {
@@ -40,6 +41,7 @@ function SessionForm({ taskId, session }: { taskId: string; session?: TimeSessio
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
+  useRetainedRecord(session?.id ?? taskId);
   const { form, durationMs, changeStart, changeEnd, changeDuration } = useTimeRangeForm(session);
   const { disableGuard } = useUnsavedChangesGuard(form.formState.isDirty);
 

@@ -6,6 +6,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useErrorToast } from '../../hooks/useErrorHandlers';
 import { useFormField } from '../../hooks/useFormField';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useRetainedRecord } from '../../hooks/useRetainedRecord';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { deleteTag, mergeTags, tagFormSchema, updateTag } from '../../services/tags/tags';
 import { requestConfirmation } from '../../stores/confirmationStore';
@@ -20,6 +21,7 @@ import { TagColorField } from './TagColorField';
 export function TagForm({ tag, onDone }: { tag: Tag; onDone: () => void }) {
   const { t } = useTranslation();
   const account = useAccount();
+  useRetainedRecord(tag.id);
   const showError = useErrorToast();
   const form = useValidatedForm(tagFormSchema, { name: tag.name, color: tag.color });
   const colorField = useFormField({ control: form.control, name: 'color', label: t('tags.color') });

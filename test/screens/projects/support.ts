@@ -29,7 +29,7 @@ export async function renderSeededApp<Seeded>(seed: (account: TestAccount) => Pr
   return { ...app, account: app.account as TestAccount, clock, editOnOtherDevice };
 }
 
-async function pullToRefresh() {
+export async function pullToRefresh() {
   await act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1)!.props.onRefresh());
 }
 

@@ -12,8 +12,7 @@ async function renameTag({ account, device, random, ledger, ...context }: Action
     name: random.pickItem([...TAG_NAMES, context.createWord()]),
     color: random.pickItem(TAG_COLORS),
   };
-  await context.syncSometimes();
-  const result = await updateTag(account, tag, values);
+  const result = await context.runForm(tag.id, () => updateTag(account, tag, values));
   if (result.status === 'saved') return context.recordEdit(tag, values);
 
   await mergeTags(account, tag.id, result.existingTag.id);

@@ -37,15 +37,14 @@ async function stopRunningTimer(context: ActionContext) {
 async function addTime(context: ActionContext) {
   const task = await context.pickRow('tasks');
   const range = createPastRange(context);
-  const id = await addManualSession(context.account, task.id, range);
+  const id = await context.runForm(task.id, () => addManualSession(context.account, task.id, range));
   context.recordCreation({ table: 'timeSessions', id, taskId: task.id, ...range });
 }
 
 async function correctTime(context: ActionContext) {
   const session = await context.pickRow('timeSessions');
   const range = createPastRange(context);
-  await context.syncSometimes();
-  await correctTimeSession(context.account, session, range);
+  await context.runForm(session.id, () => correctTimeSession(context.account, session, range));
   context.recordEdit(session, range);
 }
 
