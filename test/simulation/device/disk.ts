@@ -2,6 +2,9 @@ import { memoize } from 'es-toolkit';
 import Database from 'libsql';
 import type { SqlValue } from '../../../src/types/storage';
 
+const PRAGMA_ASSIGNMENT_PATTERN = /^PRAGMA (\w+) =/;
+const SELECT_PATTERN = /^select/i;
+
 export type Disk = ReturnType<typeof createDisk>;
 
 /** What outlives the app's process: an in-memory SQLite database, the files and the keychain. */
@@ -9,6 +12,7 @@ function createDisk() {
   const database = new Database(':memory:');
   const files = new Map<string, Uint8Array>();
   const keychain = new Map<string, string>();
+  const lastSqlByPragma = new Map<string, string>();
 
   const prepareStatement = memoize((sql: string) => {
     const statement = database.prepare(sql);
@@ -16,20 +20,33 @@ function createDisk() {
     return { statement: columnNames.length > 0 ? statement.raw() : statement, columnNames };
   });
 
+  /** Setting a pragma can make SQLite compile every prepared statement again. */
+  function setPragma(name: string, sql: string): void {
+    if (lastSqlByPragma.get(name) !== sql) database.exec(sql);
+    lastSqlByPragma.set(name, sql);
+  }
+
   function executeSql(sql: string, parameters: SqlValue[] = []): SqlValue[][] {
+    const pragmaName = PRAGMA_ASSIGNMENT_PATTERN.exec(sql)?.[1];
+    if (pragmaName) {
+      setPragma(pragmaName, sql);
+      return [];
+    }
+    if (!SELECT_PATTERN.test(sql)) readTable.cache.clear();
     const { statement, columnNames } = prepareStatement(sql);
     if (columnNames.length > 0) return statement.all(parameters) as SqlValue[][];
     statement.run(parameters);
     return [];
   }
 
-  function readTable(table: string): Record<string, any>[] {
+  /** The result is cached until the next write. */
+  const readTable = memoize((table: string): readonly Record<string, any>[] => {
     const sql = `SELECT * FROM ${table}`;
     const { columnNames } = prepareStatement(sql);
     return executeSql(sql).map((row) =>
       Object.fromEntries(columnNames.map((name, index) => [name, row[index]])),
     );
-  }
+  });
 
   function listTableNames() {
     return executeSql(
