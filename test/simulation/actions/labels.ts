@@ -3,8 +3,15 @@ import {
   findBlankLabel,
   issueBlankLabels,
 } from '../../../src/services/labels/blankLabels';
+import { setEntriesPrinted } from '../../../src/services/labels/entryLabels';
 import { attachLabel, detachLabel } from '../../../src/services/labels/labelClaims';
 import type { Action, ActionContext } from './actionContext';
+
+async function printEntryLabel({ account, pickRow, recordEdit }: ActionContext) {
+  const entry = await pickRow('entries');
+  const changedIds = await setEntriesPrinted(account, [entry.id], true);
+  if (changedIds.length > 0) recordEdit(entry, { printedAt: account.clock.now() });
+}
 
 async function printBlankLabel({ account, recordCreation }: ActionContext) {
   const [label] = await issueBlankLabels(account, [createLabelCandidate(account.random)]);
@@ -33,6 +40,7 @@ async function detachBag({ account, pickRow, recordDeletion }: ActionContext) {
 }
 
 export const LABEL_ACTIONS: Action[] = [
+  { weight: 2, requires: 'entries', run: printEntryLabel },
   { weight: 1, run: printBlankLabel },
   { weight: 4, requires: 'entries', run: bagEntry },
   { weight: 1, requires: 'labelClaims', run: detachBag },

@@ -5,7 +5,7 @@ import { setTaskStatus, updateTask } from '../../../src/services/tasks/tasks';
 import type { Action, ActionContext } from './actionContext';
 import { recordTimerChanges } from './time';
 
-async function editRepeatRule({ account, random, pickRow, syncSometimes }: ActionContext) {
+async function editRepeatRule({ account, random, pickRow, runForm }: ActionContext) {
   const task = await pickRow('tasks');
   const calendarInterval = { count: random.drawInteger(1, 12), unit: random.pickItem(CALENDAR_UNITS) };
   const rule = {
@@ -19,8 +19,7 @@ async function editRepeatRule({ account, random, pickRow, syncSometimes }: Actio
     { ...rule, meterInterval: null },
     null,
   ]);
-  await syncSometimes();
-  await updateTask(account, task, { repeat });
+  await runForm(task.id, () => updateTask(account, task, { repeat }));
 }
 
 async function completeRepeatingTask(context: ActionContext) {
@@ -30,10 +29,10 @@ async function completeRepeatingTask(context: ActionContext) {
   await recordTimerChanges(context, () => setTaskStatus(context.account, id, 'done'));
 }
 
-async function addReading({ account, ledger, pickRow, recordCreation }: ActionContext) {
+async function addReading({ account, ledger, pickRow, runForm, recordCreation }: ActionContext) {
   const project = await pickRow('projects');
   const value = ledger.createUniqueNumber();
-  const id = await addMeterReading(account, project.id, { value, unit: 'hours' });
+  const id = await runForm(project.id, () => addMeterReading(account, project.id, { value, unit: 'hours' }));
   recordCreation({ table: 'meterReadings', id, projectId: project.id, value });
 }
 

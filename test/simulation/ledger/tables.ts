@@ -19,7 +19,11 @@ export const LEDGER_TABLES: Record<TableName, LedgerTable> = {
   projects: { texts: ['description'], work: ['name'] },
   tasks: { parents: ['projectId'], texts: ['notes'], work: ['title'], settings: ['dueDate'] },
   timeSessions: { parents: ['taskId'], work: ['startedAt', 'endedAt'] },
-  entries: { parents: ['taskId'], texts: ['note'], settings: ['stepNumber', 'shortCode', 'storageLocation'] },
+  entries: {
+    parents: ['taskId'],
+    texts: ['note'],
+    settings: ['stepNumber', 'shortCode', 'storageLocation', 'printedAt'],
+  },
   attachments: { parents: ['entryId'] },
   parts: { parents: ['entryId'], work: ['name', 'count', 'torque'] },
   pins: { parents: ['attachmentId', 'partId'], settings: ['position'], isDeletedWithParent: true },
