@@ -64,6 +64,19 @@ describe('photos', () => {
     expect(html).not.toContain('file://');
   });
 
+  test('draws a pin where the photo’s rotation puts it', async () => {
+    const part = createPart('M8 bolt');
+    const pins = [{ id: account.random.createUuid(), partId: part.id, position: { x: 0.25, y: 0.1 } }];
+    const photo = { ...(await importSamplePhoto(account)), rotation: 90, pins };
+    await addStep(account, taskId, { parts: [part], photos: [photo] });
+
+    const { html } = await runReport();
+
+    const overlayPattern = /rotate\(90deg\).*?viewBox="0 0 (\S+) (\S+)".*?cx="(\S+)" cy="(\S+)"/s;
+    const [, width, height, x, y] = html.match(overlayPattern);
+    expect([x / width, y / height]).toEqual([expect.closeTo(0.9), expect.closeTo(0.25)]);
+  });
+
   test('downloads a photo that is not on the device', async () => {
     await addEntry(account, taskId, { photoCount: 1 });
     await markPhotosAsRemote();
