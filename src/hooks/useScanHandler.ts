@@ -5,7 +5,7 @@ import useLatestCallback from 'use-latest-callback';
 import { parseScannedCode, type LabelCode } from '../services/labels/labelCodes';
 import { createScanFilter } from '../services/labels/scanFilter';
 import { useErrorToast } from './useErrorHandlers';
-import { useScanFeedback } from './useScanFeedback';
+import { useScanSignals } from './useScanSignals';
 import { useServices } from './useServices';
 
 /** How long an outcome stays on screen after its code has left the view. */
@@ -34,7 +34,7 @@ interface ScanHandlerOptions {
 export function useScanHandler({ isPaused, onCode }: ScanHandlerOptions) {
   const { clock } = useServices();
   const showError = useErrorToast();
-  const playFeedback = useScanFeedback();
+  const playSignals = useScanSignals();
   const isActive = useIsFocused() && !isPaused;
   const [state, setState] = useState<ScanOutcome<ScanStatus>>({ status: 'ready' });
   const [filter] = useState(() => createScanFilter(clock));
@@ -62,7 +62,7 @@ export function useScanHandler({ isPaused, onCode }: ScanHandlerOptions) {
       const outcome: ScanOutcome = code ? await onCode(code, onPullStart) : { status: 'ignored' };
       lastScanRef.current = { text, outcome };
       showOutcome(outcome);
-      if (code) playFeedback(outcome.status === 'found' && !outcome.isWarning ? 'success' : 'warning');
+      if (code) playSignals(outcome.status === 'found' && !outcome.isWarning ? 'success' : 'warning');
     } catch (error) {
       setState({ status: 'ready' });
       showError(error);

@@ -18,14 +18,14 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
     onOpenEntry: (entryId) => navigation.navigate('EntryDetail', { entryId }),
   });
   const batch = useBagBatch();
-  const [isBatchMode, setIsBatchMode] = useState(false);
+  const [isCollectingBags, setIsCollectingBags] = useState(false);
   const [batchSheet, setBatchSheet] = useState<BatchSheetName | null>(null);
   const bagCount = batch.matches.length;
   const sharedProps = {
-    batchSwitch: { value: isBatchMode, onChange: setIsBatchMode },
+    batchSwitch: { value: isCollectingBags, onChange: setIsCollectingBags },
     onClose: navigation.goBack,
   };
-  useScannedBagsGuard(isBatchMode && bagCount > 0);
+  useScannedBagsGuard(isCollectingBags && bagCount > 0);
 
   function checkProject(projectId: string): void {
     setBatchSheet(null);
@@ -33,7 +33,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
   }
 
   // Both modes render the same element type, so switching keeps the camera running.
-  if (!isBatchMode) {
+  if (!isCollectingBags) {
     return (
       <ScannerView
         {...sharedProps}

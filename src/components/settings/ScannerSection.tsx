@@ -7,24 +7,14 @@ import { SwitchRow } from '../SwitchRow';
 
 export function ScannerSection() {
   const { t } = useTranslation();
-  const { settings, updateSettings } = useScanSettings();
+  const { beep, haptic } = useScanSettings();
   return (
     <>
       <SectionTitle title={t('scanner.settings.title')} />
       <ListGroup>
         <BlankLabelsRow />
-        <SwitchRow
-          icon="volume-medium-outline"
-          label={t('scanner.settings.beep')}
-          value={settings.isBeepEnabled}
-          onChange={(isBeepEnabled) => updateSettings({ isBeepEnabled })}
-        />
-        <SwitchRow
-          icon="pulse-outline"
-          label={t('scanner.settings.haptic')}
-          value={settings.isHapticEnabled}
-          onChange={(isHapticEnabled) => updateSettings({ isHapticEnabled })}
-        />
+        <SwitchRow icon="volume-medium-outline" label={t('scanner.settings.beep')} {...beep} />
+        <SwitchRow icon="pulse-outline" label={t('scanner.settings.haptic')} {...haptic} />
       </ListGroup>
     </>
   );
