@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { LabelContent } from '../services/labels/labelLayout';
 import { createLabelJob } from '../services/labels/printJobs';
 import { getNextSlotIndex } from '../services/labels/printSettings';
+import { requestConfirmation } from '../stores/confirmationStore';
 import { useErrorToast } from './useErrorHandlers';
 import { usePrintSettings } from './usePrintSettings';
 import { useServices } from './useServices';
@@ -19,6 +21,7 @@ export type PrintState =
   | { phase: 'submitted'; labelCount: number; undoPrint: () => void };
 
 export function useLabelPrinting(recordPrint?: RecordPrint, issueLabels?: IssueLabels) {
+  const { t } = useTranslation();
   const { printer } = useServices();
   const navigation = useNavigation();
   const showError = useErrorToast();
@@ -26,10 +29,18 @@ export function useLabelPrinting(recordPrint?: RecordPrint, issueLabels?: IssueL
   const [state, setState] = useState<PrintState>({ phase: 'idle' });
   const isPrintingRef = useRef(false);
 
+  function confirmPrint(): Promise<boolean> {
+    return requestConfirmation({
+      title: t('labels.confirmation.title'),
+      confirmLabel: t('labels.confirmation.yes'),
+      cancelLabel: t('labels.confirmation.no'),
+    });
+  }
+
   async function completePrint(labelCount: number): Promise<void> {
     updateStockState({ firstSlotIndex: getNextSlotIndex(setup, labelCount) });
     const revertRecord = await recordPrint?.().catch(showError);
-    // Android reports a cancelled dialog as submitted, and no platform reports a paper jam.
+    // No platform reports a paper jam.
     function undoPrint(): void {
       setState({ phase: 'idle' });
       updateStockState({ firstSlotIndex: setup.firstSlotIndex });
@@ -50,7 +61,8 @@ export function useLabelPrinting(recordPrint?: RecordPrint, issueLabels?: IssueL
       if (!issuedLabels) return setState({ phase: 'idle' });
       const job = await createLabelJob(issuedLabels, setup, { copyCount, onProgress: reportProgress });
       const outcome = navigation.isFocused() ? await printer.printHtml(job) : 'cancelled';
-      if (outcome === 'submitted') await completePrint(labelCount);
+      const isPrinted = outcome === 'unknown' ? await confirmPrint() : outcome === 'submitted';
+      if (isPrinted) await completePrint(labelCount);
       else setState({ phase: 'idle' });
     } catch {
       setState({ phase: 'failed' });

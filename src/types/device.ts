@@ -45,8 +45,11 @@ export interface PrintJob {
 }
 
 export interface Printer {
-  /** Opens the system print dialog. Rejects if printing fails, but not if the user cancels. */
-  printHtml(job: PrintJob): Promise<'submitted' | 'cancelled'>;
+  /**
+   * Opens the system print dialog. Rejects if printing fails, but not if the user cancels. Resolves to
+   * `unknown` if the system does not report how the dialog was closed.
+   */
+  printHtml(job: PrintJob): Promise<'submitted' | 'cancelled' | 'unknown'>;
 }
 
 export interface PdfJob extends Pick<PrintJob, 'pageWidthMm' | 'pageHeightMm'> {

@@ -128,6 +128,23 @@ describe('several labels', () => {
     expect(await listPrintedNotes(account)).toEqual(['Bag 1']);
   });
 
+  test.each([
+    ['Yes', '4 labels sent for printing.', ['Bag 1', 'Bag 2', 'Bag 3', 'Bag 4']],
+    ['No', '4 labels on 2 pages', ['Bag 1']],
+  ])('the answer %s settles a print whose outcome is unknown', async (answer, status, expectedNotes) => {
+    const { account, printHtml } = await openBatch({ settings: PART_USED_SHEET });
+    printHtml.mockResolvedValue('unknown');
+    fireEvent.press(await screen.findByRole('button', { name: 'Print' }));
+    await pressControl(answer);
+    await screen.findByText(status);
+    expect(await listPrintedNotes(account)).toEqual(expectedNotes);
+  });
+
+  test('several sheets come with a reminder to print single-sided', async () => {
+    await openBatch({ settings: PART_USED_SHEET });
+    expect(await screen.findByText(/Switch off double-sided printing/)).toBeVisible();
+  });
+
   test('a cancelled print changes nothing and is not a failure', async () => {
     const { account, printHtml } = await openBatch({ settings: PART_USED_SHEET });
     printHtml.mockResolvedValue('cancelled');

@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePrintSettings } from '../../hooks/usePrintSettings';
 import { countSlots } from '../../services/labels/labelStock';
+import { countPages } from '../../services/labels/printSettings';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
+import { Notice } from '../Notice';
 import { AlignmentSheet } from './AlignmentSheet';
 import { SlotSheet } from './SlotSheet';
 import { StockSheet } from './StockSheet';
@@ -38,6 +40,10 @@ export function PaperOptions({ labelCount }: { labelCount: number }) {
           onPress={() => setOpenSheet('alignment')}
         />
       </ListGroup>
+      {/* On iOS, expo-print preselects double-sided printing and has no option for it. */}
+      {stock.kind !== 'roll' && countPages(setup, labelCount) > 1 && (
+        <Notice message={t('labels.singleSided')} />
+      )}
       <StockSheet
         isOpen={openSheet === 'stock'}
         onClose={closeSheet}

@@ -1,5 +1,6 @@
 import { round } from 'es-toolkit';
 import { printAsync, printToFileAsync, type PageMargins } from 'expo-print';
+import { Platform } from 'react-native';
 import type { Printer, PrintJob } from '../../types/device';
 import { hasErrorCode } from './hasErrorCode';
 
@@ -27,9 +28,9 @@ export const printer: Printer = {
     const pdf = await printToFile({ html, pageWidthMm, pageHeightMm });
     try {
       await printAsync({ uri: pdf.uri, orientation: pageWidthMm > pageHeightMm ? 'landscape' : 'portrait' });
-      return 'submitted';
+      // Android resolves as soon as its dialog opens.
+      return Platform.OS === 'android' ? 'unknown' : 'submitted';
     } catch (error) {
-      // Only iOS reports a dismissed dialog. Android resolves as soon as its dialog opens.
       if (hasErrorCode(error, 'ERR_PRINT_INCOMPLETE')) return 'cancelled';
       throw error;
     }
