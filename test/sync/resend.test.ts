@@ -1,9 +1,12 @@
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
 import { eq } from 'drizzle-orm';
 import { outbox } from '../../src/db/schema/localTables';
+import { createPhotoDownloader } from '../../src/sync/photos/downloads';
 import { pushBatch } from '../../src/sync/records/push';
 import { enqueueFullResend } from '../../src/sync/records/resend';
 import { readCursor } from '../../src/sync/records/syncCursor';
-import { addProject, addTask, readRows } from '../support/sampleRecords';
+import { addEntry, addProject, addTask, listPhotoFileNames, readRows } from '../support/sampleRecords';
 import { deletePermanently, setUpSyncFixture, syncDevices } from './syncFixture';
 
 const SYNC_TABLES = ['sync_heads', 'sync_commits', 'sync_records', 'applied_changes'];
@@ -63,4 +66,39 @@ test('a resend rewrites no record that the server has', async () => {
   await syncDevices(phone);
 
   expect(await phone.database.read(readCursor)).toBe(previousCursor);
+});
+
+describe('a restored server whose counter has caught up', () => {
+  let newPhone, deletedProjectId;
+
+  beforeEach(async () => {
+    const phone = await fixture.addDevice();
+    deletedProjectId = await addProject(phone);
+    await syncDevices(phone);
+    const restoreServer = await backUpServer();
+    await deletePermanently(phone, 'projects', deletedProjectId);
+    await addEntry(phone, await addTask(phone), { note: 'After the backup', photoCount: 1 });
+    await syncDevices(phone, phone);
+
+    await restoreServer();
+    await rm(path.join(fixture.server.mediaDirectory, phone.userId), { recursive: true });
+    newPhone = await fixture.addDevice();
+    for (let projectCount = 0; projectCount < 20; projectCount += 1) await addProject(newPhone);
+    await syncDevices(newPhone, phone, newPhone);
+  });
+
+  test('is sent the records that it lacks', async () => {
+    expect(await readRows(newPhone, 'entries')).toMatchObject([{ note: 'After the backup' }]);
+  });
+
+  test('is sent the deletions that it lacks', async () => {
+    expect(await readRows(newPhone, 'projects')).not.toContainEqual(
+      expect.objectContaining({ id: deletedProjectId }),
+    );
+  });
+
+  test('is sent the photos that it lacks', async () => {
+    await createPhotoDownloader(newPhone.syncContext).prefetchPhotos();
+    expect(await listPhotoFileNames(newPhone)).toHaveLength(2);
+  });
 });
