@@ -1,8 +1,8 @@
 import { mapValues } from 'es-toolkit';
 import { applyDeletion } from './applyDeletion';
 import { APPLIED, applyWrite } from './applyWrite';
-import type { ChangeResult, PushRequest } from './messages';
-import type { ServerRecord } from './serverRecord';
+import { changeSchema, type ChangeResult, type PushRequest } from './messages';
+import { isLiveRecord, type ServerRecord } from './serverRecord';
 import { AUTOMATIC_EDIT_TIME } from './stamps';
 import { createRefusal, validateChange, type ValidChange } from './validateChange';
 import { isDeletion, loadWorkingSet, type RecordStore, type WorkingSet } from './workingSet';
@@ -16,6 +16,8 @@ export interface PushOutcome {
   /** The written records equal the sender's own, so it need not pull them. */
   isKnownToSender: boolean;
 }
+
+const changeTargetSchema = changeSchema.pick({ recordId: true }).catch({ recordId: '' });
 
 /** Dates new stamps by the server's clock. No stamp is left in the future. */
 function resolveStampTimes(change: ValidChange, sentAt: number, now: number): ValidChange {
@@ -32,6 +34,23 @@ function applyChange(workingSet: WorkingSet, change: ValidChange): ChangeResult 
   if (!isDeletion(change)) return applyWrite(workingSet, change);
   applyDeletion(workingSet, change);
   return APPLIED;
+}
+
+/** Tells the device which refused records it can pull again, and which exist only on it. */
+async function markStoredRecords(
+  store: RecordStore,
+  changes: unknown[],
+  results: ChangeResult[],
+): Promise<ChangeResult[]> {
+  const getRecordId = (index: number) => changeTargetSchema.parse(changes[index]).recordId;
+  const refusedIds = results.flatMap(({ status }, index) =>
+    status === 'refused' ? [getRecordId(index)] : [],
+  );
+  if (refusedIds.length === 0) return results;
+  const storedIds = new Set((await store.findRecords(refusedIds)).filter(isLiveRecord).map(({ id }) => id));
+  return results.map((result, index) =>
+    result.status === 'refused' ? { ...result, isRecordStored: storedIds.has(getRecordId(index)) } : result,
+  );
 }
 
 /** Works out the effect of a push. It writes nothing: the caller stores the outcome under the account's lock. */
@@ -60,5 +79,10 @@ export async function applyChanges(
     }
     return result;
   });
-  return { results, writtenRecords: workingSet.getWrittenRecords(), appliedChangeIds, isKnownToSender };
+  return {
+    results: await markStoredRecords(store, request.changes, results),
+    writtenRecords: workingSet.getWrittenRecords(),
+    appliedChangeIds,
+    isKnownToSender,
+  };
 }

@@ -54,7 +54,13 @@ const changeResultSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('applied') }),
   /** The change holds work under a deleted record. The device must send it and its parents whole. */
   z.object({ status: z.literal('needs_rescue') }),
-  z.object({ status: z.literal('refused'), code: z.string(), message: z.string() }),
+  z.object({
+    status: z.literal('refused'),
+    code: z.string(),
+    message: z.string(),
+    /** The server has a live version of the record, to which the device can return. */
+    isRecordStored: z.boolean().optional(),
+  }),
 ]);
 
 export const pushResponseSchema = z.object({

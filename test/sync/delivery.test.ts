@@ -216,6 +216,45 @@ describe('a refused change', () => {
   });
 });
 
+describe('discarding a record that was refused whole', () => {
+  /** Makes the server refuse every change of a task, as one that lacks a field of this app would. */
+  function refuseTaskChanges() {
+    const { storage } = phone.syncContext;
+    const { pushChanges } = storage;
+    const addField = (change) => ({ ...change, fields: { ...change.fields, newField: 1 } });
+    jest.spyOn(storage, 'pushChanges').mockImplementation((accessToken, request) => {
+      const changes = request.changes.map((change) => (change.table === 'tasks' ? addField(change) : change));
+      return pushChanges(accessToken, { ...request, changes });
+    });
+  }
+
+  test('keeps the unsent work under it if the server has the record', async () => {
+    const taskId = await addTask(phone);
+    await syncDevices(phone);
+    refuseTaskChanges();
+    await editTask(phone, taskId, { title: 'Refused' });
+    await syncDevices(phone);
+    await retryRefusedChanges(phone);
+    await syncDevices(phone);
+    await addEntry(phone, taskId, { note: 'Unsent' });
+
+    await discardRefusedChange(phone, taskId);
+    await syncDevices(phone, tablet);
+
+    expect(await readRows(tablet, 'entries')).toMatchObject([{ note: 'Unsent' }]);
+  });
+
+  test('removes it if the server never had it', async () => {
+    refuseTaskChanges();
+    const taskId = await addTask(phone);
+    await syncDevices(phone);
+
+    await discardRefusedChange(phone, taskId);
+
+    expect(await readRows(phone, 'tasks')).toEqual([]);
+  });
+});
+
 describe('an older app', () => {
   test('ignores a table and a field that it does not know', async () => {
     await addProject(tablet);

@@ -30,7 +30,7 @@ export const outbox = sqliteTable(
     fields: text({ mode: 'json' }).$type<Change['fields']>().notNull(),
     stamps: text({ mode: 'json' }).$type<Stamps>().notNull(),
     createdAt: integer().notNull(),
-    refusal: text({ mode: 'json' }).$type<{ code: string; message: string }>(),
+    refusal: text({ mode: 'json' }).$type<{ code: string; message: string; isRecordStored?: boolean }>(),
   },
   (table) => [index('refusedChanges').on(table.recordId).where(isNotNull(table.refusal))],
 );

@@ -1,5 +1,5 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { groupBy, maxBy } from 'es-toolkit';
 import { isInList } from '../../db/bulkSql';
 import { findSubtrees, flattenRows } from '../../db/readRecords';
 import { outbox } from '../../db/schema/localTables';
@@ -45,13 +45,15 @@ export function retryRefusedChanges({ database }: AccountContext): Promise<void>
   });
 }
 
-/** Returns to the server's version. A record that the server never had is removed with its descendants. */
+/** Returns to the server's version. A record that the server lacks is removed with its descendants. */
 export function discardRefusedChange({ database }: AccountContext, recordId: string): Promise<void> {
   return database.write(async (tx) => {
     await commitPendingDeletion(tx);
     const changes = await tx.db.delete(outbox).where(isRefusedChangeOf(recordId)).returning();
     const wholeChange = changes.find(({ operation }) => operation === 'put' || operation === 'rescue');
-    if (wholeChange) {
+    // A retry, a rescue and a resend also send a record whole that the server already has.
+    const isRecordStored = maxBy(changes, (change) => change.sequence)?.refusal?.isRecordStored;
+    if (wholeChange && !isRecordStored) {
       const rows = await findSubtrees(tx.db, wholeChange.table, [recordId]);
       const ids = flattenRows(rows).map(({ row }) => row.id);
       await tx.db.delete(outbox).where(isInList(outbox.recordId, ids));

@@ -47,7 +47,7 @@ async function storeResults(tx: Transaction, batch: OutboxRow[], results: Change
     const result = results[index];
     if (!result) throw new Error(`The push returned ${results.length} results for ${batch.length} changes`);
     if (result.status === 'refused') {
-      const refusal = { code: result.code, message: result.message };
+      const refusal = omit(result, ['status']);
       await tx.db.update(outbox).set({ refusal }).where(eq(outbox.sequence, sequence));
     } else if (result.status === 'applied') {
       settledSequences.push(sequence);
