@@ -13,7 +13,8 @@ export const TORQUE_UNIT_SYMBOLS: Record<TorqueUnit, string> = {
 
 /** Returns "24 N·m". */
 export function formatTorque(t: TFunction, { value, unit }: Torque): string {
-  return t('parts.torque', { value, unit: TORQUE_UNIT_SYMBOLS[unit] });
+  // i18next passes these values to Intl.NumberFormat as options, and it would reject this `unit`.
+  return t('parts.torque', { value, symbol: TORQUE_UNIT_SYMBOLS[unit] });
 }
 
 /** Returns "4 × M8×25 bolt". */
