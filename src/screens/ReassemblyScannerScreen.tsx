@@ -11,11 +11,11 @@ import type { ScreenProps } from '../types/navigation';
 
 export function ReassemblyScannerScreen({ navigation, route }: ScreenProps<'ReassemblyScanner'>) {
   const { t } = useTranslation();
-  const [isBatchMode, setIsBatchMode] = useState(false);
+  const [isCollectingBags, setIsCollectingBags] = useState(false);
   const nextStep = useReassembly(route.params).query.data?.next?.step;
   const { handleCode, isAsking, matchesProps, warningProps } = useBagRefitting(route.params, () => {
     // The user may have left during a pull.
-    if (!isBatchMode && navigation.isFocused()) navigation.goBack();
+    if (!isCollectingBags && navigation.isFocused()) navigation.goBack();
   });
   useKeepAwakeWhileFocused();
 
@@ -25,7 +25,7 @@ export function ReassemblyScannerScreen({ navigation, route }: ScreenProps<'Reas
       isPaused={isAsking}
       prompt={nextStep && t('reassembly.scan.prompt', { step: describeStep(t, nextStep) })}
       submitLabel={t('reassembly.scan.submit')}
-      batchSwitch={{ value: isBatchMode, onChange: setIsBatchMode }}
+      batchSwitch={{ value: isCollectingBags, onChange: setIsCollectingBags }}
       onCode={handleCode}
       onClose={navigation.goBack}
     >
