@@ -14,6 +14,12 @@ import { useErrorToast } from './useErrorHandlers';
 import { useItemSheet } from './useItemSheet';
 import type { ScanOutcome } from './useScanHandler';
 
+const REFUSAL_KEYS = {
+  alreadyScanned: 'reassembly.scan.alreadyScanned',
+  otherTask: 'reassembly.scan.otherTask',
+  otherProject: 'bags.scan.otherProject',
+} as const;
+
 /** Ticks the bags whose codes are scanned or typed, asking first if a code is ambiguous or out of order. */
 export function useBagRefitting(scope: ReassemblyScope, onStepRefitted: () => void) {
   const { t } = useTranslation();
@@ -46,7 +52,7 @@ export function useBagRefitting(scope: ReassemblyScope, onStepRefitted: () => vo
       return { status: 'found', message: bagName, isWarning: true };
     }
     const names = { number, task: match.task.title, project: match.project.name };
-    return { status: 'ignored', message: t(`reassembly.scan.${check.kind}`, names) };
+    return { status: 'ignored', message: t(REFUSAL_KEYS[check.kind], names) };
   }
 
   const handleCode = useBagCodeHandler((foundMatches) => {
