@@ -114,6 +114,28 @@ test('a truncated download writes no file', async () => {
   expect(files.writeBytes).not.toHaveBeenCalled();
 });
 
+describe('a download whose body ends without an error', () => {
+  const JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0xff, 0xd9);
+
+  async function downloadBytes(bytes, headers) {
+    const { storage, files } = await startHtmlServer(500);
+    jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response(bytes, { headers }));
+    await storage.downloadAttachment('token', 'a', 'a.jpg');
+    return files.writeBytes.mock.lastCall[1];
+  }
+
+  test.each([{ 'Content-Length': '6' }, {}])('is rejected if truncated, with headers %j', async (headers) => {
+    await expect(downloadBytes(JPEG.slice(0, 4), headers)).rejects.toMatchObject(UNREACHABLE);
+  });
+
+  test.each([{ 'Content-Length': '6' }, {}, { 'Content-Length': '26', 'Content-Encoding': 'gzip' }])(
+    'is stored if complete, with headers %j',
+    async (headers) => {
+      expect([...(await downloadBytes(JPEG, headers))]).toEqual([...JPEG]);
+    },
+  );
+});
+
 test('a large push is sent gzipped', async () => {
   const pushRequest = { cursor: null, sentAt: 0, changes: [{ note: '泵盖 Болт '.repeat(1000) }] };
   let received;

@@ -12,6 +12,7 @@ const SYNC_PAGE_TIMEOUT_MS = 90_000;
 /** Enough for a 2 MB photo at 100 kbit/s. */
 const PHOTO_TIMEOUT_MS = 180_000;
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
+const JPEG_END_MARKER = [0xff, 0xd9];
 
 /** Checks the envelope only. A page holds thousands of records, which the server validated on push. */
 const pullEnvelopeSchema = z.object({
@@ -97,8 +98,20 @@ export function hasJpegSignature(bytes: Uint8Array): boolean {
   return JPEG_SIGNATURE.every((byte, index) => bytes[index] === byte);
 }
 
+/** A proxy may drop Content-Length, or compress the body so that the header no longer describes it. */
+function isCompleteJpeg(bytes: Uint8Array, headers: Headers): boolean {
+  const declaredLength = headers.has('Content-Encoding') ? null : headers.get('Content-Length');
+  if (declaredLength !== null) return bytes.length === Number(declaredLength);
+  return JPEG_END_MARKER.every(
+    (byte, index) => bytes[bytes.length - JPEG_END_MARKER.length + index] === byte,
+  );
+}
+
 async function readJpeg(response: Response): Promise<Uint8Array> {
   const bytes = new Uint8Array(await response.arrayBuffer());
   if (!hasJpegSignature(bytes)) throw new Error('The response body is not a JPEG');
+  // On Android, Expo's fetch resolves with the bytes received so far if the connection drops or is aborted.
+  if (!isCompleteJpeg(bytes, response.headers))
+    throw new Error(`The JPEG is truncated at ${bytes.length} bytes`);
   return bytes;
 }
