@@ -6,6 +6,7 @@ jest.mock('expo-network');
 test.each([
   [{ isConnected: true, isInternetReachable: false }, true],
   [{ isConnected: false, isInternetReachable: false }, false],
+  [{ isConnected: false, type: 'UNKNOWN' }, true],
   [{}, true],
 ])('reads %j as isOnline %s', async (state, expected) => {
   getNetworkStateAsync.mockResolvedValue(state);

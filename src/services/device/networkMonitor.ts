@@ -1,9 +1,15 @@
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  NetworkStateType,
+  type NetworkState,
+} from 'expo-network';
 import type { NetworkMonitor } from '../../types/device';
 
 /** Ignores `isInternetReachable`, because the server may be on a workshop network without internet. */
 function hasConnection(state: NetworkState): boolean {
-  return state.isConnected !== false;
+  // Android reports a network as disconnected if it cannot tell its type.
+  return state.isConnected !== false || state.type === NetworkStateType.UNKNOWN;
 }
 
 export const networkMonitor: NetworkMonitor = {
