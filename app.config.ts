@@ -82,7 +82,8 @@ export default function createConfig(): ExpoConfig {
       ],
       // The Firebase pods are linked with or without their plugins, and require dynamic frameworks.
       ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
-      'expo-localization',
+      // A right-to-left system language would otherwise mirror labels, photo marks and drag handles.
+      ['expo-localization', { supportsRTL: false }],
       ...(iosFirebaseFile || androidFirebaseFile ? FIREBASE_PLUGINS : []),
     ],
   };

@@ -32,6 +32,7 @@ function checkIosProject(directory: string, hasFirebase: boolean): void {
   const infoPlist = readFileSync(path.join(directory, 'Benchtag/Info.plist'), 'utf8');
   assert.match(infoPlist, /<key>CFBundleURLSchemes<\/key>\s*<array>\s*<string>fixlog<\/string>/);
   assert.doesNotMatch(infoPlist, /<string>audio<\/string>/, 'Info.plist enables background audio');
+  assert.match(infoPlist, /<key>ExpoLocalization_supportsRTL<\/key>\s*<false\/>/);
 
   const usageDescriptions = [...infoPlist.matchAll(USAGE_DESCRIPTION_PATTERN)]
     .map(([, key, text]) => [key, text])
@@ -59,6 +60,9 @@ async function checkAndroidProject(directory: string, hasFirebase: boolean): Pro
     [{ name: 'android.permission.RECORD_AUDIO', isRemoved: true }],
   );
   assert.equal(permissions.find(({ name }) => name === 'android.permission.CAMERA')?.isRemoved, false);
+
+  const strings = readFileSync(path.join(directory, 'app/src/main/res/values/strings.xml'), 'utf8');
+  assert.match(strings, /name="ExpoLocalization_supportsRTL"[^>]*>false</);
 
   const buildScript = readFileSync(path.join(directory, 'app/build.gradle'), 'utf8');
   assert.equal(buildScript.includes('com.google.firebase.crashlytics'), hasFirebase);
