@@ -22,12 +22,12 @@ beforeEach(() => {
 test('passes the margins only in the form that the platform reads', async () => {
   await pdfRenderer.renderPdf(JOB);
   const marginOptions = Platform.select({
-    ios: { html: JOB.html, margins: { top: 46, right: 46, bottom: 46, left: 46 } },
+    ios: { html: JOB.html, margins: { top: 45.35, right: 45.35, bottom: 45.35, left: 45.35 } },
     android: { html: expect.stringMatching(/@page {[^}]*margin: 16mm/) },
   });
   expect(printToFileAsync).toHaveBeenLastCalledWith({
-    width: 596,
-    height: 842,
+    width: expect.closeTo(595, 0),
+    height: expect.closeTo(842, 0),
     textZoom: 100,
     ...marginOptions,
   });

@@ -13,10 +13,11 @@ beforeEach(() => {
 });
 
 test.each([
-  [50, 25, 142, 71],
-  [100, 50, 284, 142],
-  [215.9, 279.4, 612, 792],
-])('renders %d × %d mm on a page of %i × %i points', async (pageWidthMm, pageHeightMm, width, height) => {
+  [50, 25, { ios: [141.73, 70.87], android: [142, 71] }],
+  [210, 297, { ios: [595.28, 841.89], android: [595, 842] }],
+  [215.9, 279.4, { ios: [612, 792], android: [612, 792] }],
+])('renders %d × %d mm on the nearest page size in points', async (pageWidthMm, pageHeightMm, sizes) => {
+  const [width, height] = Platform.select(sizes);
   await printer.printHtml({ html: JOB.html, pageWidthMm, pageHeightMm });
   expect(printToFileAsync).toHaveBeenLastCalledWith({ html: JOB.html, width, height, textZoom: 100 });
 });

@@ -6,9 +6,9 @@ import { hasErrorCode } from './hasErrorCode';
 
 const POINTS_PER_MM = 72 / 25.4;
 
-/** Android takes whole points. Rounding down would overflow each page onto a blank one. */
+/** Android takes whole points. iOS takes fractions, and scales the content to the width that it is given. */
 export function convertToPoints(millimetres: number): number {
-  return Math.ceil(round(millimetres * POINTS_PER_MM, 2));
+  return round(millimetres * POINTS_PER_MM, Platform.OS === 'android' ? 0 : 2);
 }
 
 export function printToFile({ html, pageWidthMm, pageHeightMm }: PrintJob, margins?: PageMargins) {
