@@ -9,6 +9,7 @@ import { authenticator } from './src/services/device/authenticator';
 import { beeper } from './src/services/device/beeper';
 import { startCrashReporter } from './src/services/device/crashReporter';
 import { DateTimePicker } from './src/services/device/DateTimePicker';
+import { expirePickedPhotos } from './src/services/device/expirePickedPhotos';
 import { filePicker } from './src/services/device/filePicker';
 import { fileSharer } from './src/services/device/fileSharer';
 import { fileStore } from './src/services/device/fileStore';
@@ -42,7 +43,7 @@ const services: AppServices = {
   clock: systemClock,
   random: randomSource,
   images: imageResizer,
-  photoPicker,
+  photoPicker: expirePickedPhotos(photoPicker),
   printer,
   pdfRenderer,
   beeper,

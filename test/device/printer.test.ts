@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 import { printer } from '../../src/services/device/printer';
@@ -6,9 +7,11 @@ import { createCodedError } from './support/createCodedError';
 jest.mock('expo-print');
 
 const JOB = { html: '<p>Step 1</p>', pageWidthMm: 50, pageHeightMm: 25 };
+const renderedFile = new File(Paths.cache, 'rendered.pdf');
 
 beforeEach(() => {
-  printToFileAsync.mockResolvedValue({ uri: 'file:///cache/label.pdf' });
+  renderedFile.write('%PDF');
+  printToFileAsync.mockResolvedValue({ uri: renderedFile.uri });
   printAsync.mockResolvedValue(undefined);
 });
 
@@ -24,7 +27,10 @@ test.each([
 
 test('submits the PDF in the orientation of its pages', async () => {
   await printer.printHtml(JOB);
-  expect(printAsync).toHaveBeenLastCalledWith({ uri: 'file:///cache/label.pdf', orientation: 'landscape' });
+  expect(printAsync).toHaveBeenLastCalledWith({
+    uri: expect.stringMatching(/\/temporary\/.+\/Benchtag\.pdf$/),
+    orientation: 'landscape',
+  });
 });
 
 test('reports a job as submitted only where the system confirms it', async () => {

@@ -2,9 +2,14 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { expirePickedPhotos } from '../../src/services/device/expirePickedPhotos';
 import { filePicker } from '../../src/services/device/filePicker';
 import { fileSharer } from '../../src/services/device/fileSharer';
-import { deleteStaleTemporaryFiles, temporaryFileStore } from '../../src/services/device/temporaryFileStore';
+import {
+  deleteStaleTemporaryFiles,
+  isTemporaryFile,
+  temporaryFileStore,
+} from '../../src/services/device/temporaryFileStore';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -74,4 +79,19 @@ test("closing a picked file deletes the app's copies and keeps Android's origina
 test('a dismissed picker gives no file', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
   expect(await filePicker.pickFile(['text/csv'])).toBeNull();
+});
+
+test.each([
+  ['picked', async (picker) => (await picker.pickPhotos('camera', 1)).uris],
+  ['recovered', (picker) => picker.takePendingPhotoUris()],
+])("the picker's copy of a %s photo becomes a temporary file", async (_name, getUris) => {
+  const copy = new File(Paths.cache, 'copy.jpg');
+  copy.write('photo');
+  const [uri] = await getUris(
+    expirePickedPhotos({
+      pickPhotos: async () => ({ status: 'picked', uris: [copy.uri] }),
+      takePendingPhotoUris: async () => [copy.uri],
+    }),
+  );
+  expect([isTemporaryFile(uri), new File(uri).textSync(), copy.exists]).toEqual([true, 'photo', false]);
 });

@@ -1,9 +1,8 @@
-import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import type { PdfRenderer } from '../../types/device';
 import { addPageRule } from '../../utils/addPageRule';
 import { convertToPoints, printToFile } from './printer';
-import { allocateTemporaryFile } from './temporaryFileStore';
+import { moveToTemporaryFile } from './temporaryFileStore';
 
 export const pdfRenderer: PdfRenderer = {
   async renderPdf(job) {
@@ -12,10 +11,6 @@ export const pdfRenderer: PdfRenderer = {
     const pdf = await (Platform.OS === 'ios'
       ? printToFile(job, { top: margin, right: margin, bottom: margin, left: margin })
       : printToFile({ ...job, html: addPageRule(job) }));
-
-    // expo-print gives its file a random name and never deletes it.
-    const destination = allocateTemporaryFile(job.fileName);
-    new File(pdf.uri).moveSync(destination);
-    return destination.uri;
+    return moveToTemporaryFile(pdf.uri, job.fileName);
   },
 };

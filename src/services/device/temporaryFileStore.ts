@@ -29,6 +29,14 @@ export function allocateTemporaryFile(fileName: string): File {
   return new File(directory, sanitizeFileName(fileName));
 }
 
+/** Takes over a file that a library has left in the cache, so that it expires. Returns its new URI. */
+export function moveToTemporaryFile(uri: string, fileName?: string): string {
+  const source = new File(uri);
+  const destination = allocateTemporaryFile(fileName ?? source.name);
+  source.moveSync(destination);
+  return destination.uri;
+}
+
 export function isTemporaryFile(uri: string): boolean {
   return uri.startsWith(getRootDirectory().uri);
 }
