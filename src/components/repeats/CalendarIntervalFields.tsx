@@ -71,5 +71,6 @@ export function CalendarIntervalFields({ control, anchorDay }: CalendarIntervalF
 const styles = StyleSheet.create({
   count: { width: 64 },
   countText: { paddingHorizontal: spacing.xs, textAlign: 'center' },
-  units: { flexGrow: 1, maxWidth: '100%' },
+  // Without a basis, Yoga measures the growing segments at the full width and wraps the switch.
+  units: { flexGrow: 1, flexBasis: 260, maxWidth: '100%' },
 });
