@@ -7,4 +7,10 @@ import { en } from './en';
  */
 export const TRANSLATION_LOADERS: Partial<Record<Language, () => object>> = {
   en: () => en,
+  de: () => require('./de/translation.json'),
+  es: () => require('./es/translation.json'),
+  fr: () => require('./fr/translation.json'),
+  it: () => require('./it/translation.json'),
+  pl: () => require('./pl/translation.json'),
+  tr: () => require('./tr/translation.json'),
 };
