@@ -65,6 +65,9 @@ export const attachments = sqliteTable(
   },
   (table) => [
     index('attachmentsByEntry').on(table.entryId),
+    index('missingAttachments')
+      .on(table.entryId)
+      .where(sql`${table.localUri} IS NULL AND ${table.remotePath} IS NOT NULL`),
     index('unverifiedAttachments')
       .on(table.id)
       .where(sql`${table.needsVerification}`),

@@ -1,5 +1,5 @@
 import { Semaphore } from 'async-mutex';
-import { and, desc, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { findRows, getRow, RecordNotFoundError } from '../../db/readRecords';
 import { attachments, entries, projects, tasks } from '../../db/schema/syncedTables';
@@ -32,8 +32,10 @@ async function downloadIfMissing({ account, storage, authorize }: SyncContext, i
   }
 }
 
-/** Newest first. */
+/** Newest first. This runs after every sync, so it must read only the photos that are missing. */
 function listMissingActivePhotos(db: Db) {
+  // The unary plus keeps SQLite from scanning all entries in the order of their index.
+  const unindexedCreatedAt = sql`+${entries.createdAt}`;
   return db
     .select({ id: attachments.id })
     .from(attachments)
@@ -41,7 +43,7 @@ function listMissingActivePhotos(db: Db) {
     .innerJoin(tasks, eq(tasks.id, entries.taskId))
     .innerJoin(projects, eq(projects.id, tasks.projectId))
     .where(and(isNull(attachments.localUri), isNotNull(attachments.remotePath), eq(projects.archived, false)))
-    .orderBy(desc(entries.createdAt));
+    .orderBy(desc(unindexedCreatedAt));
 }
 
 export function createPhotoDownloader(context: SyncContext) {

@@ -1,0 +1,1 @@
+CREATE INDEX `missingAttachments` ON `attachments` (`entryId`) WHERE "attachments"."localUri" IS NULL AND "attachments"."remotePath" IS NOT NULL;
