@@ -52,7 +52,7 @@ export const indexedDbFileStore: FileStore = {
 
   async listFileNames(directory) {
     const paths = await listDescendantPaths(directory);
-    return paths.map((path) => path.slice(directory.length + 1)).filter((name) => !name.includes('/'));
+    return paths.map((path) => path.slice(directory.length + 1));
   },
 
   deleteFile,

@@ -23,7 +23,7 @@ export interface FileStore {
   openBlob(path: string): Promise<Blob>;
   /** Returns a URI for image views and `ImageResizer`. It is valid until the app exits. */
   resolveUri(path: string): Promise<string>;
-  /** Returns the names of the files in `directory`, or an empty array if it does not exist. */
+  /** Lists `directory`, which must have no subdirectories. Returns an empty array if it does not exist. */
   listFileNames(directory: string): Promise<string[]>;
   /** A missing file is not an error. */
   deleteFile(path: string): Promise<void>;

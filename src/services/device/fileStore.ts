@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import type { FileStore } from '../../types/storage';
 
 function getFile(path: string): File {
@@ -41,11 +42,8 @@ export const fileStore: FileStore = {
 
   async listFileNames(path) {
     const directory = new Directory(Paths.document, path);
-    if (!directory.exists) return [];
-    return directory
-      .list()
-      .filter((child) => child instanceof File)
-      .map((file) => file.name);
+    // `Directory.list` blocks the JavaScript thread, and creates a native object for each file.
+    return directory.exists ? readDirectoryAsync(directory.uri) : [];
   },
 
   async deleteFile(path) {

@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { isInList } from '../../db/bulkSql';
 import type { Transaction } from '../../db/database';
 import type { Attachment } from '../../db/rows';
@@ -51,10 +51,11 @@ export async function resetNetworkBackoff(tx: Transaction): Promise<void> {
 }
 
 export async function resetInterruptedUploads(tx: Transaction): Promise<void> {
+  const queuedIds = tx.db.select({ id: syncQueue.attachmentId }).from(syncQueue);
   await tx.db
     .update(attachments)
     .set({ uploadState: 'pending' })
-    .where(eq(attachments.uploadState, 'uploading'));
+    .where(and(inArray(attachments.id, queuedIds), eq(attachments.uploadState, 'uploading')));
 }
 
 /** Gives every failed item a fresh set of attempts. A running sync engine picks them up. */

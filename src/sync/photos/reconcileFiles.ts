@@ -1,11 +1,45 @@
-import { isNotNull } from 'drizzle-orm';
+import { and, gt, isNotNull, sql } from 'drizzle-orm';
 import { isInList } from '../../db/bulkSql';
+import type { Db } from '../../db/database';
 import { entryDrafts, syncQueue } from '../../db/schema/localTables';
 import { attachments } from '../../db/schema/syncedTables';
 import type { AccountContext } from '../../services/accountContext';
 import { findPendingDeletion } from '../../services/deletion/undoableDeletion';
 import { getAddedPhotos, getPhotoId } from '../../services/entries/draftRows';
 import { getPhotoDirectory, getPhotoFileName } from '../../services/photos/photoFiles';
+
+const ROWS_PER_READ = 1000;
+
+function selectStoredPhotos(db: Db, afterRowId: number) {
+  const rowId = sql<number>`rowid`;
+  return db
+    .select({ id: attachments.id, rowId })
+    .from(attachments)
+    .where(and(gt(rowId, afterRowId), isNotNull(attachments.localUri)))
+    .orderBy(rowId)
+    .limit(ROWS_PER_READ);
+}
+
+/** Finds rows without a file, and files without a row. Screens can use the database between its reads. */
+async function findMismatches({ database }: AccountContext, fileNames: Set<string>) {
+  const unmatchedIds: string[] = [];
+  const unmatchedFileNames = new Set(fileNames);
+  let lastRowId: number | undefined = 0;
+  while (lastRowId !== undefined) {
+    const afterRowId: number = lastRowId;
+    const photos = await database.read((db) => selectStoredPhotos(db, afterRowId));
+    for (const { id } of photos) {
+      if (!unmatchedFileNames.delete(getPhotoFileName(id, 'full'))) unmatchedIds.push(id);
+      unmatchedFileNames.delete(getPhotoFileName(id, 'thumbnail'));
+    }
+    lastRowId = photos.at(-1)?.rowId;
+  }
+  return { unmatchedIds, unmatchedFileNames: [...unmatchedFileNames] };
+}
+
+function getFilePhotoId(fileName: string): string {
+  return fileName.split('.')[0] ?? '';
+}
 
 /**
  * Repairs what a kill or a restored phone backup leaves behind. It deletes files that no row or draft
@@ -15,14 +49,17 @@ export async function reconcilePhotoFiles(account: AccountContext): Promise<void
   const { database, files, userId, recentPhotoIds } = account;
   const directory = getPhotoDirectory(userId);
   const fileNames = new Set(await files.listFileNames(directory));
+  const { unmatchedIds, unmatchedFileNames } = await findMismatches(account, fileNames);
+  const suspectIds = [...unmatchedIds, ...unmatchedFileNames.map(getFilePhotoId)];
 
   await database.write(async (tx) => {
     // An undoable deletion hides rows whose files are still needed.
     if (await findPendingDeletion(tx.db)) return;
+    // The rows may have changed since `findMismatches` read them.
     const storedPhotos = await tx.db
       .select({ id: attachments.id, isUploaded: isNotNull(attachments.remotePath) })
       .from(attachments)
-      .where(isNotNull(attachments.localUri));
+      .where(and(isInList(attachments.id, suspectIds), isNotNull(attachments.localUri)));
     const drafts = await tx.db.select().from(entryDrafts);
 
     const lostIds = storedPhotos
@@ -40,8 +77,8 @@ export async function reconcilePhotoFiles(account: AccountContext): Promise<void
       ...drafts.flatMap(({ draft }) => getAddedPhotos(draft)).map(getPhotoId),
     ]);
     tx.runAfterCommit(async () => {
-      for (const fileName of fileNames) {
-        const [photoId = ''] = fileName.split('.');
+      for (const fileName of unmatchedFileNames) {
+        const photoId = getFilePhotoId(fileName);
         if (!usedIds.has(photoId) && !recentPhotoIds.has(photoId))
           await files.deleteFile(`${directory}/${fileName}`);
       }
