@@ -1,4 +1,6 @@
-import { format, isSameYear, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 import type { Clock } from '../types/device';
 

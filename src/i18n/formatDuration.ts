@@ -1,4 +1,6 @@
-import { millisecondsToHours, millisecondsToMinutes, millisecondsToSeconds } from 'date-fns';
+import { millisecondsToHours } from 'date-fns/millisecondsToHours';
+import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
+import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds';
 
 /** Formats as h:mm, rounded down. Hours do not wrap at 24, and a negative duration gives 0:00. */
 export function formatDuration(durationMs: number): string {

@@ -1,4 +1,4 @@
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { createStore } from 'zustand/vanilla';
 import { i18n } from '../../i18n';
 import type { AuthenticationResult } from '../../types/device';

@@ -1,12 +1,10 @@
-import {
-  addMonths,
-  addWeeks,
-  eachDayOfInterval,
-  parseISO,
-  startOfMonth,
-  startOfWeek,
-  type Day,
-} from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { addWeeks } from 'date-fns/addWeeks';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfWeek } from 'date-fns/startOfWeek';
+import type { Day } from 'date-fns';
 import { addCalendarDays, getCalendarDay, type CalendarDay } from '../../utils/calendarDay';
 
 export const PERIOD_UNITS = ['week', 'month'] as const;
