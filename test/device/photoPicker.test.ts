@@ -1,4 +1,5 @@
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { photoPicker } from '../../src/services/device/photoPicker';
 import { createCodedError } from './support/createCodedError';
 
@@ -26,6 +27,14 @@ describe.each([
   test('reports a cancelled picker', async () => {
     launchPicker.mockResolvedValue({ canceled: true, assets: null });
     expect(await photoPicker.pickPhotos(source, 10)).toEqual({ status: 'cancelled' });
+  });
+
+  test('on Android, repeats a launch that an abandoned picker has blocked', async () => {
+    launchPicker.mockReturnValueOnce(new Promise(() => {}));
+    launchPicker.mockResolvedValueOnce({ canceled: true, assets: null });
+    void photoPicker.pickPhotos(source, 10);
+    const { status } = await photoPicker.pickPhotos(source, 10);
+    expect(status).toBe(Platform.select({ android: 'picked', ios: 'cancelled' }));
   });
 
   test('reports a denied permission without launching', async () => {
