@@ -14,6 +14,7 @@ import { ScannerView } from '../components/scanner/ScannerView';
 import { Screen } from '../components/Screen';
 import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
 import { useBagCheck } from '../hooks/useBagCheck';
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { useScannedBagsGuard } from '../hooks/useScannedBagsGuard';
 import { getMatchKey } from '../services/labels/bagBatches';
 import type { ScreenProps } from '../types/navigation';
@@ -26,7 +27,7 @@ export function BagCheckScreen({ navigation, route: { params } }: ScreenProps<'B
   const [firstBag] = [...missing, ...found];
   const counts = { found: found.length, total: found.length + missing.length };
   useScannedBagsGuard(found.length > 0 && missing.length > 0);
-  useAndroidBackButton(isScanning, stopScanning);
+  useAndroidBackButton(useIsScreenFocused() && isScanning, stopScanning);
 
   if (isScanning) {
     return (
