@@ -62,7 +62,8 @@ export function interceptFetch(world: World): () => void {
     try {
       const device = world.devices.find(({ name }) => name === deviceName)!;
       const { status, body } = await sendWithFaults(device, url, init);
-      return new Response(body.length > 0 ? new Uint8Array(body) : null, { status });
+      const headers = { 'Content-Length': String(body.length) };
+      return new Response(body.length > 0 ? new Uint8Array(body) : null, { status, headers });
     } catch (error) {
       if (!(error instanceof InjectedFault)) world.unexpectedErrors.push(error);
       throw error;
