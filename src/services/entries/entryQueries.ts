@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import { isInList } from '../../db/bulkSql';
 import type { Db } from '../../db/database';
@@ -9,6 +9,7 @@ import type { AccountContext } from '../accountContext';
 import { loadBags, type Bag } from '../labels/bags';
 import { loadMarks } from '../marks/markQueries';
 import { numberPins } from '../marks/markShapes';
+import { sortInLoggingOrder } from './loggingOrder';
 
 export type EntryTag = Pick<Tag, 'id' | 'name' | 'color'>;
 export type EntryPhoto = Attachment & MarkedPhoto;
@@ -69,31 +70,23 @@ export async function loadPhotosAndTags(db: Db, entryRows: Entry[]): Promise<Tim
   }));
 }
 
-/** In step order. */
+/** Oldest first. */
 export function listTimelineEntries({ database }: AccountContext, taskId: string): Promise<TimelineEntry[]> {
   return database.read(async (db) => {
-    const entryRows = await db
-      .select()
-      .from(entries)
-      .where(eq(entries.taskId, taskId))
-      .orderBy(entries.stepNumber, entries.stepSuffix);
-    return loadPhotosAndTags(db, entryRows);
+    const entryRows = await db.select().from(entries).where(eq(entries.taskId, taskId));
+    return loadPhotosAndTags(db, sortInLoggingOrder(entryRows));
   });
 }
 
-async function findAdjacentEntry(db: Db, entry: Entry, direction: 'previous' | 'next') {
-  const { id, stepNumber, stepSuffix } = entries;
-  const step = sql`(${stepNumber}, ${stepSuffix})`;
-  const currentStep = sql`(${entry.stepNumber}, ${entry.stepSuffix})`;
-  const isInDirection = direction === 'next' ? sql`${step} > ${currentStep}` : sql`${step} < ${currentStep}`;
-  const order = direction === 'next' ? asc : desc;
-  const [adjacentEntry] = await db
-    .select({ id, stepNumber, stepSuffix })
+async function findAdjacentEntries(db: Db, entry: Entry) {
+  const { id, taskId, stepNumber, stepSuffix, createdAt } = entries;
+  const rows = await db
+    .select({ id, taskId, stepNumber, stepSuffix, createdAt })
     .from(entries)
-    .where(and(eq(entries.taskId, entry.taskId), isInDirection))
-    .orderBy(order(stepNumber), order(stepSuffix))
-    .limit(1);
-  return adjacentEntry ?? null;
+    .where(eq(taskId, entry.taskId));
+  const timeline = sortInLoggingOrder(rows);
+  const index = timeline.findIndex((row) => row.id === entry.id);
+  return { previousEntry: timeline[index - 1] ?? null, nextEntry: timeline[index + 1] ?? null };
 }
 
 export function findEntryDetail({ database }: AccountContext, entryId: string): Promise<EntryDetail | null> {
@@ -101,11 +94,6 @@ export function findEntryDetail({ database }: AccountContext, entryId: string): 
     const [row] = await selectEntriesWithParents(db, eq(entries.id, entryId));
     const [entry] = row ? await loadPhotosAndTags(db, [row.entry]) : [];
     if (!row || !entry) return null;
-    return {
-      ...row,
-      entry,
-      previousEntry: await findAdjacentEntry(db, entry, 'previous'),
-      nextEntry: await findAdjacentEntry(db, entry, 'next'),
-    };
+    return { ...row, entry, ...(await findAdjacentEntries(db, entry)) };
   });
 }

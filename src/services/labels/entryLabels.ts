@@ -7,6 +7,7 @@ import { updateRecords } from '../../db/writeRecords';
 import { i18n } from '../../i18n';
 import type { AccountContext } from '../accountContext';
 import { selectEntriesWithParents, type EntryWithParents } from '../entries/entryQueries';
+import { sortInLoggingOrder } from '../entries/loggingOrder';
 import { formatStepNumber } from '../entries/stepNumbers';
 import { loadBags, type EntryWithBags } from './bags';
 import { createLabelPayload } from './labelCodes';
@@ -34,13 +35,14 @@ export function createEntryLabel({ entry, task, project }: EntryWithParents): La
   };
 }
 
-/** Tasks in their manual order, then steps. */
+/** Tasks in their manual order, then steps as in the timeline. */
 function sortForPrinting(rows: EntryWithParents[]): EntryWithParents[] {
+  const sortedEntries = sortInLoggingOrder(rows.map((row) => row.entry));
+  const indexById = new Map(sortedEntries.map((entry, index) => [entry.id, index]));
   return sortBy(rows, [
     ({ task }) => task.sortIndex,
     ({ task }) => task.id,
-    ({ entry }) => entry.stepNumber,
-    ({ entry }) => entry.stepSuffix,
+    ({ entry }) => indexById.get(entry.id),
   ]);
 }
 

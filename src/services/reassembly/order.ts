@@ -1,10 +1,8 @@
-import { orderBy, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import type { Entry } from '../../db/rows';
+import { addLoggingTimes, type LoggingFields } from '../entries/loggingOrder';
 
-export type OrderedFields = Pick<
-  Entry,
-  'id' | 'taskId' | 'stepNumber' | 'stepSuffix' | 'createdAt' | 'reassemblyRank'
->;
+export type OrderedFields = LoggingFields & Pick<Entry, 'reassemblyRank'>;
 
 /** An entry with a higher `rank` is refitted earlier. */
 export type Ranked<Row> = Row & { rank: number };
@@ -14,14 +12,11 @@ export type Ranked<Row> = Row & { rank: number };
  * the entry's own task, so a task has the same order alone as within its project.
  */
 export function sortForReassembly<Row extends OrderedFields>(rows: Row[]): Ranked<Row>[] {
-  const lastTimeByTask = new Map<string, number>();
-  const rankedRows = sortBy(rows, ['stepNumber', 'stepSuffix', 'id']).map((row) => {
-    // A wrong clock can date a step before its predecessor. The step number is authoritative.
-    const loggedAt = Math.max(row.createdAt, (lastTimeByTask.get(row.taskId) ?? -1) + 1);
-    lastTimeByTask.set(row.taskId, loggedAt);
-    return { ...row, rank: row.reassemblyRank ?? loggedAt };
-  });
-  return orderBy(rankedRows, ['rank', 'id'], ['desc', 'asc']);
+  const rankedRows = addLoggingTimes(rows).map(({ row, loggedAt }) => ({
+    ...row,
+    rank: row.reassemblyRank ?? loggedAt,
+  }));
+  return sortBy(rankedRows, ['rank', 'stepNumber', 'stepSuffix', 'id']).reverse();
 }
 
 /**

@@ -6,6 +6,7 @@ import type { Project, Task } from '../../db/rows';
 import { attachments, entries, tasks, timeSessions } from '../../db/schema/syncedTables';
 import type { AccountContext } from '../accountContext';
 import { loadPhotosAndTags, type TimelineEntry } from '../entries/entryQueries';
+import { sortInLoggingOrder } from '../entries/loggingOrder';
 import { splitAtMidnight, type DaySegment } from '../timeOverview/daySegments';
 import type { ReportCounts, ReportScope } from './reportOptions';
 
@@ -48,14 +49,11 @@ export function loadReportData({ database, clock }: AccountContext, scope: Repor
     const task = scope.taskId ? await getRow(db, 'tasks', scope.taskId) : null;
     const taskRows = await db.select().from(tasks).where(isInScope(scope)).orderBy(tasks.sortIndex, tasks.id);
     const taskIds = taskRows.map((row) => row.id);
-    const entryRows = await db
-      .select()
-      .from(entries)
-      .where(isInList(entries.taskId, taskIds))
-      .orderBy(entries.stepNumber, entries.stepSuffix);
+    const entryRows = await db.select().from(entries).where(isInList(entries.taskId, taskIds));
     const sessions = await selectRows(db, 'timeSessions', isInList(timeSessions.taskId, taskIds));
 
-    const stepsByTask = groupBy(await loadPhotosAndTags(db, entryRows), (step) => step.taskId);
+    const steps = await loadPhotosAndTags(db, sortInLoggingOrder(entryRows));
+    const stepsByTask = groupBy(steps, (step) => step.taskId);
     const sessionsByTask = groupBy(sessions, (session) => session.taskId);
     return {
       title: task?.title ?? project.name,
