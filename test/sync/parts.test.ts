@@ -1,4 +1,5 @@
 import { setEntriesLocation } from '../../src/services/parts/storageLocations';
+import { dismissRescue, listRescues } from '../../src/sync/issues/rescues';
 import { addMarkedEntry, createArrow, createPart, createPin, editMarkup } from '../support/sampleParts';
 import { addTask, editEntry, importSamplePhoto, openEntryDraft, readRows } from '../support/sampleRecords';
 import { MINUTE_MS } from '../support/testAccount';
@@ -110,4 +111,18 @@ describe.each(['phone', 'tablet'])('when the %s syncs first', (firstDeviceName) 
     await syncBoth();
     await expectEmptyTables('entries');
   });
+});
+
+test('two rescued parts of one entry share one notice', async () => {
+  const parts = [part, createPart({ name: 'Nut' })];
+  await editEntry(phone, entryId, { parts });
+  await syncDevices(phone, tablet);
+  await editEntry(phone, entryId, { parts: [] });
+  await editEntry(tablet, entryId, { parts: parts.map((item) => ({ ...item, torque: '25' })) });
+  await syncDevices(phone, tablet, phone);
+
+  const rescues = await listRescues(phone);
+  expect(rescues).toMatchObject([{ location: { entry: { id: entryId } } }]);
+  await dismissRescue(phone, rescues[0]);
+  expect(await readRows(phone, 'rescues')).toEqual([]);
 });
