@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { getRecordSchema } from '../../../protocol/records/metadata';
 import { torqueSchema, type TorqueUnit } from '../../../protocol/records/partValues';
 import type { Part } from '../../db/rows';
+import { formatDecimalInput } from '../../i18n/formatDecimalInput';
 import type { DraftPart, EntryContent } from '../../types/drafts';
 import { parseDecimal } from '../../utils/parseDecimal';
 import { isPartPinned } from '../marks/markEditing';
@@ -48,7 +49,8 @@ export function createDraftPart(id: string, torqueUnit = DEFAULT_TORQUE_UNIT): D
 
 /** Writes 1.125 as "1.1250", which is not ambiguous. */
 function formatTorqueInput(value: number): string {
-  return 'value' in parseDecimal(String(value)) ? String(value) : value.toFixed(TORQUE_DECIMALS + 1);
+  const text = formatDecimalInput(value);
+  return 'value' in parseDecimal(text) ? text : formatDecimalInput(value, TORQUE_DECIMALS + 1);
 }
 
 export function toDraftPart({

@@ -9,6 +9,7 @@ import {
   type RepeatRule,
 } from '../../../protocol/records/repeatRule';
 import type { Task } from '../../db/rows';
+import { formatDecimalInput } from '../../i18n/formatDecimalInput';
 import type { CalendarDay } from '../../utils/calendarDay';
 import { createQuantitySchema } from '../../utils/parseQuantity';
 import { DEFAULT_TASK_VALUES, taskFormSchema, type TaskValues } from '../tasks/tasks';
@@ -95,8 +96,8 @@ export function getTaskEditorInput(task: Task | undefined): TaskEditorInput {
       basis: getRepeatBasis(rule),
       origin: rule?.origin ?? 'due',
       calendarInterval: { count: String(count), unit },
-      meterInterval: String(rule?.meterInterval ?? ''),
-      dueMeter: String(task?.dueMeter ?? ''),
+      meterInterval: formatDecimalInput(rule?.meterInterval),
+      dueMeter: formatDecimalInput(task?.dueMeter),
     },
   };
 }
