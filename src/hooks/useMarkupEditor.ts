@@ -4,6 +4,7 @@ import { addArrow, addPin, listHandles, moveMark, removeMark } from '../services
 import { addRotation, placePhoto, toPhotoPoint, type Size } from '../services/marks/photoGeometry';
 import { applyViewport, INITIAL_VIEWPORT, panViewport, zoomViewport } from '../services/marks/viewport';
 import type { DraftPart, DraftPhoto, MarkupContent } from '../types/drafts';
+import type { Pin } from '../types/marks';
 import { useAccount } from './useAccount';
 
 const CENTERED_ARROW_OFFSET = 48;
@@ -79,6 +80,14 @@ export function useMarkupEditor({ content, onChange }: MarkupEditorOptions) {
     setPartRequest(null);
   }
 
+  /** A stored pin's `partId` is immutable, so a new pin replaces it. */
+  function changePinPart(pin: Pin, partId: string): void {
+    if (partId === pin.partId) return;
+    const id = random.createUuid();
+    commitChange(addPin(removeMark(photo, pin.id), { ...pin, id, partId }));
+    selectMark(id);
+  }
+
   function addCenteredArrow(): void {
     const id = random.createUuid();
     const start = { x: frameCenter.x - CENTERED_ARROW_OFFSET, y: frameCenter.y + CENTERED_ARROW_OFFSET };
@@ -98,6 +107,7 @@ export function useMarkupEditor({ content, onChange }: MarkupEditorOptions) {
     tool,
     activePart,
     selectedHandles,
+    selectedPin: photo.pins.find(({ id }) => id === selectedMarkId),
     isAddingPart: partRequest !== null,
     canUndo: history.length > 0,
     viewport,
@@ -110,6 +120,7 @@ export function useMarkupEditor({ content, onChange }: MarkupEditorOptions) {
     undoChange,
     dropPin,
     addPart,
+    changePinPart,
     addCenteredArrow,
     rotatePhoto,
     addCenteredPin: () => selectMark(dropPin(frameCenter)),

@@ -3,7 +3,7 @@ import type { MarkupEditor } from '../../hooks/useMarkupEditor';
 import { getPartTone } from '../../services/marks/markShapes';
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
-import { getPartName } from './describeMarks';
+import { getNumberedPartName } from './describeMarks';
 
 /** Chooses the part that the next pins are tied to. */
 export function PartPicker({ editor }: { editor: MarkupEditor }) {
@@ -18,7 +18,7 @@ export function PartPicker({ editor }: { editor: MarkupEditor }) {
           role="radio"
           isSelected={tool === 'pin' && part.id === activePart?.id}
           tone={getPartTone(index + 1)}
-          label={`${index + 1} · ${getPartName(t, parts, index + 1)}`}
+          label={getNumberedPartName(t, parts, index + 1)}
           onPress={() => editor.activatePart(part.id)}
         />
       ))}

@@ -15,6 +15,7 @@ import { getPartName } from './describeMarks';
 import { MarkupCanvas } from './MarkupCanvas';
 import { MarkupToolbar } from './MarkupToolbar';
 import { PartPicker } from './PartPicker';
+import { PinPartChoice } from './PinPartChoice';
 import { SelectedMarkBar } from './SelectedMarkBar';
 
 const TOOLS = ['pin', 'arrow'] as const;
@@ -29,7 +30,7 @@ interface PhotoMarkupProps extends MarkupEditorOptions {
 export function PhotoMarkup({ attachment, notice, onClose, ...options }: PhotoMarkupProps) {
   const { t } = useTranslation();
   const editor = useMarkupEditor(options);
-  const { parts, activePart, tool } = editor;
+  const { parts, activePart, selectedPin, tool } = editor;
   const selectedMarkId = editor.selectedHandles[0]?.markId;
 
   function getHint(): string {
@@ -69,12 +70,16 @@ export function PhotoMarkup({ attachment, notice, onClose, ...options }: PhotoMa
             </View>
             <Row>
               <View style={styles.tools}>
-                <SegmentedSwitch
-                  label={t('markup.tool')}
-                  options={TOOLS.map((value) => ({ value, label: t(`markup.${value}`) }))}
-                  value={tool}
-                  onChange={editor.selectTool}
-                />
+                {selectedPin && parts.length > 1 ? (
+                  <PinPartChoice editor={editor} pin={selectedPin} />
+                ) : (
+                  <SegmentedSwitch
+                    label={t('markup.tool')}
+                    options={TOOLS.map((value) => ({ value, label: t(`markup.${value}`) }))}
+                    value={tool}
+                    onChange={editor.selectTool}
+                  />
+                )}
               </View>
               <Button icon="checkmark" label={t('common.done')} onPress={onClose} />
             </Row>

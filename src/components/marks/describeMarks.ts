@@ -17,6 +17,10 @@ export function getPartName(t: TFunction, parts: DraftPart[], number: number): s
   return parts[number - 1]?.name.trim() || t('parts.numbered', { number });
 }
 
+export function getNumberedPartName(t: TFunction, parts: DraftPart[], number: number): string {
+  return `${number} · ${getPartName(t, parts, number)}`;
+}
+
 /** Puts the marks into words, with their positions on the photo as it is shown. */
 export function describeMarks(t: TFunction, { photo, parts }: MarkupContent): MarkDescription[] {
   function describePosition(point: Point): string {

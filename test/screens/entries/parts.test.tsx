@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 import { openScreen } from '../../support/renderApp';
-import { addMarkedEntry, readEntry } from '../../support/sampleParts';
+import { addMarkedEntry, createPart, readEntry } from '../../support/sampleParts';
 import { addEntry, editEntry, readRows } from '../../support/sampleRecords';
 import { findButton, pressButton, renderTask, saveAndClose, typeText } from './entryFixture';
 
@@ -44,8 +44,8 @@ describe('the parts section', () => {
 });
 
 describe('the markup screen', () => {
-  async function renderMarkup() {
-    const { account, seeded } = await renderTask(addMarkedEntry);
+  async function renderMarkup(seedEntry = addMarkedEntry) {
+    const { account, seeded } = await renderTask(seedEntry);
     await openScreen('PhotoMarkup', { entryId: seeded.entryId, attachmentId: seeded.photo.id });
     const layout = { width: 400, height: 300 };
     fireEvent(await screen.findByLabelText(/^Photo\./), 'layout', { nativeEvent: { layout } });
@@ -59,6 +59,21 @@ describe('the markup screen', () => {
     await pressButton('Move right');
     const expected = expect.objectContaining({ position: { x: 0.52, y: 0.5 } });
     await waitFor(async () => expect(await readRows(account, 'pins')).toContainEqual(expected));
+  });
+
+  test('ties a pin to another part', async () => {
+    const nut = createPart({ name: 'Nut' });
+    const account = await renderMarkup(async (seededAccount, taskId) => {
+      const entry = await addMarkedEntry(seededAccount, taskId);
+      await editEntry(seededAccount, entry.entryId, { parts: [entry.part, nut] });
+      return entry;
+    });
+    await pressButton('All marks');
+    await pressButton(/M8 bolt/);
+    await pressButton('Part for this pin: 1 · M8 bolt');
+    fireEvent.press(await screen.findByRole('radio', { name: '2 · Nut' }));
+    const expected = [{ partId: nut.id, position: { x: 0.25, y: 0.5 } }];
+    await waitFor(async () => expect(await readRows(account, 'pins')).toMatchObject(expected));
   });
 
   test('a failed save can be repeated', async () => {
