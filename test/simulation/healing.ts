@@ -1,6 +1,7 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { hasErrorCode } from '../../src/services/api/errors';
 import { UNDO_PERIOD_MS } from '../../src/services/deletion/undoableDeletion';
+import { discardRefusedChange } from '../../src/sync/issues/refusedChanges';
 import { createPhotoDownloader } from '../../src/sync/photos/downloads';
 import { retryFailedPhotos } from '../../src/sync/photos/queueItems';
 import { createActionContext } from './actions/actionContext';
@@ -8,6 +9,7 @@ import { saveDraft } from './actions/entries';
 import { Device } from './device/device';
 import { runJobs, runWithSyncContext } from './device/jobs';
 import { readDrafts, readRows } from './device/readCopy';
+import { listParentIds, toRecordFact } from './ledger/facts';
 import type { World } from './world';
 
 const MAX_SYNC_ROUNDS = 12;
@@ -24,6 +26,18 @@ async function endPhotoBackoff({ disk, world, account }: Device): Promise<void> 
   await retryFailedPhotos(account);
 }
 
+/** Taps Discard on the refused records whose parent's last copy a restore has destroyed. */
+async function discardOrphanedRecords(device: Device): Promise<void> {
+  const { disk, world, account } = device;
+  const isDestroyed = (id: string) =>
+    world.ledger.hasRestore && !world.ledger.addedFacts.has(toRecordFact(id));
+  for (const { recordId } of disk.readTable('outbox').filter((change) => change.refusal)) {
+    const row = readRows(device).find(({ id }) => id === recordId);
+    if (!row || !listParentIds(row).some(isDestroyed)) continue;
+    await createActionContext(device).recordDeletion(row, () => discardRefusedChange(account, recordId));
+  }
+}
+
 /** Syncs every device until a whole round changes nothing on the server. */
 async function syncUntilStable({ devices, server, random }: World): Promise<void> {
   const readHeadVersion = async () => (await server.listVersionsAfter(0)).at(-1)?.version;
@@ -31,6 +45,7 @@ async function syncUntilStable({ devices, server, random }: World): Promise<void
     const previousVersion = await readHeadVersion();
     for (const device of random.shuffleItems(devices)) {
       await endPhotoBackoff(device);
+      await discardOrphanedRecords(device);
       await runJobs(device, ['records']);
       // A device that has just learned that its sign-in ended has not synced yet.
       const isSignedOut = device.session.getState().status === 'signedOut';

@@ -1,3 +1,5 @@
+import { projects } from '../../src/db/schema/syncedTables';
+import { listRefusedChanges } from '../../src/sync/issues/refusedChanges';
 import { pushBatch } from '../../src/sync/records/push';
 import { enqueueFullResend } from '../../src/sync/records/resend';
 import { addEntry, addTask, editTask, readRows } from '../support/sampleRecords';
@@ -45,4 +47,27 @@ test('a queued deletion stands although a restore brought back a step that was d
   await syncDevices(tablet, phone);
 
   expect(await readRows(phone, 'tasks')).toEqual([]);
+});
+
+describe('a task that was pulled without its project before the server was restored', () => {
+  beforeEach(async () => {
+    [phone, tablet] = await Promise.all([fixture.addDevice(), fixture.addDevice()]);
+    taskId = await addTask(phone);
+    await syncDevices(phone, tablet);
+    await tablet.database.write((tx) => tx.db.delete(projects));
+    await fixture.server.database.query('truncate sync_heads, sync_commits, sync_records, applied_changes');
+    await syncDevices(tablet);
+  });
+
+  test('is kept as a refused change', async () => {
+    expect(await listRefusedChanges(tablet)).toMatchObject([{ refusal: { code: 'parent_missing' } }]);
+  });
+
+  test('syncs again once another device has sent both', async () => {
+    await editTask(phone, taskId, { priority: 'high' });
+
+    await syncDevices(phone, tablet);
+
+    expect(await readRows(tablet, 'tasks')).toMatchObject([{ priority: 'high' }]);
+  });
 });

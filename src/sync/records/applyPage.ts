@@ -1,6 +1,7 @@
-import { isNull } from 'drizzle-orm';
+import { and, isNull, sql } from 'drizzle-orm';
 import { TABLE_NAMES } from '../../../protocol/records/metadata';
 import type { PullResponse } from '../../../protocol/sync/messages';
+import { isInList } from '../../db/bulkSql';
 import type { Db, Transaction } from '../../db/database';
 import { outbox, users } from '../../db/schema/localTables';
 import { removeTombstones, storeRows } from '../../db/storeRows';
@@ -35,11 +36,24 @@ async function affectsPendingRecords(db: Db, page: PullResponse, pendingIds: str
   );
 }
 
+/**
+ * Queues again the changes refused for a missing parent whose record the server has since got from another
+ * device. Returns whether there were any.
+ */
+async function retryOrphanedChanges({ db }: Transaction, page: PullResponse): Promise<boolean> {
+  const isOrphaned = sql`${outbox.refusal} ->> 'code' = 'parent_missing'`;
+  const changes = await db
+    .update(outbox)
+    .set({ refusal: null })
+    .where(and(isOrphaned, isInList(outbox.recordId, getRecordIds(page))))
+    .returning({ id: outbox.id });
+  return changes.length > 0;
+}
+
 /** Tables and fields that this app does not know are ignored. */
-async function storeRecords(tx: Transaction, page: PullResponse): Promise<void> {
-  // A record with a refused change keeps the user's version until they retry or discard it.
-  const refusedIds = new Set(await findRefusedRecordIds(tx.db));
+async function storeRecords(tx: Transaction, page: PullResponse, refusedIds: Set<string>): Promise<void> {
   for (const table of TABLE_NAMES) {
+    // A record with a refused change keeps the user's version until they retry or discard it.
     const records = page.records[table]?.filter((record) => !refusedIds.has(record.id)) ?? [];
     await storeRows(tx, table, records);
   }
@@ -61,8 +75,11 @@ export async function applyPage(
     return false;
 
   const hasRecords = Object.keys(page.records).length > 0;
+  const refusedIds = new Set(hasRecords ? await findRefusedRecordIds(tx.db) : []);
+  if (refusedIds.size > 0 && (await retryOrphanedChanges(tx, page))) return false;
+
   await applyTombstones(tx, page.tombstones, openRecordIds);
-  if (hasRecords) await storeRecords(tx, page);
+  if (hasRecords) await storeRecords(tx, page, refusedIds);
   await writeCursor(tx, page.cursor);
   if (page.hasMore) return true;
 
