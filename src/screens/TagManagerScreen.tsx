@@ -7,10 +7,10 @@ import { LoadingState } from '../components/LoadingState';
 import { NoResultsState } from '../components/NoResultsState';
 import { Screen } from '../components/Screen';
 import { SearchField } from '../components/SearchField';
-import { Sheet } from '../components/Sheet';
 import { TagCard } from '../components/tags/TagCard';
-import { TagForm } from '../components/tags/TagForm';
+import { TagSheet } from '../components/tags/TagSheet';
 import { useAccountQuery } from '../hooks/useAccountQuery';
+import { useItemSheet } from '../hooks/useItemSheet';
 import { listTags, searchTags, type TagWithUsage } from '../services/tags/tags';
 import type { ScreenProps } from '../types/navigation';
 
@@ -18,8 +18,7 @@ export function TagManagerScreen({ navigation }: ScreenProps<'TagManager'>) {
   const { t } = useTranslation();
   const { data: tags = [], isPending, isError, refetch } = useAccountQuery(['tags'], listTags);
   const [searchText, setSearchText] = useState('');
-  const [editedTag, setEditedTag] = useState<TagWithUsage | null>(null);
-  const closeSheet = () => setEditedTag(null);
+  const editor = useItemSheet<TagWithUsage>();
 
   function renderEmptyState() {
     if (isError) return <ErrorState onRetry={refetch} />;
@@ -39,7 +38,7 @@ export function TagManagerScreen({ navigation }: ScreenProps<'TagManager'>) {
           {...listProps}
           data={searchTags(tags, searchText)}
           keyExtractor={(tag) => tag.id}
-          renderItem={({ item }) => <TagCard tag={item} onPress={() => setEditedTag(item)} />}
+          renderItem={({ item }) => <TagCard tag={item} onPress={() => editor.openSheet(item)} />}
           ListEmptyComponent={renderEmptyState()}
         />
       )}
@@ -47,9 +46,7 @@ export function TagManagerScreen({ navigation }: ScreenProps<'TagManager'>) {
       {tags.length > 0 && (
         <SearchField label={t('tags.search')} value={searchText} onChangeText={setSearchText} />
       )}
-      <Sheet isOpen={editedTag !== null} title={t('tags.editTitle')} onClose={closeSheet}>
-        {editedTag && <TagForm key={editedTag.id} tag={editedTag} onDone={closeSheet} />}
-      </Sheet>
+      {editor.item && <TagSheet key={editor.item.id} tag={editor.item} {...editor.sheetProps} />}
     </Screen>
   );
 }

@@ -53,3 +53,25 @@ test('deleting a tag keeps its step', async () => {
   expect(await screen.findByText('No tags yet')).toBeOnTheScreen();
   expect(await readRows(account, 'entries')).toHaveLength(1);
 });
+
+describe('dismissing the sheet with an unsaved name', () => {
+  async function renameAndDismiss() {
+    await renderTagManager(['screws']);
+    await pressButton(/^screws/);
+    await typeText('Name', 'bolts');
+    fireEvent.press(await findButton('Close'));
+  }
+
+  test('keeps the name on "Keep editing"', async () => {
+    await renameAndDismiss();
+    await pressButton('Keep editing');
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('bolts');
+  });
+
+  test('restores the stored name on "Discard"', async () => {
+    await renameAndDismiss();
+    await pressButton('Discard');
+    await pressButton(/^screws/);
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('screws');
+  });
+});

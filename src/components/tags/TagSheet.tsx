@@ -1,8 +1,10 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '../../../protocol/limits';
 import type { Tag } from '../../db/rows';
 import { useAccount } from '../../hooks/useAccount';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useErrorToast } from '../../hooks/useErrorHandlers';
 import { useFormField } from '../../hooks/useFormField';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
@@ -16,15 +18,26 @@ import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { FormTextField } from '../FormTextField';
 import { Notice } from '../Notice';
+import { Sheet, type SheetProps } from '../Sheet';
 import { TagColorField } from './TagColorField';
 
-export function TagForm({ tag, onDone }: { tag: Tag; onDone: () => void }) {
+export function TagSheet({ tag, isOpen, onClose }: { tag: Tag } & Pick<SheetProps, 'isOpen' | 'onClose'>) {
   const { t } = useTranslation();
   const account = useAccount();
   useRetainedRecord(tag.id);
   const showError = useErrorToast();
   const form = useValidatedForm(tagFormSchema, { name: tag.name, color: tag.color });
   const colorField = useFormField({ control: form.control, name: 'color', label: t('tags.color') });
+  const confirmDiscard = useDiscardConfirmation();
+  const { isDirty } = form.formState;
+
+  useEffect(() => {
+    if (isOpen) form.reset({ name: tag.name, color: tag.color });
+  }, [form, isOpen, tag]);
+
+  async function dismissSheet(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
 
   async function confirmMerge(target: Tag): Promise<void> {
     const names = { source: tag.name, target: target.name };
@@ -36,7 +49,7 @@ export function TagForm({ tag, onDone }: { tag: Tag; onDone: () => void }) {
     if (!isConfirmed) return;
     await mergeTags(account, tag.id, target.id);
     showToast({ message: t('tags.merge.done') });
-    onDone();
+    onClose();
   }
 
   async function confirmDeletion(): Promise<void> {
@@ -47,7 +60,7 @@ export function TagForm({ tag, onDone }: { tag: Tag; onDone: () => void }) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    onDone();
+    onClose();
     await deleteTag(account, tag.id);
     showToast({ message: t('tags.delete.done') });
   }
@@ -55,11 +68,11 @@ export function TagForm({ tag, onDone }: { tag: Tag; onDone: () => void }) {
   const { submitForm, isSubmitting, errorMessage } = useFormSubmission(form, async (values) => {
     const result = await updateTag(account, tag, values);
     if (result.status === 'name_taken') await confirmMerge(result.existingTag);
-    else onDone();
+    else onClose();
   });
 
   return (
-    <>
+    <Sheet isOpen={isOpen} title={t('tags.editTitle')} onClose={dismissSheet}>
       <FormTextField
         control={form.control}
         name="name"
@@ -80,7 +93,7 @@ export function TagForm({ tag, onDone }: { tag: Tag; onDone: () => void }) {
           <Button icon="checkmark" label={t('common.save')} isLoading={isSubmitting} onPress={submitForm} />
         </ButtonRow>
       </View>
-    </>
+    </Sheet>
   );
 }
 
