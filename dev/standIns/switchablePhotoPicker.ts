@@ -1,6 +1,7 @@
 import { photoPicker } from '../../src/services/device/photoPicker';
 import type { PhotoPicker } from '../../src/types/device';
 import { readDeviceSwitch } from './deviceSwitches';
+import { cachePickedPhotos } from './pickedPhotoCache';
 
 /** The real picker, which a browser always permits, with a switch that denies each source. */
 export const switchablePhotoPicker: PhotoPicker = {
@@ -8,6 +9,8 @@ export const switchablePhotoPicker: PhotoPicker = {
 
   async pickPhotos(source, maxCount) {
     if (readDeviceSwitch(source) === 'denied') return { status: 'denied' };
-    return photoPicker.pickPhotos(source, maxCount);
+    const result = await photoPicker.pickPhotos(source, maxCount);
+    if (result.status === 'picked') await cachePickedPhotos(result.uris);
+    return result;
   },
 };

@@ -9,7 +9,8 @@ import { useAccount } from './useAccount';
 import { useRetainedRecord } from './useRetainedRecord';
 import { useValidatedForm } from './useValidatedForm';
 
-export type EntryFormControl = ReturnType<typeof useEntryDraft>['form']['control'];
+export type EntryForm = ReturnType<typeof useEntryDraft>['form'];
+export type EntryFormControl = EntryForm['control'];
 
 /** The entry form, whose values are stored as a draft after every change. */
 export function useEntryDraft(initialDraft: EntryDraft, knownTags: DraftTag[]) {

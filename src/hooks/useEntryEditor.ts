@@ -22,18 +22,15 @@ export function useEntryEditor({ initialDraft, initialPhotoUris = [], onSaved }:
   // A live query would count every tag's links again after each autosave.
   const knownTags = useAccountSnapshot(listTags).data ?? [];
   const { form, writer, hasChanges, storeResult, storeDraft } = useEntryDraft(initialDraft, knownTags);
-  const photoImport = usePhotoImport({
-    target: initialDraft,
-    getPhotos: () => form.getValues('photos'),
-    setPhotos: (photos) => form.setValue('photos', photos),
-    storeDraft,
-  });
+  const photoImport = usePhotoImport({ target: initialDraft, form, storeDraft });
   const scanBag = useBagScanning(form);
   const isSavingRef = useRef(false);
   const [activeAction, setActiveAction] = useState<SaveAction | null>(null);
   const [saveError, setSaveError] = useState('');
 
-  const importInitialPhotos = useEffectEvent(() => photoImport.importUris(initialPhotoUris));
+  const importInitialPhotos = useEffectEvent(() =>
+    photoImport.resumeImport([...(initialDraft.pendingPhotoUris ?? []), ...initialPhotoUris]),
+  );
   useEffect(() => importInitialPhotos(), []);
 
   async function saveContent(content: EntryContent, action: SaveAction): Promise<void> {

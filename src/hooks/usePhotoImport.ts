@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { compact, noop } from 'es-toolkit';
+import { compact, noop, without } from 'es-toolkit';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../protocol/limits';
@@ -7,15 +7,14 @@ import type { DraftTarget } from '../services/entries/drafts';
 import { importPhoto } from '../services/photos/photoFiles';
 import { pickPhotosForDraft } from '../services/photos/pickPhotos';
 import type { PhotoSource } from '../types/device';
-import type { DraftPhoto } from '../types/drafts';
 import { useAccount } from './useAccount';
+import type { EntryForm } from './useEntryDraft';
 import { useErrorMessage } from './useErrorHandlers';
 import { useServices } from './useServices';
 
 interface PhotoImportOptions {
   target: DraftTarget;
-  getPhotos: () => DraftPhoto[];
-  setPhotos: (photos: DraftPhoto[]) => void;
+  form: EntryForm;
   /** Awaited before a picker opens, which is when the OS is most likely to kill the app. */
   storeDraft: () => Promise<void>;
 }
@@ -23,7 +22,7 @@ interface PhotoImportOptions {
 export type PhotoImport = ReturnType<typeof usePhotoImport>;
 
 /** Picks photos and appends each one to the draft as soon as it is resized and stored. */
-export function usePhotoImport({ target, getPhotos, setPhotos, storeDraft }: PhotoImportOptions) {
+export function usePhotoImport({ target, form, storeDraft }: PhotoImportOptions) {
   const { t } = useTranslation();
   const services = useServices();
   const account = useAccount();
@@ -36,6 +35,7 @@ export function usePhotoImport({ target, getPhotos, setPhotos, storeDraft }: Pho
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
   const [errorMessage, setErrorMessage] = useState('');
   const errorCountRef = useRef(0);
+  const getPhotos = () => form.getValues('photos');
 
   function showError(message: string): void {
     errorCountRef.current += 1;
@@ -50,9 +50,10 @@ export function usePhotoImport({ target, getPhotos, setPhotos, storeDraft }: Pho
         skippedCount += 1;
       } else {
         const photo = await importPhoto(account, uri).catch(() => null);
-        if (photo) setPhotos([...getPhotos(), photo]);
+        if (photo) form.setValue('photos', [...getPhotos(), photo]);
         else failedCount += 1;
       }
+      form.setValue('pendingPhotoUris', without(form.getValues('pendingPhotoUris'), uri));
       setPendingCount((count) => count - 1);
     }
     const messages = compact([
@@ -62,9 +63,19 @@ export function usePhotoImport({ target, getPhotos, setPhotos, storeDraft }: Pho
     if (messages.length > 0) showError(messages.join('\n'));
   }
 
-  function importUris(uris: string[]): void {
+  /** Stores `resumableUris` in the draft before any decoding, so that they survive the app being killed. */
+  function importUris(uris: string[], resumableUris = uris): void {
     setPendingCount((count) => count + uris.length);
-    void importMutex.runExclusive(() => importSequentially(uris));
+    form.setValue('pendingPhotoUris', [...form.getValues('pendingPhotoUris'), ...resumableUris]);
+    void importMutex.runExclusive(async () => {
+      await storeDraft().catch(noop);
+      await importSequentially(uris);
+    });
+  }
+
+  /** Decoding the first of `uris` may be what killed the app, so this is its last attempt. */
+  function resumeImport(uris: string[]): void {
+    if (uris.length > 0) importUris(uris, uris.slice(1));
   }
 
   async function openPicker(source: PhotoSource): Promise<void> {
@@ -95,5 +106,5 @@ export function usePhotoImport({ target, getPhotos, setPhotos, storeDraft }: Pho
     return errorCountRef.current === initialErrorCount;
   }
 
-  return { pendingCount, activeSource, deniedSource, errorMessage, pickPhotos, importUris, waitForPhotos };
+  return { pendingCount, activeSource, deniedSource, errorMessage, pickPhotos, resumeImport, waitForPhotos };
 }

@@ -47,6 +47,8 @@ export interface EntryDraft extends EntryContent {
   entryId: string | null;
   /** Text in the tag input that is not a chip yet. */
   typedTagName?: string;
+  /** The picker's files that are not resized into `photos` yet. */
+  pendingPhotoUris?: string[];
   /** The entry when editing began. Saving applies only the difference, so synced edits survive. */
   baseline: EntryContent & { stamps: Stamps };
 }

@@ -15,7 +15,7 @@ export type DraftTarget = Pick<EntryDraft, 'taskId' | 'entryId'>;
 const CONTENT_KEYS = ['note', 'photos', 'tags', 'parts', 'storageLocation', 'attachedLabels'] as const;
 
 export function hasDraftChanges(draft: EntryDraft): boolean {
-  if (draft.typedTagName?.trim()) return true;
+  if (draft.typedTagName?.trim() || draft.pendingPhotoUris?.length) return true;
   return !isEqual(pick(draft, CONTENT_KEYS), pick(draft.baseline, CONTENT_KEYS));
 }
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Mutex } from 'async-mutex';
+import { openScreen } from '../../support/renderApp';
 import { listPhotoFileNames, readRows } from '../../support/sampleRecords';
 import {
   createImageFile,
@@ -84,7 +85,7 @@ test('Save stops if a photo that it waited for fails', async () => {
 test('discarding a draft deletes the files of its photos', async () => {
   const { account, imageUri, pickPhotos } = await renderEditor();
   await pickPhotos([imageUri]);
-  await screen.findByText('Draft saved');
+  await findButton('Photo 1 of 1');
   await pressButton('Close');
   await pressButton('Discard');
   await screen.findByText('No steps yet');
@@ -105,4 +106,19 @@ test('a photo taken while the app was destroyed joins the draft that opened the 
   await saveAndClose();
 
   expect(await findButton(/^Step 1, Cover off, 1 photo/)).toBeOnTheScreen();
+});
+
+test('photos that were still being resized when the app was killed join the draft', async () => {
+  const { directory, imageUri, services, taskId, pickPhotos, restartApp } = await renderEditor();
+  const resizeToJpeg = jest.spyOn(services.images, 'resizeToJpeg').mockReturnValueOnce(new Promise(() => {}));
+  await pickPhotos([imageUri, await createImageFile(directory)]);
+  await waitFor(() => expect(resizeToJpeg).toHaveBeenCalled());
+
+  await restartApp();
+  await openScreen('TaskDetail', { taskId });
+  await pressButton(/Continue your draft/);
+  await findButton('Photo 2 of 2');
+  await saveAndClose();
+
+  expect(await findButton(/^Step 1, 2 photos/)).toBeOnTheScreen();
 });
