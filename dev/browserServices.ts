@@ -2,7 +2,6 @@ import { beeper } from '../src/services/device/beeper';
 import { networkMonitor } from '../src/services/device/networkMonitor';
 import { preferenceStore } from '../src/services/device/preferenceStore';
 import { randomSource } from '../src/services/device/randomSource';
-import { sqliteDriver } from '../src/services/device/sqliteDriver';
 import { systemClock } from '../src/services/device/systemClock';
 import type { AppServices } from '../src/types/services';
 import './standIns/appearancePolyfill';
@@ -12,6 +11,7 @@ import { chromiumPdfRenderer } from './standIns/chromiumPdfRenderer';
 import { consoleCrashReporter } from './standIns/consoleCrashReporter';
 import { DateTimeInput } from './standIns/DateTimeInput';
 import { downloadSharer } from './standIns/downloadSharer';
+import { evictingSqliteDriver } from './standIns/evictingSqliteDriver';
 import { fragmentLinkSource } from './standIns/fragmentLinkSource';
 import { iframePrinter } from './standIns/iframePrinter';
 import { indexedDbFileStore } from './standIns/indexedDbFileStore';
@@ -24,13 +24,13 @@ import { showSystemSettingsNotice } from './standIns/systemSettings';
 
 /** The phone's own services where they work in a browser, and stand-ins where they do not. */
 export const browserServices: Omit<AppServices, 'auth' | 'storage'> = {
-  sqlite: sqliteDriver,
   preferences: preferenceStore,
   clock: systemClock,
   random: randomSource,
   network: networkMonitor,
   beeper,
 
+  sqlite: evictingSqliteDriver,
   files: indexedDbFileStore,
   temporaryFiles: blobTemporaryFileStore,
   images: canvasImageResizer,
