@@ -1,4 +1,5 @@
 import { listTimelineEntries } from '../../src/services/entries/entryQueries';
+import { splitTagNames } from '../../src/services/tags/draftTags';
 import { deleteTag, listTags, mergeTags, updateTag } from '../../src/services/tags/tags';
 import { addEntry, addTask } from '../support/sampleRecords';
 import { openTestAccount, type TestAccount } from '../support/testAccount';
@@ -54,4 +55,13 @@ describe('with the tags bolts and screws', () => {
       { tags: [{ name: 'screws' }] },
     ]);
   });
+});
+
+test.each([
+  ['screws, cable', ['screws'], 'cable'],
+  ['screws, ', ['screws'], ''],
+  ['shim 1,5 mm', [], 'shim 1,5 mm'],
+  [`seal, ${'x'.repeat(31)}, nut`, ['seal'], `${'x'.repeat(31)}, nut`],
+])('typed text %j completes the names %j', (text, completeNames, remainingText) => {
+  expect(splitTagNames(text)).toEqual({ completeNames, remainingText });
 });

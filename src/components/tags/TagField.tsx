@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../protocol/limits';
 import type { EntryFormControl } from '../../hooks/useEntryDraft';
 import { useFormField } from '../../hooks/useFormField';
-import { addTagByName, suggestTags } from '../../services/tags/draftTags';
+import { addTagByName, isTagNameTooLong, splitTagNames, suggestTags } from '../../services/tags/draftTags';
 import type { TagWithUsage } from '../../services/tags/tags';
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
@@ -15,7 +15,7 @@ export function TagField({ control, knownTags }: { control: EntryFormControl; kn
   const { value: tags, onChange: setTags } = useFormField({ control, name: 'tags', label });
   const { ref, value: text, onChange: setText } = useFormField({ control, name: 'typedTagName', label });
 
-  const isTooLong = [...text.trim()].length > LIMITS.tagNameLength;
+  const isTooLong = isTagNameTooLong(text);
   const error = isTooLong
     ? t('validation.maxLength', { field: t('tags.input.name'), count: LIMITS.tagNameLength })
     : undefined;
@@ -28,6 +28,15 @@ export function TagField({ control, knownTags }: { control: EntryFormControl; kn
     setText('');
   }
 
+  function changeText(nextText: string): void {
+    const { completeNames, remainingText } = splitTagNames(nextText);
+    if (completeNames.length > 0)
+      setTags(
+        completeNames.reduce((selectedTags, name) => addTagByName(selectedTags, name, knownTags), tags),
+      );
+    setText(remainingText);
+  }
+
   return (
     <Field label={label} error={error}>
       <ChipInput
@@ -37,7 +46,7 @@ export function TagField({ control, knownTags }: { control: EntryFormControl; kn
         placeholder={t('tags.input.placeholder')}
         value={text}
         isInvalid={isTooLong}
-        onChangeText={setText}
+        onChangeText={changeText}
         onSubmitEditing={() => !isTooLong && addTag(text)}
       >
         {tags.map((tag) => (

@@ -1,4 +1,5 @@
-import { differenceBy, minBy, sortBy, uniqBy } from 'es-toolkit';
+import { differenceBy, initial, minBy, sortBy, takeWhile, uniqBy } from 'es-toolkit';
+import { LIMITS } from '../../../protocol/limits';
 import type { Transaction } from '../../db/database';
 import { findRows } from '../../db/readRecords';
 import { insertRecords } from '../../db/writeRecords';
@@ -37,6 +38,17 @@ export function createDraftTag(name: string, knownTags: DraftTag[]): DraftTag {
 export function addTagByName(selectedTags: DraftTag[], name: string, knownTags: DraftTag[]): DraftTag[] {
   if (name.trim() === '') return selectedTags;
   return uniqBy([...selectedTags, createDraftTag(name, [...knownTags, ...selectedTags])], getFoldedName);
+}
+
+/** A comma ends a name only before a space, so that "1,5 mm" stays one tag. */
+export function splitTagNames(text: string): { completeNames: string[]; remainingText: string } {
+  const names = text.split(/,\s+/);
+  const completeNames = takeWhile(initial(names), (name) => !isTagNameTooLong(name));
+  return { completeNames, remainingText: names.slice(completeNames.length).join(', ') };
+}
+
+export function isTagNameTooLong(name: string): boolean {
+  return [...name.trim()].length > LIMITS.tagNameLength;
 }
 
 /** Lists unselected tags that contain `text`: those that start with it first, then the most used. */

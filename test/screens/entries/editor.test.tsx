@@ -116,3 +116,14 @@ describe('drafts', () => {
     expect(await screen.findByLabelText('Tags')).toHaveDisplayValue('impel');
   });
 });
+
+test('tags typed with commas between them are saved apart', async () => {
+  const { account } = await renderEditor();
+  await typeText('Tags', 'screws, cable, shim');
+  await saveAndClose();
+  expect((await readRows(account, 'tags')).map((tag) => tag.name).sort()).toEqual([
+    'cable',
+    'screws',
+    'shim',
+  ]);
+});
