@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { contentColumn, spacing, useStyles, type Palette } from '../theme';
 import { ConfirmationSheet } from './ConfirmationSheet';
+import { DoubleTapBlocker } from './DoubleTapBlocker';
 import { Row } from './Row';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -79,6 +80,7 @@ export function Screen({
                 onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
               >
                 {footer}
+                <DoubleTapBlocker />
               </View>
             </KeyboardStickyView>
           )}

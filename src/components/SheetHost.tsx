@@ -40,6 +40,10 @@ export function SheetHost({ children }: PropsWithChildren) {
   );
 }
 
+export function useHasOpenSheet(): boolean {
+  return useContext(SheetStackContext)?.topSheetId !== undefined;
+}
+
 /** Keeps the calling sheet on the host's stack while `isOpen`, and returns whether it is on top. */
 export function useIsTopSheet(isOpen: boolean): boolean {
   const stack = useContext(SheetStackContext);

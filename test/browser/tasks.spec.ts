@@ -88,6 +88,24 @@ test('acceptance 12: tag filter', async ({ page, device }) => {
   await expect(getCard(page, 'Unplug sensor')).toBeHidden();
 });
 
+test('the second tap of a double tap on Add task misses Save in the form', async ({ page }) => {
+  const addButton = getButton(page, 'Add task');
+
+  // One script, so that the hit test runs in the form's first frame.
+  const hitButtonText = await addButton.evaluate(
+    async (button: HTMLElement, { x, y }) => {
+      button.click();
+      while (button.checkVisibility()) await new Promise(requestAnimationFrame);
+      return document.elementFromPoint(x, y)!.closest('button')?.textContent;
+    },
+    await getCenter(addButton),
+  );
+
+  expect(hitButtonText).toBeUndefined();
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('Title is required');
+});
+
 test('a dragged task keeps its new position after a restart', async ({ page }) => {
   const rows = getButton(page, / Medium To do$/);
   for (const title of ['Drain', 'Open', 'Clean']) await addTaskToList(page, title);

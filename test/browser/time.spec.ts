@@ -41,6 +41,25 @@ test('acceptance 4: manual time', async ({ page }) => {
   await expect(page.getByRole('timer')).toHaveText('1:30');
 });
 
+test('a double tap on Stop does not restart the timer', async ({ page }) => {
+  await getButton(page, 'Start timer').click();
+  await getButton(page, 'Stop timer').evaluate((button: HTMLElement) => {
+    const observer = new MutationObserver(() => {
+      observer.disconnect();
+      button.click();
+    });
+    observer.observe(button, { attributeFilter: ['aria-label'] });
+  });
+
+  await getButton(page, 'Stop timer').click();
+
+  // Writes are serial, so a restart would be stored before this status.
+  await getButton(page, 'Status: In progress').click();
+  await page.getByRole('radio', { name: 'Blocked' }).click();
+  await getButton(page, 'Status: Blocked').waitFor();
+  await expect(getButton(page, 'Start timer')).toBeEnabled();
+});
+
 test('manual time can end on the next day', async ({ page }) => {
   await submitManualTime(page, '2026-02-10 23:30', '2026-02-11 01:15');
 

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../config/gestures';
+import { useHasJustChanged } from '../../hooks/useHasJustChanged';
 import { useTimerActions } from '../../hooks/useTimerActions';
 import { formatSecondsSuffix } from '../../i18n/formatDuration';
 import type { TaskDetail } from '../../services/tasks/tasks';
@@ -18,6 +20,8 @@ export function TimeCard({ detail }: { detail: TaskDetail }) {
   const { startTimer, stopTimer } = useTimerActions();
   const { task, runningSince } = detail;
   const isRunning = runningSince !== null;
+  // Start and Stop are one button, so a double tap would undo itself.
+  const hasJustToggled = useHasJustChanged(String(isRunning), DOUBLE_TAP_TIMEOUT_MS);
 
   return (
     <Card isHighlighted={isRunning} style={styles.card}>
@@ -45,6 +49,7 @@ export function TimeCard({ detail }: { detail: TaskDetail }) {
             icon={isRunning ? 'stop' : 'play'}
             label={t(isRunning ? 'time.stop' : 'time.start')}
             aria-label={t(isRunning ? 'time.stopTimer' : 'time.startTimer')}
+            disabled={hasJustToggled}
             onPress={isRunning ? stopTimer : () => startTimer(task.id)}
             style={styles.timerButton}
           />
@@ -64,6 +69,6 @@ export function TimeCard({ detail }: { detail: TaskDetail }) {
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.xxs },
   total: { alignItems: 'baseline' },
-  timerButton: { minWidth: 108 },
+  timerButton: { minWidth: 108, opacity: 1 },
   progress: { flex: 1 },
 });
