@@ -119,3 +119,21 @@ test('two accounts on one device each see only their own work', async ({ page, d
   await expect(getCard(page, 'Lathe gearbox')).toBeVisible();
   await expect(getCard(page, 'Coolant pump')).toBeHidden();
 });
+
+test("one account's search and filters do not reach the next", async ({ page, device, site, account }) => {
+  await device.openSignedIn(account);
+  await createProject(page, 'Lathe gearbox');
+  await getButton(page, 'Back').click();
+  await signOut(page);
+  await submitCredentials(page, await site.server.registerAccount());
+  await createProject(page, 'Coolant pump');
+  await getButton(page, 'Back').click();
+  await page.getByRole('radio', { name: 'Archived' }).click();
+  await page.getByRole('searchbox').fill('pump');
+
+  await signOut(page);
+  await submitCredentials(page, account);
+
+  await expect(page.getByRole('searchbox')).toBeEmpty();
+  await expect(getCard(page, 'Lathe gearbox')).toBeVisible();
+});
