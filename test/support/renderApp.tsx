@@ -26,6 +26,12 @@ interface RenderAppOptions<SeedResult> {
 const rootDirectory = mkdtempSync(path.join(tmpdir(), 'benchtag-screens-'));
 const openAccounts: AccountContext[] = [];
 
+// SQLite and the sync engine update the app at times that no test controls, so React must not expect
+// every update inside `act`. Testing Library still enables the flag around each render and event.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 afterAll(async () => {
   await Promise.all(openAccounts.map((account) => account.database.close()));
   rmSync(rootDirectory, { recursive: true, force: true });
