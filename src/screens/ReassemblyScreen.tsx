@@ -13,6 +13,7 @@ import { RecordLoader } from '../components/RecordLoader';
 import { Row } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { SectionTitle } from '../components/SectionTitle';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../config/gestures';
 import { useChangeStepStatus } from '../hooks/useChangeStepStatus';
 import { useHasJustChanged } from '../hooks/useHasJustChanged';
 import { useItemSheet } from '../hooks/useItemSheet';
@@ -24,8 +25,6 @@ import { spacing } from '../theme';
 import type { ScreenProps } from '../types/navigation';
 
 const FOLLOWING_STEP_COUNT = 2;
-const DOUBLE_TAP_TIMEOUT_MS = 400;
-
 export function ReassemblyScreen(screenProps: ScreenProps<'Reassembly'>) {
   const loaderProps = useReassembly(screenProps.route.params);
   useKeepAwakeWhileFocused();
