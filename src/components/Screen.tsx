@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,7 +34,6 @@ export function Screen({
 }: ScreenLayoutProps) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const isFocused = useIsScreenFocused();
   const [footerHeight, setFooterHeight] = useState(0);
   const [floatingHeight, setFloatingHeight] = useState(0);
 
@@ -61,7 +60,9 @@ export function Screen({
               style={[styles.overlay, { bottom: floatingOffset }]}
             >
               <View style={styles.overlayColumn}>
-                {isFocused && <ToastView />}
+                <WhileFocused>
+                  <ToastView />
+                </WhileFocused>
                 <Row
                   gap="md"
                   justify="flex-end"
@@ -85,10 +86,17 @@ export function Screen({
             </KeyboardStickyView>
           )}
         </View>
-        {isFocused && <ConfirmationSheet />}
+        <WhileFocused>
+          <ConfirmationSheet />
+        </WhileFocused>
       </SheetHost>
     </View>
   );
+}
+
+/** Keeps a change of focus from rendering the screen's body again. */
+function WhileFocused({ children }: PropsWithChildren) {
+  return useIsScreenFocused() ? children : null;
 }
 
 function createStyles(palette: Palette) {

@@ -16,6 +16,14 @@ export function createAccountQueryClient(): QueryClient {
   });
 }
 
+/** Refetches the focused screen's queries that became stale while it was hidden. */
+export function refetchMissedWrites(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries(
+    { type: 'active', predicate: (query) => !query.meta?.isSnapshot && query.isStaleByTime(Infinity) },
+    { cancelRefetch: false },
+  );
+}
+
 /** Refetches queries at once after a user's write, and at intervals during sync's many writes. */
 export function refetchAfterWrites(queryClient: QueryClient, database: LocalDatabase): Unsubscribe {
   async function refetchQueries() {

@@ -1,7 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
-import { useId } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { keepPreviousData, useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { useEffect, useId } from 'react';
 import type { AccountContext } from '../services/accountContext';
+import { refetchMissedWrites } from './accountQueryClient';
 import { useAccount } from './useAccount';
 
 type ReadData<Data> = (account: AccountContext) => Promise<Data>;
@@ -12,10 +13,18 @@ type ReadData<Data> = (account: AccountContext) => Promise<Data>;
  */
 export function useAccountQuery<Data>(queryKey: QueryKey, readData: ReadData<Data>) {
   const account = useAccount();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  useEffect(
+    () => navigation.addListener('focus', () => void refetchMissedWrites(queryClient)),
+    [navigation, queryClient],
+  );
+
   return useQuery({
     queryKey,
     queryFn: () => readData(account),
-    enabled: useIsFocused(),
+    // `useIsFocused` would render the whole screen again just as the next one opens.
+    enabled: () => navigation.isFocused(),
     placeholderData: keepPreviousData,
   });
 }
