@@ -8,13 +8,13 @@ import { SyncRefreshControl } from './sync/SyncRefreshControl';
 
 // Below the platforms' touch slop, so that a drag from a handle wins over scrolling.
 const DRAG_ACTIVATION_DISTANCE = 4;
-const RENDERED_VIEWPORT_COUNT = 5;
 
 interface ReorderableListProps<Item> extends ScreenListProps {
   data: Item[];
   /** Renders a `Card` whose `trailingAction` is a `DragHandle`. */
   renderItem: RenderItem<Item>;
   isReorderable?: boolean;
+  initialNumToRender?: number;
   ListEmptyComponent?: ReactElement;
   onMove: (fromIndex: number, toIndex: number) => void;
 }
@@ -42,7 +42,6 @@ export function ReorderableList<Item extends { id: string }>({
       ItemSeparatorComponent={null}
       keyExtractor={(item) => item.id}
       renderItem={(parameters) => <View style={styles.cell}>{renderItem(parameters)}</View>}
-      windowSize={RENDERED_VIEWPORT_COUNT}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       // Elsewhere the list's pan gesture would block scrolling, refreshing and swiping back.
       dragHitSlop={isDragging ? undefined : handleColumn}

@@ -7,6 +7,8 @@ import { Row } from './Row';
 
 // Keeps a focused field's padding and error message visible above the footer.
 const FOCUSED_FIELD_MARGIN = 56;
+// A list mounts the rows of the visible viewport, and of two viewports above and below.
+const RENDERED_VIEWPORT_COUNT = 5;
 
 export interface ScreenListProps {
   ListHeaderComponent: ReactElement;
@@ -14,6 +16,7 @@ export interface ScreenListProps {
   contentContainerStyle: StyleProp<ViewStyle>;
   keyboardShouldPersistTaps: 'handled';
   keyboardDismissMode: 'on-drag';
+  windowSize: number;
 }
 
 export interface ScreenBodyProps {
@@ -64,6 +67,7 @@ export function ScreenBody({
       contentContainerStyle: containerStyle,
       keyboardShouldPersistTaps: 'handled',
       keyboardDismissMode: 'on-drag',
+      windowSize: RENDERED_VIEWPORT_COUNT,
     });
   }
   return (

@@ -18,8 +18,6 @@ import { EMPTY_TASK_FILTERS, hasTaskFilters } from '../services/tasks/taskFilter
 import type { TaskSummary } from '../services/tasks/taskList';
 import type { ScreenProps } from '../types/navigation';
 
-const RENDERED_VIEWPORT_COUNT = 5;
-
 export function DueScreen({ navigation }: ScreenProps<'Due'>) {
   const { t } = useTranslation();
   const { query, today, tags, filters, setFilters } = useDueList();
@@ -61,7 +59,6 @@ export function DueScreen({ navigation }: ScreenProps<'Due'>) {
           )}
           renderSectionFooter={() => <listProps.ItemSeparatorComponent />}
           stickySectionHeadersEnabled={false}
-          windowSize={RENDERED_VIEWPORT_COUNT}
           refreshControl={<SyncRefreshControl />}
           ListEmptyComponent={renderEmptyState()}
         />

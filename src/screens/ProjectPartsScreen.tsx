@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { AppText } from '../components/AppText';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
@@ -20,6 +21,7 @@ export function ProjectPartsScreen({ navigation, route }: ScreenProps<'ProjectPa
     listProjectParts(account, projectId),
   );
   const sections = query.data?.map(({ storageLocation, items }) => ({ storageLocation, data: items })) ?? [];
+  const openEntry = useLatestCallback((entryId: string) => navigation.navigate('EntryDetail', { entryId }));
 
   function renderEmptyState() {
     if (query.isError) return <ErrorState onRetry={query.refetch} />;
@@ -55,9 +57,7 @@ export function ProjectPartsScreen({ navigation, route }: ScreenProps<'ProjectPa
               </Row>
             );
           }}
-          renderItem={({ item }) => (
-            <ProjectPartRow {...item} onOpen={(entryId) => navigation.navigate('EntryDetail', { entryId })} />
-          )}
+          renderItem={({ item }) => <ProjectPartRow {...item} onOpen={openEntry} />}
         />
       )}
     />

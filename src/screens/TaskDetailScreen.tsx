@@ -16,7 +16,7 @@ import { TaskMenu } from '../components/tasks/TaskMenu';
 import { TimeCard } from '../components/time/TimeCard';
 import { TimelineList } from '../components/timeline/TimelineList';
 import { useAccountQuery } from '../hooks/useAccountQuery';
-import { hasSteps } from '../services/reassembly/reassemblyQueries';
+import { useTimeline } from '../hooks/useTimeline';
 import { findTaskDetail } from '../services/tasks/tasks';
 import type { ScreenProps } from '../types/navigation';
 
@@ -24,9 +24,8 @@ export function TaskDetailScreen({ navigation, route }: ScreenProps<'TaskDetail'
   const { taskId } = route.params;
   const { t } = useTranslation();
   const query = useAccountQuery(['taskDetail', taskId], (account) => findTaskDetail(account, taskId));
-  const { data: canReassemble } = useAccountQuery(['hasSteps', taskId], (account) =>
-    hasSteps(account, taskId),
-  );
+  const timeline = useTimeline(taskId);
+  const canReassemble = Boolean(timeline.query.data?.entries.length);
   const isNarrow = useIsNarrowWindow();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const openEntryEditor = () => navigation.navigate('EntryEditor', { taskId });
@@ -68,7 +67,7 @@ export function TaskDetailScreen({ navigation, route }: ScreenProps<'TaskDetail'
           renderList={(listProps) => (
             <TimelineList
               {...listProps}
-              taskId={taskId}
+              timeline={timeline}
               onOpenEntry={(entryId) => navigation.navigate('EntryDetail', { entryId })}
               onOpenDraft={openEntryEditor}
               refreshControl={<SyncRefreshControl />}

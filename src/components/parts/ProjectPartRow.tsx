@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPart, formatTorque } from '../../i18n/formatPart';
 import { formatStepNumber } from '../../services/entries/stepNumbers';
@@ -9,7 +10,12 @@ interface ProjectPartRowProps extends ProjectPart {
   onOpen: (entryId: string) => void;
 }
 
-export function ProjectPartRow({ part, entry, taskTitle, onOpen }: ProjectPartRowProps) {
+export const ProjectPartRow = memo(function ProjectPartRow({
+  part,
+  entry,
+  taskTitle,
+  onOpen,
+}: ProjectPartRowProps) {
   const { t } = useTranslation();
   const step = t('entries.step', { number: formatStepNumber(entry) });
   return (
@@ -22,4 +28,4 @@ export function ProjectPartRow({ part, entry, taskTitle, onOpen }: ProjectPartRo
       />
     </ListGroup>
   );
-}
+});

@@ -17,8 +17,6 @@ import { SyncRefreshControl } from '../sync/SyncRefreshControl';
 import { EntryMatchCard } from './EntryMatchCard';
 import { TaskMatchCard } from './TaskMatchCard';
 
-const RENDERED_VIEWPORT_COUNT = 5;
-
 interface ProjectSearchListProps extends ScreenListProps {
   data: ProjectList['query']['data'];
   ListEmptyComponent: ReactElement;
@@ -93,7 +91,6 @@ export function ProjectSearchList({
       renderSectionHeader={renderSectionHeader}
       renderSectionFooter={renderSectionFooter}
       stickySectionHeadersEnabled={false}
-      windowSize={RENDERED_VIEWPORT_COUNT}
       refreshControl={<SyncRefreshControl />}
     />
   );

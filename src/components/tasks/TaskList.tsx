@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RenderItemParams } from 'react-native-draggable-flatlist';
+import useLatestCallback from 'use-latest-callback';
 import { useItemOrder } from '../../hooks/useItemOrder';
 import { useItemSheet } from '../../hooks/useItemSheet';
 import { reorderTasks, type TaskSummary } from '../../services/tasks/taskList';
@@ -9,9 +10,12 @@ import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { ReorderableList } from '../ReorderableList';
 import type { ScreenListProps } from '../ScreenBody';
-import { DragHandle } from './DragHandle';
+import { DraggableTaskRow } from './DraggableTaskRow';
 import { TaskRow } from './TaskRow';
 import { TaskStatusSheet } from './TaskStatusSheet';
+
+// About as many as fit below the project's header.
+const INITIAL_ROW_COUNT = 6;
 
 interface TaskListProps extends ScreenListProps {
   projectId: string;
@@ -29,23 +33,15 @@ export function TaskList({ projectId, storedTasks, today, isReorderable, ...list
   const statusSheet = useItemSheet<TaskSummary>();
   const selectedIndex = tasks.findIndex((task) => task.id === statusSheet.item?.id);
 
-  function renderTask({ item: task, drag, isActive }: RenderItemParams<TaskSummary>) {
-    function moveByOffset(offset: number): void {
-      const index = tasks.indexOf(task);
-      moveTask(index, index + offset);
-    }
+  const moveByOffset = useLatestCallback((task: TaskSummary, offset: number) => {
+    const index = tasks.indexOf(task);
+    moveTask(index, index + offset);
+  });
 
-    return (
-      <TaskRow
-        task={task}
-        today={today}
-        isHighlighted={isActive}
-        trailingAction={
-          isReorderable && <DragHandle title={task.title} onDragStart={drag} onMove={moveByOffset} />
-        }
-        onPressStatus={statusSheet.openSheet}
-      />
-    );
+  function renderTask({ item: task, drag, isActive }: RenderItemParams<TaskSummary>) {
+    const rowProps = { task, today, isHighlighted: isActive, onPressStatus: statusSheet.openSheet };
+    if (!isReorderable) return <TaskRow {...rowProps} trailingAction={null} />;
+    return <DraggableTaskRow {...rowProps} onDragStart={drag} onMove={moveByOffset} />;
   }
 
   const moveButtons = (
@@ -70,6 +66,7 @@ export function TaskList({ projectId, storedTasks, today, isReorderable, ...list
       <ReorderableList
         {...listProps}
         data={tasks}
+        initialNumToRender={INITIAL_ROW_COUNT}
         renderItem={renderTask}
         isReorderable={isReorderable}
         onMove={moveTask}

@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatters } from '../../hooks/useDateFormatters';
 import type { TimelineEntry } from '../../services/entries/entryQueries';
@@ -21,7 +22,7 @@ interface EntryRowProps {
   onOpen: (entryId: string) => void;
 }
 
-export function EntryRow({ entry, hasNextRow, onOpen }: EntryRowProps) {
+export const EntryRow = memo(function EntryRow({ entry, hasNextRow, onOpen }: EntryRowProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormatters();
   const number = formatStepNumber(entry);
@@ -55,4 +56,4 @@ export function EntryRow({ entry, hasNextRow, onOpen }: EntryRowProps) {
       </Card>
     </TimelineRow>
   );
-}
+});

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, type FlatListProps } from 'react-native';
-import { useAccountQuery } from '../../hooks/useAccountQuery';
+import useLatestCallback from 'use-latest-callback';
 import { useScrollToAddedEntry } from '../../hooks/useScrollToAddedEntry';
-import { findStoredDraft } from '../../services/entries/drafts';
-import { listTimelineEntries, type TimelineEntry } from '../../services/entries/entryQueries';
+import type { Timeline } from '../../hooks/useTimeline';
+import type { TimelineEntry } from '../../services/entries/entryQueries';
+import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { ErrorState } from '../ErrorState';
 import { LoadingState } from '../LoadingState';
@@ -11,28 +12,30 @@ import type { ScreenListProps } from '../ScreenBody';
 import { DraftRow } from './DraftRow';
 import { EntryRow } from './EntryRow';
 
-// In screen heights: the visible one, two above and two below.
-const WINDOW_SIZE = 5;
+// About as many as fit below the task's header.
+const INITIAL_ROW_COUNT = 3;
 
 interface TimelineListProps extends ScreenListProps, Pick<FlatListProps<TimelineEntry>, 'refreshControl'> {
-  taskId: string;
+  timeline: Timeline;
   onOpenEntry: (entryId: string) => void;
   onOpenDraft: () => void;
 }
 
-export function TimelineList({ taskId, onOpenEntry, onOpenDraft, ...listProps }: TimelineListProps) {
+export function TimelineList({
+  timeline: { query, showAllEntries },
+  onOpenEntry,
+  onOpenDraft,
+  ...listProps
+}: TimelineListProps) {
   const { t } = useTranslation();
-  const timeline = useAccountQuery(['timeline', taskId], async (account) => ({
-    entries: await listTimelineEntries(account, taskId),
-    draft: await findStoredDraft(account, { taskId, entryId: null }),
-  }));
-  const { entries = [], draft = null } = timeline.data ?? {};
+  const { entries = [], draft = null, hasEarlierEntries, hasLaterEntries } = query.data ?? {};
+  const openEntry = useLatestCallback(onOpenEntry);
   const lastEntryId = entries.at(-1)?.id;
   const scrollProps = useScrollToAddedEntry(lastEntryId);
 
   function renderEmptyState() {
-    if (timeline.isError) return <ErrorState onRetry={timeline.refetch} />;
-    if (timeline.isPending) return <LoadingState />;
+    if (query.isError) return <ErrorState onRetry={query.refetch} />;
+    if (query.isPending) return <LoadingState />;
     if (draft) return null;
     return (
       <EmptyState
@@ -50,13 +53,27 @@ export function TimelineList({ taskId, onOpenEntry, onOpenDraft, ...listProps }:
       data={entries}
       keyExtractor={(entry) => entry.id}
       renderItem={({ item }) => (
-        <EntryRow entry={item} hasNextRow={item.id !== lastEntryId || draft !== null} onOpen={onOpenEntry} />
+        <EntryRow entry={item} hasNextRow={item.id !== lastEntryId || draft !== null} onOpen={openEntry} />
       )}
       // Rows hold their own spacing, so that the line between markers is unbroken.
       ItemSeparatorComponent={null}
+      ListHeaderComponent={
+        <>
+          {listProps.ListHeaderComponent}
+          {hasEarlierEntries && (
+            <Button
+              variant="link"
+              icon="chevron-up"
+              label={t('reassembly.allSteps')}
+              onPress={showAllEntries}
+            />
+          )}
+        </>
+      }
       ListEmptyComponent={renderEmptyState()}
       ListFooterComponent={draft && <DraftRow draft={draft} onOpen={onOpenDraft} />}
-      windowSize={WINDOW_SIZE}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      onEndReached={hasLaterEntries ? showAllEntries : undefined}
     />
   );
 }

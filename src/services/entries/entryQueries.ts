@@ -1,7 +1,8 @@
 import { eq, type SQL } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { groupBy, keyBy } from 'es-toolkit';
 import { isInList } from '../../db/bulkSql';
 import type { Db } from '../../db/database';
+import { findRows } from '../../db/readRecords';
 import type { Attachment, Entry, Part, Project, Tag, Task } from '../../db/rows';
 import { attachments, entries, entryTags, parts, projects, tags, tasks } from '../../db/schema/syncedTables';
 import type { MarkedPhoto } from '../../types/marks';
@@ -11,6 +12,10 @@ import { loadMarks } from '../marks/markQueries';
 import { numberPins } from '../marks/markShapes';
 import { sortInLoggingOrder } from './loggingOrder';
 
+export const TIMELINE_PAGE_SIZE = 30;
+
+/** The first or last `TIMELINE_PAGE_SIZE` steps, or all of them. */
+export type TimelineRange = 'first' | 'last' | 'all';
 export type EntryTag = Pick<Tag, 'id' | 'name' | 'color'>;
 export type EntryPhoto = Attachment & MarkedPhoto;
 /** A part's number is its position in `parts`, from 1. */
@@ -70,21 +75,42 @@ export async function loadPhotosAndTags(db: Db, entryRows: Entry[]): Promise<Tim
   }));
 }
 
-/** Oldest first. */
-export function listTimelineEntries({ database }: AccountContext, taskId: string): Promise<TimelineEntry[]> {
-  return database.read(async (db) => {
-    const entryRows = await db.select().from(entries).where(eq(entries.taskId, taskId));
-    return loadPhotosAndTags(db, sortInLoggingOrder(entryRows));
-  });
-}
-
-async function findAdjacentEntries(db: Db, entry: Entry) {
+/** Oldest first, with only the columns that decide the order. */
+async function selectOrderedSteps(db: Db, parentTaskId: string) {
   const { id, taskId, stepNumber, stepSuffix, createdAt } = entries;
   const rows = await db
     .select({ id, taskId, stepNumber, stepSuffix, createdAt })
     .from(entries)
-    .where(eq(taskId, entry.taskId));
-  const timeline = sortInLoggingOrder(rows);
+    .where(eq(taskId, parentTaskId));
+  return sortInLoggingOrder(rows);
+}
+
+function sliceRange(ids: string[], range: TimelineRange): string[] {
+  if (range === 'all') return ids;
+  return range === 'first' ? ids.slice(0, TIMELINE_PAGE_SIZE) : ids.slice(-TIMELINE_PAGE_SIZE);
+}
+
+/** Oldest first. */
+export function listTimelineEntries(
+  { database }: AccountContext,
+  taskId: string,
+  range: TimelineRange = 'all',
+): Promise<TimelineEntry[]> {
+  return database.read(async (db) => {
+    const orderedIds = (await selectOrderedSteps(db, taskId)).map((step) => step.id);
+    const ids = sliceRange(orderedIds, range);
+    const rowById = keyBy(await findRows(db, 'entries', ids), (row) => row.id);
+    const entryRows = ids.flatMap((id) => rowById[id] ?? []);
+    return loadPhotosAndTags(db, entryRows);
+  });
+}
+
+export function countEntries({ database }: AccountContext, taskId: string): Promise<number> {
+  return database.read((db) => db.$count(entries, eq(entries.taskId, taskId)));
+}
+
+async function findAdjacentEntries(db: Db, entry: Entry) {
+  const timeline = await selectOrderedSteps(db, entry.taskId);
   const index = timeline.findIndex((row) => row.id === entry.id);
   return { previousEntry: timeline[index - 1] ?? null, nextEntry: timeline[index + 1] ?? null };
 }

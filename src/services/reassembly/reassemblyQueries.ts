@@ -47,7 +47,3 @@ export function findReassembly(
 export function findStep({ database }: AccountContext, entryId: string): Promise<ReassemblyStep | null> {
   return database.read((db) => selectStep(db, entryId));
 }
-
-export function hasSteps({ database }: AccountContext, taskId: string): Promise<boolean> {
-  return database.read(async (db) => (await db.$count(entries, eq(entries.taskId, taskId))) > 0);
-}
