@@ -8,7 +8,7 @@ import { it } from 'date-fns/locale/it';
 import { pl } from 'date-fns/locale/pl';
 import { tr } from 'date-fns/locale/tr';
 import { i18n } from '.';
-import { FALLBACK_LANGUAGE, LANGUAGES, type Language } from '../../protocol/languages';
+import { FALLBACK_LANGUAGE, type Language } from '../../protocol/languages';
 import { TRANSLATION_LOADERS } from './locales';
 
 /** Never translated, so that users find their language whichever one is active. */
@@ -24,10 +24,6 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
 
 const DATE_LOCALES: Record<Language, Locale> = { en: enUS, de, es, fr, it, pl, tr };
 
-export function listAvailableLanguages(): Language[] {
-  return LANGUAGES.filter((language) => language in TRANSLATION_LOADERS);
-}
-
 /** Returns the first of `preferredCodes` that has a translation. */
 export function selectLanguage(preferredCodes: (string | null)[]): Language {
   const isAvailable = (code: string | null): code is Language => code !== null && code in TRANSLATION_LOADERS;
@@ -37,7 +33,7 @@ export function selectLanguage(preferredCodes: (string | null)[]): Language {
 /** Switches strings, plural rules, number formats, and the month and weekday names of date-fns. */
 export function applyLanguage(language: Language): void {
   if (!i18n.hasResourceBundle(language, 'translation')) {
-    i18n.addResourceBundle(language, 'translation', TRANSLATION_LOADERS[language]?.());
+    i18n.addResourceBundle(language, 'translation', TRANSLATION_LOADERS[language]());
   }
   setDefaultOptions({ locale: DATE_LOCALES[language] });
   // Without a backend plugin, the change is synchronous.

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LANGUAGES } from '../../../protocol/languages';
 import { useLanguageSetting, type LanguageSetting } from '../../hooks/useLanguageSetting';
-import { LANGUAGE_NAMES, listAvailableLanguages } from '../../i18n/languages';
+import { LANGUAGE_NAMES } from '../../i18n/languages';
 import type { ChoiceOption } from '../ChoiceRow';
 import { ChoiceSheet } from '../ChoiceSheet';
 import { ListGroup } from '../ListGroup';
@@ -16,7 +17,7 @@ export function LanguageSection() {
   const systemLabel = t('settings.language.system');
   const options: ChoiceOption<LanguageSetting>[] = [
     { value: 'system', label: systemLabel, description: LANGUAGE_NAMES[systemLanguage] },
-    ...listAvailableLanguages().map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
+    ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
   ];
 
   return (
