@@ -26,6 +26,6 @@ export function ThumbnailRow({ photos }: { photos: MarkedPhoto[] }) {
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 76, height: 64, flexShrink: 1 },
+  thumbnail: { width: 80, height: 60, flexShrink: 1 },
   count: { flexShrink: 0 },
 });

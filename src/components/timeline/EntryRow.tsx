@@ -27,24 +27,30 @@ export const EntryRow = memo(function EntryRow({ entry, hasNextRow, onOpen }: En
   const { formatDateTime } = useDateFormatters();
   const number = formatStepNumber(entry);
   const attachedLabels = getAttachedLabels(entry.bags);
+  // Contains the visible texts in their order, which voice control matches against.
   const accessibleName = compact([
     t('entries.step', { number }),
     getNoteExcerpt(entry.note),
     ...entry.tags.map((tag) => tag.name),
     entry.storageLocation,
-    attachedLabels.length > 0 && t('bags.count', { count: entry.bags.length }),
-    entry.photos.length > 0 && t('photos.count', { count: entry.photos.length }),
     ...countUploadStates(entry.photos).map(({ state, count }) =>
       t(`photos.uploadCounts.${state}`, { count }),
     ),
+    ...attachedLabels.map((label) => formatShortCode(label.shortCode)),
+    formatDateTime(entry.createdAt),
+    formatShortCode(entry.shortCode),
+    attachedLabels.length > 0 && t('bags.count', { count: entry.bags.length }),
+    entry.photos.length > 0 && t('photos.count', { count: entry.photos.length }),
   ]).join(', ');
 
   return (
     <TimelineRow marker={<RingBadge label={number} />} hasNextRow={hasNextRow}>
       <Card aria-label={accessibleName} onPress={() => onOpen(entry.id)}>
-        <EntrySummary content={entry} />
+        <EntrySummary
+          content={entry}
+          uploadSummary={entry.photos.length > 0 && <UploadSummary photos={entry.photos} />}
+        />
         <BagBadges labels={attachedLabels} />
-        {entry.photos.length > 0 && <UploadSummary photos={entry.photos} />}
         <Row wrap justify="space-between">
           <AppText variant="mono" color="muted">
             {formatDateTime(entry.createdAt)}

@@ -1,6 +1,10 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { EntryContent } from '../../types/drafts';
 import type { MarkedPhoto } from '../../types/marks';
+import { spacing } from '../../theme';
 import { AppText } from '../AppText';
+import { Row } from '../Row';
 import { ThumbnailRow } from '../photos/ThumbnailRow';
 import { TagBadges } from '../tags/TagBadges';
 
@@ -13,17 +17,38 @@ export function getNoteExcerpt(note: string): string {
 
 type SummaryContent = Pick<EntryContent, 'note' | 'tags' | 'storageLocation'> & { photos: MarkedPhoto[] };
 
-export function EntrySummary({
-  content: { note, photos, tags, storageLocation },
-}: {
+interface EntrySummaryProps {
   content: SummaryContent;
-}) {
+  uploadSummary?: ReactNode;
+}
+
+export function EntrySummary({ content, uploadSummary }: EntrySummaryProps) {
+  const { note, photos, tags, storageLocation } = content;
   const excerpt = getNoteExcerpt(note);
+  const thumbnails = photos.length > 0 && <ThumbnailRow photos={photos} />;
+  const details = (
+    <>
+      <TagBadges tags={tags} storageLocation={storageLocation} />
+      {uploadSummary}
+    </>
+  );
+
   return (
     <>
       {excerpt !== '' && <AppText numberOfLines={3}>{excerpt}</AppText>}
-      {photos.length > 0 && <ThumbnailRow photos={photos} />}
-      <TagBadges tags={tags} storageLocation={storageLocation} />
+      {photos.length === 1 ? (
+        <Row>
+          {thumbnails}
+          <View style={styles.details}>{details}</View>
+        </Row>
+      ) : (
+        <>
+          {thumbnails}
+          {details}
+        </>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ details: { flex: 1, gap: spacing.sm } });

@@ -65,7 +65,7 @@ describe('tags', () => {
     await renderEditor();
     await typeText('Tags', ' impeller ');
     await saveAndClose();
-    expect(await findButton('Step 1, impeller')).toBeOnTheScreen();
+    expect(await findButton(/^Step 1, impeller, /)).toBeOnTheScreen();
   });
 
   test('part of a name suggests the existing tag', async () => {

@@ -105,7 +105,7 @@ test('a photo taken while the app was destroyed joins the draft that opened the 
   await findButton('Photo 1 of 1');
   await saveAndClose();
 
-  expect(await findButton(/^Step 1, Cover off, 1 photo/)).toBeOnTheScreen();
+  expect(await findButton(/^Step 1, Cover off, .*1 photo/)).toBeOnTheScreen();
 });
 
 test('photos that were still being resized when the app was killed join the draft', async () => {
