@@ -36,7 +36,7 @@ test('keeps the screen awake only while it is focused', async () => {
   const [tag] = jest.mocked(activateKeepAwakeAsync).mock.lastCall!;
   expect(deactivateKeepAwake).not.toHaveBeenCalledWith(tag);
 
-  await pressButton(/^Task B: Step 2/);
+  await pressButton(/^Step 2 .*: Task B$/);
 
   await waitFor(() => expect(deactivateKeepAwake).toHaveBeenCalledWith(tag));
 });

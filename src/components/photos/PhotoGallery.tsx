@@ -51,11 +51,14 @@ export function PhotoGallery({ photos, onOpenPhoto, renderFooter }: PhotoGallery
             width > 0 && setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
           }
           renderItem={({ item, index }) => (
-            <Touchable
-              aria-label={t('photos.openFullScreen', { number: index + 1 })}
-              onPress={() => onOpenPhoto(item.id)}
-            >
-              <Photo photo={item} size="full" style={[styles.page, { width, aspectRatio }]} />
+            <Touchable onPress={() => onOpenPhoto(item.id)}>
+              <View
+                role="img"
+                aria-label={t('photos.openFullScreen', { number: index + 1 })}
+                collapsable={false}
+              >
+                <Photo photo={item} size="full" style={[styles.page, { width, aspectRatio }]} />
+              </View>
             </Touchable>
           )}
         />

@@ -30,8 +30,8 @@ export function StepCard({ step, entry }: { step: ReassemblyStep; entry: Timelin
     <Card isHighlighted testID="next-step" style={styles.card}>
       <Touchable
         aria-label={t('common.fields.labelWithValue', {
-          label: step.taskTitle,
-          value: describeStep(t, step),
+          label: describeStep(t, step),
+          value: step.taskTitle,
         })}
         onPress={() => navigation.navigate('EntryDetail', { entryId })}
         style={styles.header}

@@ -40,6 +40,7 @@ export function ProgressField({ value, isDone, onChange }: ProgressFieldProps) {
         />
         <Slider
           accessibilityLabel={label}
+          aria-valuenow={value}
           minimumValue={0}
           maximumValue={MAX_PROGRESS}
           step={1}

@@ -25,13 +25,15 @@ export function RunningTimerBar() {
 
   return (
     <Row style={styles.bar}>
-      <Touchable
-        aria-label={t('time.runningTimer', { title: task.title })}
-        onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
-        style={styles.link}
-      >
+      <Touchable onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })} style={styles.link}>
         <Icon name="ellipse" size={12} color="accent" />
-        <View style={styles.texts}>
+        {/* Names the button without the seconds, which a screen reader would keep announcing. */}
+        <View
+          role="timer"
+          aria-label={t('time.runningTimer', { title: task.title })}
+          collapsable={false}
+          style={styles.texts}
+        >
           <AppText variant="label" numberOfLines={1}>
             {task.title}
           </AppText>
