@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
 import { CrashBoundary } from '../components/account/CrashBoundary';
 import { InterruptedPickRecovery } from '../components/photos/InterruptedPickRecovery';
 import { useHideSplashScreen } from '../hooks/useHideSplashScreen';
@@ -55,12 +56,13 @@ interface RootNavigatorProps {
 /** The first screen of each group is its initial route. */
 export function RootNavigator({ hasAccount, onDismissWelcome }: RootNavigatorProps) {
   const theme = useNavigationTheme();
+  const isMotionReduced = useReducedMotion();
   useHideSplashScreen();
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
         screenLayout={({ children, navigation }) => (
           <CrashBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
             {children}
