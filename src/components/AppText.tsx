@@ -12,6 +12,9 @@ import {
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, title: 1.4, heading: 1.6 };
 const DEFAULT_MAX_FONT_SCALE = 2;
 
+/** A longer title takes the next smaller variant, so that it does not fill a small screen. */
+export const LONG_TITLE_LENGTH = 40;
+
 interface AppTextProps extends ComponentPropsWithRef<typeof Text> {
   variant?: TextVariant;
   color?: ForegroundColor;

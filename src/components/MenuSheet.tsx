@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import type { IconName } from './Icon';
 import { ListGroup } from './ListGroup';
 import { ListRow } from './ListRow';
@@ -18,22 +19,26 @@ interface MenuSheetProps extends Pick<SheetProps, 'title' | 'isOpen' | 'onClose'
 }
 
 export function MenuSheet({ items, ...sheetProps }: MenuSheetProps) {
+  // Destructive items get a group of their own, away from a slipping thumb.
+  const groups = partition(items, (item) => !item.isDestructive).filter((group) => group.length > 0);
   return (
     <Sheet {...sheetProps}>
-      <ListGroup>
-        {items.map(({ isDestructive, onPress, ...rowProps }) => (
-          <ListRow
-            key={rowProps.label}
-            {...rowProps}
-            tone={isDestructive ? 'danger' : 'accent'}
-            trailing={null}
-            onPress={() => {
-              sheetProps.onClose();
-              onPress();
-            }}
-          />
-        ))}
-      </ListGroup>
+      {groups.map((groupItems, index) => (
+        <ListGroup key={index}>
+          {groupItems.map(({ isDestructive, onPress, ...rowProps }) => (
+            <ListRow
+              key={rowProps.label}
+              {...rowProps}
+              tone={isDestructive ? 'danger' : 'accent'}
+              trailing={null}
+              onPress={() => {
+                sheetProps.onClose();
+                onPress();
+              }}
+            />
+          ))}
+        </ListGroup>
+      ))}
     </Sheet>
   );
 }

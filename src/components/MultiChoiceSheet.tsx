@@ -35,7 +35,7 @@ export function MultiChoiceSheet<Value extends string | number>({
             disabled={values.length === 0}
             onPress={() => onChange([])}
           />
-          <Button variant="accent" label={t('common.done')} onPress={() => sheetProps.onClose()} />
+          <Button label={t('common.done')} onPress={() => sheetProps.onClose()} />
         </ButtonRow>
       }
     >

@@ -2,7 +2,7 @@ import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { contentColumn, spacing } from '../theme';
-import { AppText } from './AppText';
+import { AppText, LONG_TITLE_LENGTH } from './AppText';
 import { Row } from './Row';
 
 // Keeps a focused field's padding and error message visible above the footer.
@@ -49,7 +49,7 @@ export function ScreenBody({
     <>
       {!!title && (
         <Row justify="space-between">
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}>
             {title}
           </AppText>
           {titleAction}

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radii, spacing, useStyles, type Palette } from '../theme';
-import { AppText } from './AppText';
+import { AppText, LONG_TITLE_LENGTH } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 
@@ -31,7 +31,11 @@ function SheetLayout({ title, children, footer, dragGesture, onClose }: SheetLay
         <View collapsable={false} style={styles.header}>
           <View style={styles.dragHandle} />
           <Row justify="space-between">
-            <AppText role="heading" variant="heading" numberOfLines={4}>
+            <AppText
+              role="heading"
+              variant={title.length > LONG_TITLE_LENGTH ? 'subheading' : 'heading'}
+              numberOfLines={4}
+            >
               {title}
             </AppText>
             <IconButton variant="plain" icon="close" label={t('common.close')} onPress={() => onClose()} />

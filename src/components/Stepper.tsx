@@ -36,7 +36,7 @@ export function Stepper({ label, value, min, max, step = 1, formatValue = String
         disabled={value <= min}
         onPress={() => changeValue(-step)}
       />
-      <AppText variant="heading" align="center" style={styles.value}>
+      <AppText variant="subheading" align="center" style={styles.value}>
         {formatValue(value)}
       </AppText>
       <IconButton
@@ -52,5 +52,5 @@ export function Stepper({ label, value, min, max, step = 1, formatValue = String
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
   label: { flex: 1 },
-  value: { minWidth: sizes.touchTarget },
+  value: { minWidth: sizes.touchTarget, paddingHorizontal: spacing.xs },
 });

@@ -44,6 +44,7 @@ function LoadedReassembly({ navigation, route, steps, next }: ScreenProps<'Reass
   const listedSteps = next
     ? steps.filter(({ status }) => status === 'pending').slice(1, 1 + FOLLOWING_STEP_COUNT)
     : steps.filter(({ status }) => status === 'leftOver');
+  const result = <ReassemblyResult stepCount={steps.length} leftOverCount={listedSteps.length} />;
   const canScan = next !== null || listedSteps.length > 0;
 
   function getStatusButtonProps(status: StepStatus) {
@@ -101,6 +102,7 @@ function LoadedReassembly({ navigation, route, steps, next }: ScreenProps<'Reass
           key={next?.step.id}
           {...listProps}
           data={listedSteps}
+          ListEmptyComponent={next ? null : result}
           keyExtractor={(step) => step.id}
           renderItem={({ item }) => (
             <StepRow step={item} showsBags={!next} onPress={() => menu.openSheet(item)} />
@@ -129,7 +131,7 @@ function LoadedReassembly({ navigation, route, steps, next }: ScreenProps<'Reass
           </Row>
         </>
       ) : (
-        <ReassemblyResult stepCount={steps.length} leftOverCount={listedSteps.length} />
+        listedSteps.length > 0 && result
       )}
       {listedSteps.length > 0 && (
         <SectionTitle title={t(next ? 'reassembly.then' : 'reassembly.statuses.leftOver')} />

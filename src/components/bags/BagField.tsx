@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { EntryFormControl } from '../../hooks/useEntryDraft';
 import { useFormField } from '../../hooks/useFormField';
 import { formatShortCode } from '../../services/labels/shortCodes';
@@ -12,7 +13,7 @@ export function BagField({ control, onScan }: { control: EntryFormControl; onSca
   const { value: labels, onChange } = useFormField({ control, name: 'attachedLabels', label: title });
   return (
     <Field label={title}>
-      <Row wrap>
+      <Row wrap style={styles.chips}>
         {labels.map(({ id, shortCode }) => (
           <Chip
             key={id}
@@ -29,3 +30,6 @@ export function BagField({ control, onScan }: { control: EntryFormControl; onSca
     </Field>
   );
 }
+
+// A chip's touch target already extends beyond its outline.
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });

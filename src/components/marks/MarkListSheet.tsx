@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { MarkupEditor } from '../../hooks/useMarkupEditor';
 import { getPartTone } from '../../services/marks/markShapes';
@@ -14,7 +15,7 @@ interface MarkListSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
 /** Adds and selects marks without a gesture on the photo, as a screen reader needs. */
 export function MarkListSheet({ editor, isOpen, onClose }: MarkListSheetProps) {
   const { t } = useTranslation();
-  const marks = describeMarks(t, editor);
+  const marks = sortBy(describeMarks(t, editor), [(mark) => mark.partNumber ?? Infinity]);
 
   function closeAfter(runCommand: () => void): void {
     runCommand();

@@ -75,7 +75,7 @@ function createStyles(palette: Palette) {
     above: { flex: 1, pointerEvents: 'none' },
     frameRow: { alignSelf: 'stretch', marginHorizontal: -spacing.lg },
     side: { flex: 1, alignItems: 'center' },
-    below: { flex: 1, minHeight: 128, paddingTop: spacing.lg, pointerEvents: 'box-none' },
+    below: { flex: 1, minHeight: 148, paddingTop: spacing.lg, pointerEvents: 'box-none' },
     // Opaque enough to keep the text readable over a white label.
     status: {
       alignItems: 'center',

@@ -19,6 +19,7 @@ export function TaskBadges({ detail: { task, project, meterReading } }: { detail
   const { formatDateTime } = useDateFormatters();
   const dueLabels = useDueLabels({ ...task, meterUnit: project.meterUnit, meterReading }, useToday());
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const showsDueLabels = task.status !== 'done' || task.dueDate !== null || task.dueMeter !== null;
   const statusLabel = t(`tasks.statuses.${task.status}`);
 
   return (
@@ -35,9 +36,8 @@ export function TaskBadges({ detail: { task, project, meterReading } }: { detail
         onPress={() => setIsSheetOpen(true)}
       />
       <Badge tone={PRIORITY_TONES[task.priority]} label={t(`tasks.priorities.${task.priority}`)} />
-      {dueLabels.map(({ icon, tone, label }) => (
-        <Badge key={icon} tone={tone} label={label} />
-      ))}
+      {showsDueLabels &&
+        dueLabels.map(({ icon, tone, label }) => <Badge key={icon} tone={tone} label={label} />)}
       {task.repeat && (
         <Badge tone="neutral" icon="repeat" label={formatRepeatRule(t, task.repeat, project.meterUnit)} />
       )}
@@ -49,4 +49,4 @@ export function TaskBadges({ detail: { task, project, meterReading } }: { detail
   );
 }
 
-const styles = StyleSheet.create({ row: { marginTop: -spacing.xs } });
+const styles = StyleSheet.create({ row: { marginTop: -spacing.xs, rowGap: spacing.xs } });

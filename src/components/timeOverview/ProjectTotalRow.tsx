@@ -10,7 +10,7 @@ export function ProjectTotalRow({ project }: { project: ProjectTotal }) {
   return (
     <Row accessible>
       <SeriesFill seriesIndex={project.rank} style={styles.swatch} />
-      <AppText variant="label" style={styles.name}>
+      <AppText variant="label" numberOfLines={2} style={styles.name}>
         {project.name}
       </AppText>
       <AppText variant="code">{formatDuration(project.durationMs)}</AppText>
