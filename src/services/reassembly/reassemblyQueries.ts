@@ -1,7 +1,7 @@
 import { eq, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { findRows } from '../../db/readRecords';
-import { entries, tasks } from '../../db/schema/syncedTables';
+import { tasks } from '../../db/schema/syncedTables';
 import type { ReassemblyScope } from '../../types/navigation';
 import type { AccountContext } from '../accountContext';
 import { loadPhotosAndTags, type TimelineEntry } from '../entries/entryQueries';
