@@ -4,6 +4,7 @@ import type { EntryContent } from '../../types/drafts';
 import type { MarkedPhoto } from '../../types/marks';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
+import { useIsNarrowWindow } from '../ButtonRow';
 import { Row } from '../Row';
 import { ThumbnailRow } from '../photos/ThumbnailRow';
 import { TagBadges } from '../tags/TagBadges';
@@ -24,6 +25,7 @@ interface EntrySummaryProps {
 
 export function EntrySummary({ content, uploadSummary }: EntrySummaryProps) {
   const { note, photos, tags, storageLocation } = content;
+  const isNarrow = useIsNarrowWindow();
   const excerpt = getNoteExcerpt(note);
   const thumbnails = photos.length > 0 && <ThumbnailRow photos={photos} />;
   const details = (
@@ -36,7 +38,7 @@ export function EntrySummary({ content, uploadSummary }: EntrySummaryProps) {
   return (
     <>
       {excerpt !== '' && <AppText numberOfLines={3}>{excerpt}</AppText>}
-      {photos.length === 1 ? (
+      {photos.length === 1 && !isNarrow ? (
         <Row>
           {thumbnails}
           <View style={styles.details}>{details}</View>
