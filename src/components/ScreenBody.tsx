@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ComponentType, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { contentColumn, spacing } from '../theme';
@@ -28,6 +28,7 @@ export interface ScreenBodyProps {
   renderList?: (listProps: ScreenListProps) => ReactNode;
   /** Makes the body a non-scrolling view without margins, for a camera preview or a photo. */
   isFullBleed?: boolean;
+  scrollViewProps?: Pick<ComponentProps<typeof KeyboardAwareScrollView>, 'ref' | 'onContentSizeChange'>;
 }
 
 interface MeasuredBodyProps extends ScreenBodyProps {
@@ -41,6 +42,7 @@ export function ScreenBody({
   children,
   renderList,
   isFullBleed,
+  scrollViewProps,
   footerHeight,
   bottomPadding,
 }: MeasuredBodyProps) {
@@ -72,6 +74,7 @@ export function ScreenBody({
   }
   return (
     <KeyboardAwareScrollView
+      {...scrollViewProps}
       bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"

@@ -39,7 +39,8 @@ test('parts, a place and marks survive a reload as a draft and show on the saved
   await device.goOffline();
   await getButton(page, 'Add entry').click();
   await fillEntry(device, { note: 'Cover off', photos: [await createPhoto(PHOTO_SIZE)] });
-  await getButton(page, 'Parts and location').click();
+  await getButton(page, 'Parts and place').click();
+  await expect(getButton(page, 'Add part')).toBeInViewport({ ratio: 1 });
   await page.getByRole('textbox', { name: 'Place' }).fill('Tray B');
 
   await getButton(page, 'Photo 1 of 1').click();

@@ -43,7 +43,7 @@ async function bagStep(device: Device, camera: FakeCamera, label: Buffer, step: 
   await tapCanvas(page, [40, 20]);
   await submitNewPart(page, step);
   await getButton(page, 'Done').click();
-  await getButton(page, /Parts and location/).click();
+  await getButton(page, /Parts and place/).click();
   await page.getByRole('textbox', { name: 'Place' }).fill(step.storageLocation);
   await saveEntry(page);
 }

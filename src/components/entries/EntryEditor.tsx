@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../protocol/limits';
 import { useEntryDetail } from '../../hooks/useEntryDetail';
 import { useEntryEditor, type EntryEditorOptions } from '../../hooks/useEntryEditor';
+import { useSectionReveal } from '../../hooks/useSectionReveal';
 import { BagField } from '../bags/BagField';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
@@ -32,6 +33,7 @@ export function EntryEditor({ onClose, ...options }: EntryEditorProps) {
   const { entryId } = options.initialDraft;
   const savedPhotos = useEntryDetail(entryId).data?.entry.photos ?? [];
   const [markupPhotoId, setMarkupPhotoId] = useState<string | null>(null);
+  const { revealSection, scrollViewProps } = useSectionReveal();
 
   if (markupPhotoId) {
     return (
@@ -48,6 +50,7 @@ export function EntryEditor({ onClose, ...options }: EntryEditorProps) {
     <Screen
       title={t(entryId ? 'entries.editor.editTitle' : 'entries.editor.newTitle')}
       onClose={onClose}
+      scrollViewProps={scrollViewProps}
       headerRight={
         storeResult && (
           <IconLabel
@@ -96,7 +99,7 @@ export function EntryEditor({ onClose, ...options }: EntryEditorProps) {
       />
       <TagField control={control} knownTags={editor.knownTags} />
       <BagField control={control} onScan={editor.scanBag} />
-      <PartsSection control={control} />
+      <PartsSection control={control} onExpand={revealSection} />
       <LeaveDraftSheet editor={editor} />
     </Screen>
   );

@@ -1,7 +1,8 @@
 import { compact } from 'es-toolkit';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { EntryFormControl } from '../../hooks/useEntryDraft';
 import { useFormField } from '../../hooks/useFormField';
 import { Icon } from '../Icon';
@@ -10,8 +11,14 @@ import { ListRow } from '../ListRow';
 import { PartListField } from './PartListField';
 import { StorageLocationField } from './StorageLocationField';
 
+interface PartsSectionProps {
+  control: EntryFormControl;
+  /** `offset` is the section's distance from the top of its parent. */
+  onExpand: (offset: number) => void;
+}
+
 /** The entry editor's collapsed section. It opens by itself when one of its fields has an error. */
-export function PartsSection({ control }: { control: EntryFormControl }) {
+export function PartsSection({ control, onExpand }: PartsSectionProps) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'parts' });
   const label = t('parts.location.label');
@@ -22,22 +29,30 @@ export function PartsSection({ control }: { control: EntryFormControl }) {
     onChange,
   } = useFormField({ control, name: 'storageLocation', label });
   const [isExpanded, setIsExpanded] = useState(false);
+  const offsetRef = useRef(0);
   if ((fieldState.invalid || error) && !isExpanded) setIsExpanded(true);
+
+  function toggleSection(): void {
+    if (!isExpanded) onExpand(offsetRef.current);
+    setIsExpanded(!isExpanded);
+  }
 
   const count = field.value.length;
   const summary = compact([count > 0 && t('parts.count', { count }), storageLocation.trim()]).join(' · ');
   return (
     <>
-      <ListGroup>
-        <ListRow
-          icon="construct-outline"
-          label={t('parts.section')}
-          description={isExpanded ? undefined : summary}
-          aria-expanded={isExpanded}
-          trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />}
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
-      </ListGroup>
+      <View onLayout={(event) => (offsetRef.current = event.nativeEvent.layout.y)}>
+        <ListGroup>
+          <ListRow
+            icon="construct-outline"
+            label={t('parts.section')}
+            description={isExpanded ? undefined : summary}
+            aria-expanded={isExpanded}
+            trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />}
+            onPress={toggleSection}
+          />
+        </ListGroup>
+      </View>
       {isExpanded && (
         <>
           <StorageLocationField ref={ref} value={storageLocation} error={error} onChangeText={onChange} />

@@ -12,14 +12,14 @@ describe('the parts section', () => {
       return addMarkedEntry(account, taskId);
     });
     await openScreen('EntryEditor', { taskId: app.taskId, entryId: app.seeded.entryId });
-    await pressButton(/^Parts and location/);
+    await pressButton(/^Parts and place/);
     return app;
   }
 
   test('opens again to show an ambiguous torque', async () => {
     await renderPartsSection();
     await typeText('Torque', '1,250');
-    await pressButton(/^Parts and location/);
+    await pressButton(/^Parts and place/);
     await pressButton('Save');
     expect(await screen.findByText(/^Torque could mean thousands or decimals/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Torque')).toHaveDisplayValue('1,250');
