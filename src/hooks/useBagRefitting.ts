@@ -42,14 +42,17 @@ export function useBagRefitting(scope: ReassemblyScope, onStepRefitted: () => vo
   async function handleMatch(match: LabelMatch): Promise<ScanOutcome> {
     const number = formatStepNumber(match.entry);
     const check = await checkBag(account, scope, match);
-    const bagName = t('reassembly.bag', { code: formatShortCode(match.bag.shortCode) });
     if (check.kind === 'inOrder') {
       await tickBag(match.bag, number);
-      return { status: 'found', message: bagName };
+      return {
+        status: 'found',
+        message: t('reassembly.bag', { code: formatShortCode(match.bag.shortCode) }),
+      };
     }
     if (check.kind === 'outOfOrder') {
       warning.openSheet(check);
-      return { status: 'found', message: bagName, isWarning: true };
+      const message = t('reassembly.outOfOrder.title', { count: check.earlierSteps.length });
+      return { status: 'found', message, isWarning: true };
     }
     const names = { number, task: match.task.title, project: match.project.name };
     return { status: 'ignored', message: t(REFUSAL_KEYS[check.kind], names) };

@@ -43,7 +43,7 @@ export function useScanHandler({ isPaused, onCode }: ScanHandlerOptions) {
   const isBusyRef = useRef(false);
 
   useEffect(() => {
-    if (isActive) filter.restartTimeouts();
+    if (isActive) filter.restartLastTimeout();
   }, [isActive, filter]);
   useEffect(() => resetStateLater.cancel, [resetStateLater]);
 
@@ -54,6 +54,7 @@ export function useScanHandler({ isPaused, onCode }: ScanHandlerOptions) {
 
   /** Handles `text` whether or not it is already in view. */
   const processScan = useLatestCallback(async (text: string): Promise<void> => {
+    const startedAt = clock.now();
     isBusyRef.current = true;
     resetStateLater.cancel();
     try {
@@ -67,7 +68,7 @@ export function useScanHandler({ isPaused, onCode }: ScanHandlerOptions) {
       setState({ status: 'ready' });
       showError(error);
     } finally {
-      filter.restartTimeouts();
+      filter.extendTimeouts(clock.now() - startedAt);
       isBusyRef.current = false;
     }
   });
@@ -90,6 +91,6 @@ export function useScanHandler({ isPaused, onCode }: ScanHandlerOptions) {
     processScan,
     repeatScan,
     clearScans: filter.clearScans,
-    handleCameraReady: filter.restartTimeouts,
+    handleCameraReady: filter.restartLastTimeout,
   };
 }

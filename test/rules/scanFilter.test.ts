@@ -32,6 +32,32 @@ test('a pause in scanning does not count as time out of view', () => {
   const { clock, filter, scanAfter } = setUpFilter();
   scanAfter(0, 'A');
   clock.advance(60_000);
-  filter.restartTimeouts();
+  filter.restartLastTimeout();
   expect(scanAfter(500, 'A')).toBe(false);
+});
+
+test('the time spent on a code does not count as time out of view', () => {
+  const { clock, filter, scanAfter } = setUpFilter();
+  scanAfter(0, 'A');
+  clock.advance(4000);
+  filter.extendTimeouts(4000);
+  expect(scanAfter(500, 'A')).toBe(false);
+});
+
+test('a code leaves the view while others are scanned in quick succession', () => {
+  const { filter, scanAfter } = setUpFilter();
+  for (const text of 'ABC') {
+    scanAfter(1500, text);
+    filter.extendTimeouts(50);
+  }
+  expect(scanAfter(1500, 'A')).toBe(true);
+});
+
+test('an earlier code is accepted again straight after a pause', () => {
+  const { clock, filter, scanAfter } = setUpFilter();
+  scanAfter(0, 'A');
+  scanAfter(1000, 'B');
+  clock.advance(60_000);
+  filter.restartLastTimeout();
+  expect(scanAfter(500, 'A')).toBe(true);
 });

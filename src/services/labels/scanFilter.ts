@@ -6,6 +6,7 @@ export const OUT_OF_VIEW_TIMEOUT_MS = 2500;
 /** A camera reports a code in every frame. The filter accepts it once each time it comes into view. */
 export function createScanFilter(clock: Clock) {
   const lastSeenAtByText = new Map<string, number>();
+  let lastAcceptedText = '';
 
   return {
     acceptScan(text: string): boolean {
@@ -15,15 +16,21 @@ export function createScanFilter(clock: Clock) {
       }
       const isNew = !lastSeenAtByText.has(text);
       lastSeenAtByText.set(text, now);
+      if (isNew) lastAcceptedText = text;
       return isNew;
     },
 
     /** Makes the codes that are in view count as new. */
     clearScans: () => lastSeenAtByText.clear(),
 
-    /** Call when scanning resumes: the codes that were in view before the pause may still be. */
-    restartTimeouts(): void {
-      for (const text of lastSeenAtByText.keys()) lastSeenAtByText.set(text, clock.now());
+    /** Discounts the time spent handling a code, during which no frame is read. */
+    extendTimeouts(durationMs: number): void {
+      for (const [text, lastSeenAt] of lastSeenAtByText) lastSeenAtByText.set(text, lastSeenAt + durationMs);
+    },
+
+    /** Call when scanning resumes: the last accepted code may still be in view, unlike earlier ones. */
+    restartLastTimeout(): void {
+      if (lastSeenAtByText.has(lastAcceptedText)) lastSeenAtByText.set(lastAcceptedText, clock.now());
     },
   };
 }
