@@ -4,6 +4,7 @@ import { ActionBar } from '../components/ActionBar';
 import { BatchSheets, type BatchSheetName } from '../components/bags/BatchSheets';
 import { Row } from '../components/Row';
 import { LabelChoiceSheets } from '../components/scanner/LabelChoiceSheets';
+import { MatchesSheet } from '../components/scanner/MatchesSheet';
 import { ScannerView } from '../components/scanner/ScannerView';
 import { useBagBatch } from '../hooks/useBagBatch';
 import { useOpenLabel } from '../hooks/useOpenLabel';
@@ -52,7 +53,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
       isContinuous
       prompt={t('bags.scan.batchPrompt')}
       submitLabel={t('bags.add')}
-      isPaused={batchSheet !== null}
+      isPaused={batchSheet !== null || batch.candidates.length > 0}
       onCode={batch.addCode}
       panel={
         <Row>
@@ -67,6 +68,11 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {
         </Row>
       }
     >
+      <MatchesSheet
+        matches={batch.candidates}
+        onSelect={batch.selectCandidate}
+        onClose={batch.dismissCandidates}
+      />
       <BatchSheets
         batch={batch}
         openSheet={batchSheet}

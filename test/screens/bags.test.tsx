@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { scanFromURLAsync } from 'expo-camera';
 import { notificationAsync } from 'expo-haptics';
 import { createLabelPayload } from '../../src/services/labels/labelCodes';
@@ -130,6 +130,15 @@ describe('in the scanner', () => {
   test('a photo of two labels opens neither', async () => {
     await readPhoto([usedLabel.id, entryId].map(createLabelPayload));
     expect(await screen.findByText(/shows several labels/)).toBeVisible();
+  });
+
+  test('a batch asks which step is meant by a label that two steps claim', async () => {
+    await act(() => addBaggedEntry(app.account, taskId, [usedLabel]));
+    await pressSwitch('Batch');
+    await scanLabel(usedLabel);
+    const [firstStep] = await screen.findAllByRole('button', { name: /Remove impeller/ });
+    fireEvent.press(firstStep);
+    expect(await screen.findByText('1 bag')).toBeOnTheScreen();
   });
 
   test('a batch takes every bag in a photo, but no blank label', async () => {
