@@ -17,9 +17,19 @@ export function containsWords(column: SQLWrapper, words: string[]): SQL | undefi
   return and(...words.map((word) => sql`instr(${column}, ${word})`));
 }
 
+/** Each word needs characters of its own, so the "a" of "tray a" is not found inside "tray". */
+function containsSeparateWords(text: string, wordsLongestFirst: string[]): boolean {
+  let remainingText = text;
+  for (const word of wordsLongestFirst) {
+    if (!remainingText.includes(word)) return false;
+    remainingText = remainingText.replace(word, ' ');
+  }
+  return true;
+}
+
 /** For lists that are short enough to fold on each search. Without words, nothing matches. */
 export function filterByName<Item extends { name: string }>(items: Item[], query: string): Item[] {
   const words = parseSearchWords(query);
   if (words.length === 0) return [];
-  return items.filter(({ name }) => words.every((word) => foldSearchText(name).includes(word)));
+  return items.filter(({ name }) => containsSeparateWords(foldSearchText(name), words));
 }
