@@ -5,11 +5,15 @@ import {
   getPendingDeletion,
   undoDeletion,
 } from '../../../src/services/deletion/undoableDeletion';
+import { recordBagScan } from '../../../src/services/reassembly/bagScans';
 import { deleteTag, mergeTags, updateTag } from '../../../src/services/tags/tags';
 import { getRunningTimer, startTimer, stopTimer } from '../../../src/services/time/timer';
 import { addManualSession, deleteTimeSession } from '../../../src/services/time/timeSessions';
 import { commitExpiredDeletion } from '../../../src/sync/undoExpiry';
+import { addMarkedEntry } from '../../support/sampleParts';
+import { attachBags } from '../../support/sampleReassembly';
 import { addEntry, addTask, editEntry, editTask, readRow, readRows } from '../../support/sampleRecords';
+import { addReading, EVERY_250_HOURS, MONTHLY } from '../../support/sampleRepeats';
 import { HOUR_MS } from '../../support/testAccount';
 
 const TAG_NAMES = ['Öl', 'öl', 'ol', 'Screws', 'SCREWS', 'cable'];
@@ -53,6 +57,15 @@ const ACTIONS = {
     deleteTimeSession(account, session.id),
   ),
   addEntry: createRowAction('tasks', (account, task, input) => addEntry(account, task.id, input)),
+  addMarkedEntry: createRowAction('tasks', (account, task) => addMarkedEntry(account, task.id)),
+  attachAndScanBag: createRowAction('entries', async (account, entry, { bagCount }) => {
+    const [bag] = await attachBags(account, entry.id, bagCount);
+    await recordBagScan(account, bag);
+  }),
+  setRepeat: createRowAction('tasks', (account, task, { repeat }) => editTask(account, task.id, { repeat })),
+  addReading: createRowAction('projects', (account, project, { meterValue }) =>
+    addReading(account, project.id, meterValue),
+  ),
   clearEntry: createRowAction('entries', (account, entry) =>
     editEntry(account, entry.id, { photos: [], tags: [] }),
   ),
@@ -83,6 +96,9 @@ export const actionArbitrary = fc.record({
   progress: fc.nat(100),
   offsetHours: fc.integer({ min: -3, max: 30 }),
   durationHours: fc.integer({ min: -1, max: 26 }),
+  repeat: fc.constantFrom(MONTHLY, EVERY_250_HOURS),
+  meterValue: fc.nat(5000),
+  bagCount: fc.integer({ min: 1, max: 2 }),
   photoCount: fc.nat(1),
   tagNames: fc.shuffledSubarray(TAG_NAMES, { minLength: 1, maxLength: 3 }),
 });

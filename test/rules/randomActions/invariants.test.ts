@@ -14,6 +14,12 @@ const REFERENCES = [
   ['attachments', 'entryId', 'entries'],
   ['entryTags', 'entryId', 'entries'],
   ['entryTags', 'tagId', 'tags'],
+  ['parts', 'entryId', 'entries'],
+  ['pins', 'partId', 'parts'],
+  ['pins', 'attachmentId', 'attachments'],
+  ['arrows', 'attachmentId', 'attachments'],
+  ['bagScans', 'entryId', 'entries'],
+  ['meterReadings', 'projectId', 'projects'],
 ] as const;
 
 async function checkTasksAndTime(account) {
