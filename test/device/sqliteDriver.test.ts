@@ -12,7 +12,10 @@ beforeEach(async () => {
   await connection.execute('CREATE TABLE parts (name TEXT UNIQUE, removed_at INTEGER)', []);
   await connection.execute('INSERT INTO parts VALUES (?, ?)', ['Ölpumpe', 1_800_000_000_123]);
 });
-afterEach(() => sqliteDriver.deleteDatabase('test.db'));
+afterEach(async () => {
+  await connection.close();
+  await sqliteDriver.deleteDatabase('test.db');
+});
 afterAll(() => rmSync(databaseDirectory, { recursive: true }));
 
 test('returns rows as arrays of column values', async () => {
