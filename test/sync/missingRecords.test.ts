@@ -1,4 +1,5 @@
 import { projects } from '../../src/db/schema/syncedTables';
+import { insertRecords } from '../../src/db/writeRecords';
 import { listRefusedChanges } from '../../src/sync/issues/refusedChanges';
 import { pushBatch } from '../../src/sync/records/push';
 import { enqueueFullResend } from '../../src/sync/records/resend';
@@ -70,4 +71,21 @@ describe('a task that was pulled without its project before the server was resto
 
     expect(await readRows(tablet, 'tasks')).toMatchObject([{ priority: 'high' }]);
   });
+});
+
+test('an arrow on a photo that a restored server lacks does not undo a deletion during the resend', async () => {
+  [phone, tablet] = await Promise.all([fixture.addDevice(), fixture.addDevice()]);
+  const entryId = await addEntry(phone, await addTask(phone), { photoCount: 1 });
+  await syncDevices(phone, tablet);
+  await fixture.server.database.query('truncate sync_heads, sync_commits, sync_records, applied_changes');
+  const [photo] = await readRows(phone, 'attachments');
+  const arrow = { id: 'arrow', attachmentId: photo.id, tail: { x: 0, y: 0 }, head: { x: 1, y: 1 } };
+  await phone.database.write((tx) => insertRecords(tx, 'arrows', [arrow]));
+  await phone.database.write(enqueueFullResend);
+  await pushBatch(phone.syncContext);
+  await deletePermanently(tablet, 'entries', entryId);
+
+  await syncDevices(tablet, phone);
+
+  expect(await readRows(phone, 'entries')).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, max, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import { LIMITS } from '../../../protocol/limits';
 import type { ChangeResult } from '../../../protocol/sync/messages';
@@ -37,13 +37,30 @@ async function readBatch(db: Db, maxChangeCount: number = LIMITS.changesPerPush)
   return batch;
 }
 
+/**
+ * Omits each `put` that a later `put` of its record follows, as in a resend. Only the later result counts:
+ * by then the server has the parents that it merely lacked, and a rescue would override their deletion.
+ */
+async function omitRepeatedPuts(db: Db, changes: OutboxRow[]): Promise<OutboxRow[]> {
+  const recordIds = changes.filter(({ operation }) => operation === 'put').map(({ recordId }) => recordId);
+  if (recordIds.length === 0) return changes;
+  const lastPuts = await db
+    .select({ sequence: max(outbox.sequence) })
+    .from(outbox)
+    .where(and(eq(outbox.operation, 'put'), isInList(outbox.recordId, recordIds)))
+    .groupBy(outbox.recordId);
+  const lastSequences = new Set(lastPuts.map(({ sequence }) => sequence));
+  return changes.filter(({ operation, sequence }) => operation !== 'put' || lastSequences.has(sequence));
+}
+
 async function storeResults(tx: Transaction, batch: OutboxRow[], results: ChangeResult[]): Promise<void> {
   // A rescue reads local rows, so it waits while an undoable deletion hides some of them.
   const canRescue = !(await findPendingDeletion(tx.db));
   const settledSequences: number[] = [];
-  const rescueIds: string[] = [];
+  const unappliedChanges: OutboxRow[] = [];
 
-  for (const [index, { sequence, recordId }] of batch.entries()) {
+  for (const [index, change] of batch.entries()) {
+    const { sequence } = change;
     const result = results[index];
     if (!result) throw new Error(`The push returned ${results.length} results for ${batch.length} changes`);
     if (result.status === 'refused') {
@@ -53,9 +70,10 @@ async function storeResults(tx: Transaction, batch: OutboxRow[], results: Change
       settledSequences.push(sequence);
     } else if (canRescue) {
       settledSequences.push(sequence);
-      rescueIds.push(recordId);
+      unappliedChanges.push(change);
     }
   }
+  const rescueIds = (await omitRepeatedPuts(tx.db, unappliedChanges)).map((change) => change.recordId);
   await tx.db.delete(outbox).where(isInList(outbox.sequence, settledSequences));
   if (rescueIds.length > 0) await enqueueRescue(tx, rescueIds);
 }
