@@ -1,7 +1,11 @@
+const { availableParallelism } = require('node:os');
 const createScreenProject = require('./test/support/createScreenProject');
 
 module.exports = {
   testTimeout: 180_000,
+  maxWorkers: Math.max(2, availableParallelism() - 1),
+  // Each screen suite loads the whole app, so a worker is replaced before it runs out of heap.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',
