@@ -1,9 +1,10 @@
 import { projects } from '../../src/db/schema/syncedTables';
 import { insertRecords } from '../../src/db/writeRecords';
+import { recordBagScan } from '../../src/services/reassembly/bagScans';
 import { listRefusedChanges } from '../../src/sync/issues/refusedChanges';
 import { pushBatch } from '../../src/sync/records/push';
 import { enqueueFullResend } from '../../src/sync/records/resend';
-import { addEntry, addTask, editTask, readRows } from '../support/sampleRecords';
+import { addEntry, addTask, editEntry, editTask, readRows } from '../support/sampleRecords';
 import { deletePermanently, setUpSyncFixture, syncDevices, type TestDevice } from './syncFixture';
 
 const fixture = setUpSyncFixture();
@@ -88,4 +89,20 @@ test('an arrow on a photo that a restored server lacks does not undo a deletion 
   await syncDevices(tablet, phone);
 
   expect(await readRows(phone, 'entries')).toEqual([]);
+});
+
+test('a scan that the server dropped under a deleted step is sent again once the step is rescued', async () => {
+  [phone, tablet] = await Promise.all([fixture.addDevice(), fixture.addDevice()]);
+  const deletingDevice = await fixture.addDevice();
+  const entryId = await addEntry(phone, await addTask(phone));
+  await syncDevices(phone, tablet, deletingDevice);
+  await deletePermanently(deletingDevice, 'entries', entryId);
+  await syncDevices(deletingDevice);
+  await recordBagScan(phone, { id: entryId, entryId });
+  await pushBatch(phone.syncContext);
+  await editEntry(tablet, entryId, { note: 'Seal is torn' });
+
+  await syncDevices(tablet, phone, tablet);
+
+  expect(await readRows(tablet, 'bagScans')).toMatchObject([{ entryId }]);
 });

@@ -1,8 +1,10 @@
 import { and, isNull, sql } from 'drizzle-orm';
 import { TABLE_NAMES } from '../../../protocol/records/metadata';
-import type { PullResponse } from '../../../protocol/sync/messages';
+import type { TableName } from '../../../protocol/records/tables';
+import type { PulledRecord, PullResponse } from '../../../protocol/sync/messages';
 import { isInList } from '../../db/bulkSql';
 import type { Db, Transaction } from '../../db/database';
+import { findRows } from '../../db/readRecords';
 import { outbox, users } from '../../db/schema/localTables';
 import { removeTombstones, storeRows } from '../../db/storeRows';
 import { findPendingDeletion } from '../../services/deletion/undoableDeletion';
@@ -14,6 +16,7 @@ import {
   findRefusedRecordIds,
   releaseRetainedRecords,
 } from './remoteDeletions';
+import { enqueueCascadingChildren } from './resend';
 import { writeCursor } from './syncCursor';
 
 function getRecordIds(page: PullResponse): string[] {
@@ -50,13 +53,26 @@ async function retryOrphanedChanges({ db }: Transaction, page: PullResponse): Pr
   return changes.length > 0;
 }
 
+/** Returns the ids of the local rows that the server has brought back from a deletion since they were stored. */
+async function findRescuedIds(db: Db, table: TableName, records: PulledRecord[]): Promise<string[]> {
+  const generationById = new Map(
+    records.flatMap(({ id, generation }) => (generation ? [[id, generation] as const] : [])),
+  );
+  if (generationById.size === 0) return [];
+  const rows = await findRows(db, table, [...generationById.keys()]);
+  return rows.filter(({ id, generation }) => generation < Number(generationById.get(id))).map(({ id }) => id);
+}
+
 /** Tables and fields that this app does not know are ignored. */
 async function storeRecords(tx: Transaction, page: PullResponse, refusedIds: Set<string>): Promise<void> {
+  const rescuedIds: string[] = [];
   for (const table of TABLE_NAMES) {
     // A record with a refused change keeps the user's version until they retry or discard it.
     const records = page.records[table]?.filter((record) => !refusedIds.has(record.id)) ?? [];
+    rescuedIds.push(...(await findRescuedIds(tx.db, table, records)));
     await storeRows(tx, table, records);
   }
+  await enqueueCascadingChildren(tx, rescuedIds);
   await removeTombstones(tx, getRecordIds(page));
   await enforceUniqueStepNumbers(tx, page.records.entries?.map((entry) => String(entry.taskId)) ?? []);
 }

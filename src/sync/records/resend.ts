@@ -14,23 +14,29 @@ const PAGE_SIZE = 2000;
 
 const IS_LOCAL_AND_UPLOADED = and(isNotNull(attachments.localUri), eq(attachments.uploadState, 'uploaded'));
 
+/** The server drops a new link, mark or scan under a deleted parent, so it is sent again if that comes back. */
+export async function enqueueCascadingChildren(tx: Transaction, parentIds: string[]): Promise<void> {
+  if (parentIds.length === 0) return;
+  const changes: NewChange[] = [];
+  for (const table of TABLE_NAMES) {
+    for (const field of getParentFields(table).filter((parent) => parent.onUnseenDelete === 'cascade')) {
+      const children = await selectRows(tx.db, table, isInList(sql.identifier(field.name), parentIds));
+      children.forEach((child) => changes.push(createWholeChange('put', table, child)));
+    }
+  }
+  await enqueueChanges(tx, changes);
+}
+
 /** Queues the records and their ancestors whole, so that the server restores any that it has deleted. */
 export async function enqueueRescue(tx: Transaction, recordIds: string[]): Promise<void> {
   const rows = flattenRows(await findWithAncestors(tx.db, recordIds));
   const ids = rows.map(({ row }) => row.id);
   const changes = rows.map(({ table, row }) => createWholeChange('rescue', table, row));
 
-  // The server drops a new tag link under a deleted entry. Restoring the entry must restore it too.
-  for (const table of TABLE_NAMES) {
-    for (const field of getParentFields(table).filter((parent) => parent.onUnseenDelete === 'cascade')) {
-      const children = await selectRows(tx.db, table, isInList(sql.identifier(field.name), ids));
-      children.forEach((child) => changes.push(createWholeChange('put', table, child)));
-    }
-  }
-
   await tx.db.delete(outbox).where(and(isNotNull(outbox.refusal), isInList(outbox.recordId, ids)));
   await removeTombstones(tx, ids);
   await enqueueChanges(tx, changes);
+  await enqueueCascadingChildren(tx, ids);
   await tx.db
     .update(attachments)
     .set({ needsVerification: true })
