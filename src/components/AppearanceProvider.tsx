@@ -3,8 +3,8 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type PropsWithChildren } from 'react';
 import { Appearance, useColorScheme } from 'react-native';
 import { z } from 'zod';
-import { APPEARANCE_SETTINGS, AppearanceContext } from '../hooks/useAppearanceSetting';
-import { useStoredPreference } from '../hooks/useStoredPreference';
+import { APPEARANCE_SETTINGS, AppearanceContext } from '../hooks/settings/useAppearanceSetting';
+import { useStoredPreference } from '../hooks/settings/useStoredPreference';
 import { darkPalette, lightPalette, PaletteContext } from '../theme';
 
 const STORAGE_KEY = 'appearance';

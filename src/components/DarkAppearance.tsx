@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren } from 'react';
-import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
+import { useIsScreenFocused } from '../hooks/ui/useIsScreenFocused';
 import { darkPalette, PaletteContext } from '../theme';
 
 /** Forces the dark palette on a screen that is drawn over a camera preview or a photo. */

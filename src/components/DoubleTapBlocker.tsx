@@ -7,8 +7,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { DOUBLE_TAP_TIMEOUT_MS } from '../config/gestures';
-import { useIsAppLocked } from '../hooks/useAppLock';
-import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
+import { useIsAppLocked } from '../hooks/settings/useAppLock';
+import { useIsScreenFocused } from '../hooks/ui/useIsScreenFocused';
 import { useHasOpenSheet } from './SheetHost';
 
 const TIMING = { duration: DOUBLE_TAP_TIMEOUT_MS, reduceMotion: ReduceMotion.Never };

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useAnnouncement } from '../hooks/ui/useAnnouncement';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';

@@ -1,5 +1,5 @@
 import type { FieldPath, FieldValues } from 'react-hook-form';
-import { useFormField, type FormFieldOptions } from '../hooks/useFormField';
+import { useFormField, type FormFieldOptions } from '../hooks/forms/useFormField';
 import { TextField, type TextFieldProps } from './TextField';
 
 type FormTextFieldProps<Values extends FieldValues, Output> = FormFieldOptions<

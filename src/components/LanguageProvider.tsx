@@ -3,8 +3,8 @@ import { useEffect, useMemo, useState, useSyncExternalStore, type PropsWithChild
 import { I18nextProvider } from 'react-i18next';
 import { z } from 'zod';
 import { LANGUAGES, type Language } from '../../protocol/languages';
-import { LanguageContext } from '../hooks/useLanguageSetting';
-import { useStoredPreference } from '../hooks/useStoredPreference';
+import { LanguageContext } from '../hooks/settings/useLanguageSetting';
+import { useStoredPreference } from '../hooks/settings/useStoredPreference';
 import { i18n } from '../i18n';
 import { applyLanguage, selectLanguage } from '../i18n/languages';
 import { getTypesetting, TypesettingContext } from '../theme';

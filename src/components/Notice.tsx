@@ -1,6 +1,6 @@
 import { transparentize } from 'color2k';
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useAnnouncement } from '../hooks/ui/useAnnouncement';
 import { radii, sizes, spacing, useToneColors, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';

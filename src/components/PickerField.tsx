@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
-import { useIsAppLocked } from '../hooks/useAppLock';
-import { useDateFormatters } from '../hooks/useDateFormatters';
+import { useIsAppLocked } from '../hooks/settings/useAppLock';
+import { useDateFormatters } from '../hooks/time/useDateFormatters';
 import { useServices } from '../hooks/useServices';
 import { sizes, spacing, usePalette } from '../theme';
 import { AppText } from './AppText';

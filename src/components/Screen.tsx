@@ -2,7 +2,7 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
+import { useIsScreenFocused } from '../hooks/ui/useIsScreenFocused';
 import { contentColumn, spacing, useStyles, type Palette } from '../theme';
 import { ConfirmationSheet } from './ConfirmationSheet';
 import { DoubleTapBlocker } from './DoubleTapBlocker';

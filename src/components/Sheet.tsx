@@ -1,8 +1,8 @@
 import { Portal } from '@gorhom/portal';
 import { useCallback, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
-import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
+import { useAndroidBackButton } from '../hooks/ui/useAndroidBackButton';
+import { useIsScreenFocused } from '../hooks/ui/useIsScreenFocused';
 import type { SheetContentProps } from './SheetContent';
 import { useIsTopSheet } from './SheetHost';
 import { SheetOverlay } from './SheetOverlay';

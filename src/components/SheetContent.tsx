@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
-import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useAnnouncement } from '../hooks/ui/useAnnouncement';
 import { radii, spacing, useStyles, type Palette } from '../theme';
 import { AppText, LONG_TITLE_LENGTH } from './AppText';
 import { IconButton } from './IconButton';

@@ -2,7 +2,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSheetAnimation } from '../hooks/useSheetAnimation';
+import { useSheetAnimation } from '../hooks/ui/useSheetAnimation';
 import { radii, sizes, spacing, useStyles, type Palette } from '../theme';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 

@@ -3,7 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { useToastLifecycle } from '../hooks/useToastLifecycle';
+import { useToastLifecycle } from '../hooks/ui/useToastLifecycle';
 import { fontAssets } from '../theme/fontAssets';
 import { AppearanceProvider } from './AppearanceProvider';
 import { LanguageProvider } from './LanguageProvider';

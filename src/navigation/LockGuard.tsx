@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppLockState } from '../hooks/useAppLock';
+import { useAppLockState } from '../hooks/settings/useAppLock';
 import { LockedScreen } from '../screens/LockedScreen';
 
 /**

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { CrashBoundary } from '../components/account/CrashBoundary';
 import { InterruptedPickRecovery } from '../components/photos/InterruptedPickRecovery';
-import { useHideSplashScreen } from '../hooks/useHideSplashScreen';
+import { useHideSplashScreen } from '../hooks/ui/useHideSplashScreen';
 import { BagCheckScreen } from '../screens/BagCheckScreen';
 import { BagScannerScreen } from '../screens/BagScannerScreen';
 import { BlankLabelsScreen } from '../screens/BlankLabelsScreen';

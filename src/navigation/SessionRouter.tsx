@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { AccountProvider } from '../components/account/AccountProvider';
 import { WELCOME_DISMISSAL } from '../config/welcome';
-import { useLinkListener } from '../hooks/useLinkListener';
-import { useSessionState, useSessionUser } from '../hooks/useSession';
-import { useStoredPreference } from '../hooks/useStoredPreference';
+import { useLinkListener } from '../hooks/labels/useLinkListener';
+import { useSessionState, useSessionUser } from '../hooks/account/useSession';
+import { useStoredPreference } from '../hooks/settings/useStoredPreference';
 import { AccountDeletedScreen } from '../screens/AccountDeletedScreen';
 import { ErasingScreen } from '../screens/ErasingScreen';
 import { useUnsavedFormStore } from '../stores/unsavedFormStore';

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { MessageScreen } from '../components/account/MessageScreen';
 import { BackupSheet } from '../components/backup/BackupSheet';
 import { Button } from '../components/Button';
-import { useBackup } from '../hooks/useBackup';
-import { useEraseLocalData } from '../hooks/useEraseLocalData';
+import { useBackup } from '../hooks/files/useBackup';
+import { useEraseLocalData } from '../hooks/account/useEraseLocalData';
 import { useErrorToast } from '../hooks/useErrorHandlers';
-import { useSession } from '../hooks/useSession';
+import { useSession } from '../hooks/account/useSession';
 
 /** Shown when another device has deleted the account. */
 export function AccountDeletedScreen({ email }: { email: string }) {

@@ -12,10 +12,10 @@ import { LoadingState } from '../components/LoadingState';
 import { Row } from '../components/Row';
 import { ScannerView } from '../components/scanner/ScannerView';
 import { Screen } from '../components/Screen';
-import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
-import { useBagCheck } from '../hooks/useBagCheck';
-import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
-import { useScannedBagsGuard } from '../hooks/useScannedBagsGuard';
+import { useAndroidBackButton } from '../hooks/ui/useAndroidBackButton';
+import { useBagCheck } from '../hooks/bags/useBagCheck';
+import { useIsScreenFocused } from '../hooks/ui/useIsScreenFocused';
+import { useScannedBagsGuard } from '../hooks/bags/useScannedBagsGuard';
 import { getMatchKey } from '../services/labels/bagBatches';
 import type { ScreenProps } from '../types/navigation';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScannerView } from '../components/scanner/ScannerView';
-import { useLabelResolver } from '../hooks/useLabelResolver';
-import type { ScanOutcome } from '../hooks/useScanHandler';
+import { useLabelResolver } from '../hooks/labels/useLabelResolver';
+import type { ScanOutcome } from '../hooks/scanner/useScanHandler';
 import { formatStepNumber } from '../services/entries/stepNumbers';
 import { getAttachedLabels } from '../services/labels/bags';
 import type { LabelCode } from '../services/labels/labelCodes';

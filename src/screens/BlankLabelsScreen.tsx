@@ -5,7 +5,7 @@ import { AppText } from '../components/AppText';
 import { LabelPrintFlow } from '../components/labels/LabelPrintFlow';
 import { Stepper } from '../components/Stepper';
 import { useAccount } from '../hooks/useAccount';
-import { usePrintSettings } from '../hooks/usePrintSettings';
+import { usePrintSettings } from '../hooks/labels/usePrintSettings';
 import { useServices } from '../hooks/useServices';
 import {
   createBlankLabelContent,

@@ -6,9 +6,9 @@ import { FormTextField } from '../components/FormTextField';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { useAccount } from '../hooks/useAccount';
-import { useFormSubmission } from '../hooks/useFormSubmission';
-import { useSession, useSessionUser } from '../hooks/useSession';
-import { useValidatedForm } from '../hooks/useValidatedForm';
+import { useFormSubmission } from '../hooks/forms/useFormSubmission';
+import { useSession, useSessionUser } from '../hooks/account/useSession';
+import { useValidatedForm } from '../hooks/forms/useValidatedForm';
 import type { ScreenProps } from '../types/navigation';
 
 const confirmationSchema = z.object({

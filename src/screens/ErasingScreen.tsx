@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MessageScreen } from '../components/account/MessageScreen';
 import { Button } from '../components/Button';
 import { useServices } from '../hooks/useServices';
-import { useSession } from '../hooks/useSession';
+import { useSession } from '../hooks/account/useSession';
 import { eraseAccountData } from '../services/account';
 import { getAccountLock } from '../services/session/accountLock';
 

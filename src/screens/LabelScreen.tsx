@@ -4,7 +4,7 @@ import { ErrorState } from '../components/ErrorState';
 import { LabelPrintFlow } from '../components/labels/LabelPrintFlow';
 import { Screen } from '../components/Screen';
 import { useAccount } from '../hooks/useAccount';
-import { useAccountQuery } from '../hooks/useAccountQuery';
+import { useAccountQuery } from '../hooks/data/useAccountQuery';
 import { listEntryLabels, setEntriesPrinted } from '../services/labels/entryLabels';
 import type { ScreenProps } from '../types/navigation';
 

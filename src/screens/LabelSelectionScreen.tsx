@@ -12,8 +12,8 @@ import { TaskSelectionHeader } from '../components/labels/TaskSelectionHeader';
 import { ListGroup } from '../components/ListGroup';
 import { LoadingState } from '../components/LoadingState';
 import { Screen } from '../components/Screen';
-import { useAccountQuery } from '../hooks/useAccountQuery';
-import { SELECTION_PRESETS, useEntrySelection } from '../hooks/useEntrySelection';
+import { useAccountQuery } from '../hooks/data/useAccountQuery';
+import { SELECTION_PRESETS, useEntrySelection } from '../hooks/labels/useEntrySelection';
 import { listPrintableEntries, type PrintableEntry } from '../services/labels/entryLabels';
 import type { ScreenProps } from '../types/navigation';
 

@@ -6,10 +6,10 @@ import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
-import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
-import { useAppLock, useAppLockState } from '../hooks/useAppLock';
+import { useAndroidBackButton } from '../hooks/ui/useAndroidBackButton';
+import { useAppLock, useAppLockState } from '../hooks/settings/useAppLock';
 import { useErrorMessage } from '../hooks/useErrorHandlers';
-import { useHideSplashScreen } from '../hooks/useHideSplashScreen';
+import { useHideSplashScreen } from '../hooks/ui/useHideSplashScreen';
 import { showToast } from '../stores/toastStore';
 
 export function LockedScreen() {

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { DarkAppearance } from '../components/DarkAppearance';
 import { PhotoViewer } from '../components/photos/PhotoViewer';
 import { RecordLoader } from '../components/RecordLoader';
-import { useEntryDetail } from '../hooks/useEntryDetail';
+import { useEntryDetail } from '../hooks/entries/useEntryDetail';
 import type { ScreenProps } from '../types/navigation';
 
 export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewer'>) {

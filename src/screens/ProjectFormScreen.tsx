@@ -13,12 +13,12 @@ import { Screen } from '../components/Screen';
 import { SwitchRow } from '../components/SwitchRow';
 import type { Project } from '../db/rows';
 import { useAccount } from '../hooks/useAccount';
-import { useAccountSnapshot } from '../hooks/useAccountQuery';
-import { useConfirmedDeletion } from '../hooks/useConfirmedDeletion';
-import { useFormSubmission } from '../hooks/useFormSubmission';
-import { useRetainedRecord } from '../hooks/useRetainedRecord';
-import { useUnsavedChangesGuard } from '../hooks/useUnsavedChangesGuard';
-import { useValidatedForm } from '../hooks/useValidatedForm';
+import { useAccountSnapshot } from '../hooks/data/useAccountQuery';
+import { useConfirmedDeletion } from '../hooks/data/useConfirmedDeletion';
+import { useFormSubmission } from '../hooks/forms/useFormSubmission';
+import { useRetainedRecord } from '../hooks/data/useRetainedRecord';
+import { useUnsavedChangesGuard } from '../hooks/forms/useUnsavedChangesGuard';
+import { useValidatedForm } from '../hooks/forms/useValidatedForm';
 import {
   createProject,
   DEFAULT_PROJECT_VALUES,

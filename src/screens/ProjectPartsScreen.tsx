@@ -9,7 +9,7 @@ import { LoadingState } from '../components/LoadingState';
 import { ProjectPartRow } from '../components/parts/ProjectPartRow';
 import { Row } from '../components/Row';
 import { Screen } from '../components/Screen';
-import { useAccountQuery } from '../hooks/useAccountQuery';
+import { useAccountQuery } from '../hooks/data/useAccountQuery';
 import { listProjectParts } from '../services/parts/partQueries';
 import { spacing } from '../theme';
 import type { ScreenProps } from '../types/navigation';

@@ -10,9 +10,9 @@ import { Screen } from '../components/Screen';
 import { ProjectSearchList } from '../components/search/ProjectSearchList';
 import { SyncBanner } from '../components/sync/SyncBanner';
 import { RunningTimerBar } from '../components/time/RunningTimerBar';
-import { useItemSheet } from '../hooks/useItemSheet';
-import { useProjectList } from '../hooks/useProjectList';
-import { useSettingsBadgeCount } from '../hooks/useSyncSummary';
+import { useItemSheet } from '../hooks/ui/useItemSheet';
+import { useProjectList } from '../hooks/projects/useProjectList';
+import { useSettingsBadgeCount } from '../hooks/sync/useSyncSummary';
 import type { ProjectSummary } from '../services/projects/projectList';
 import type { ScreenProps } from '../types/navigation';
 

@@ -4,9 +4,9 @@ import { describeStep } from '../components/reassembly/describeStep';
 import { OutOfOrderSheet } from '../components/reassembly/OutOfOrderSheet';
 import { MatchesSheet } from '../components/scanner/MatchesSheet';
 import { ScannerView } from '../components/scanner/ScannerView';
-import { useBagRefitting } from '../hooks/useBagRefitting';
-import { useKeepAwakeWhileFocused } from '../hooks/useKeepAwakeWhileFocused';
-import { useReassembly } from '../hooks/useReassembly';
+import { useBagRefitting } from '../hooks/reassembly/useBagRefitting';
+import { useKeepAwakeWhileFocused } from '../hooks/ui/useKeepAwakeWhileFocused';
+import { useReassembly } from '../hooks/reassembly/useReassembly';
 import type { ScreenProps } from '../types/navigation';
 
 export function ReassemblyScannerScreen({ navigation, route }: ScreenProps<'ReassemblyScanner'>) {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { ResetConfirmationForm } from '../components/account/ResetConfirmationForm';
 import { ResetRequestForm } from '../components/account/ResetRequestForm';
-import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
-import { useLanguageSetting } from '../hooks/useLanguageSetting';
+import { useAndroidBackButton } from '../hooks/ui/useAndroidBackButton';
+import { useLanguageSetting } from '../hooks/settings/useLanguageSetting';
 import { useServices } from '../hooks/useServices';
-import { useSession } from '../hooks/useSession';
+import { useSession } from '../hooks/account/useSession';
 import type { ScreenProps } from '../types/navigation';
 
 export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPassword'>) {

@@ -6,8 +6,8 @@ import { ChosenFileCard } from '../components/files/ChosenFileCard';
 import { JobProgress } from '../components/files/JobProgress';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
-import { useDateFormatters } from '../hooks/useDateFormatters';
-import { useRestore } from '../hooks/useRestore';
+import { useDateFormatters } from '../hooks/time/useDateFormatters';
+import { useRestore } from '../hooks/files/useRestore';
 import { showToast } from '../stores/toastStore';
 import type { ScreenProps } from '../types/navigation';
 

@@ -6,9 +6,9 @@ import { Row } from '../components/Row';
 import { LabelChoiceSheets } from '../components/scanner/LabelChoiceSheets';
 import { MatchesSheet } from '../components/scanner/MatchesSheet';
 import { ScannerView } from '../components/scanner/ScannerView';
-import { useBagBatch } from '../hooks/useBagBatch';
-import { useOpenLabel } from '../hooks/useOpenLabel';
-import { useScannedBagsGuard } from '../hooks/useScannedBagsGuard';
+import { useBagBatch } from '../hooks/bags/useBagBatch';
+import { useOpenLabel } from '../hooks/labels/useOpenLabel';
+import { useScannedBagsGuard } from '../hooks/bags/useScannedBagsGuard';
 import type { ScreenProps } from '../types/navigation';
 
 export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>) {

@@ -15,9 +15,9 @@ import { FormTextField } from '../components/FormTextField';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { SegmentedSwitch } from '../components/SegmentedSwitch';
-import { useFormSubmission } from '../hooks/useFormSubmission';
-import { useSession, useSessionState } from '../hooks/useSession';
-import { useValidatedForm } from '../hooks/useValidatedForm';
+import { useFormSubmission } from '../hooks/forms/useFormSubmission';
+import { useSession, useSessionState } from '../hooks/account/useSession';
+import { useValidatedForm } from '../hooks/forms/useValidatedForm';
 import type { ScreenProps } from '../types/navigation';
 
 const MODES = ['signIn', 'register'] as const;

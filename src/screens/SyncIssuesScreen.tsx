@@ -8,7 +8,7 @@ import { RefusedChangeCard } from '../components/sync/RefusedChangeCard';
 import { RescueCard } from '../components/sync/RescueCard';
 import { SyncRefreshControl } from '../components/sync/SyncRefreshControl';
 import { TextConflictCard } from '../components/sync/TextConflictCard';
-import { useAccountQuery } from '../hooks/useAccountQuery';
+import { useAccountQuery } from '../hooks/data/useAccountQuery';
 import type { RecordLocation } from '../sync/issues/recordLocation';
 import { listSyncIssues, type SyncIssue } from '../sync/issues/syncIssues';
 import type { ScreenProps } from '../types/navigation';

@@ -9,8 +9,8 @@ import { Screen } from '../components/Screen';
 import { SearchField } from '../components/SearchField';
 import { TagCard } from '../components/tags/TagCard';
 import { TagSheet } from '../components/tags/TagSheet';
-import { useAccountQuery } from '../hooks/useAccountQuery';
-import { useItemSheet } from '../hooks/useItemSheet';
+import { useAccountQuery } from '../hooks/data/useAccountQuery';
+import { useItemSheet } from '../hooks/ui/useItemSheet';
 import { listTags, searchTags, type TagWithUsage } from '../services/tags/tags';
 import type { ScreenProps } from '../types/navigation';
 

@@ -15,8 +15,8 @@ import { TaskBadges } from '../components/tasks/TaskBadges';
 import { TaskMenu } from '../components/tasks/TaskMenu';
 import { TimeCard } from '../components/time/TimeCard';
 import { TimelineList } from '../components/timeline/TimelineList';
-import { useAccountQuery } from '../hooks/useAccountQuery';
-import { useTimeline } from '../hooks/useTimeline';
+import { useAccountQuery } from '../hooks/data/useAccountQuery';
+import { useTimeline } from '../hooks/entries/useTimeline';
 import { findTaskDetail } from '../services/tasks/tasks';
 import type { ScreenProps } from '../types/navigation';
 

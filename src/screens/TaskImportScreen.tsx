@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ImportPreviewScreen } from '../components/csv/ImportPreviewScreen';
 import { ChooseFileScreen } from '../components/files/ChooseFileScreen';
-import { useFileJob } from '../hooks/useFileJob';
-import { usePickFile } from '../hooks/usePickFile';
+import { useFileJob } from '../hooks/files/useFileJob';
+import { usePickFile } from '../hooks/files/usePickFile';
 import { CSV_MIME_TYPES, readCsvFile, type CsvTable } from '../services/csv/readCsvFile';
 import type { ScreenProps } from '../types/navigation';
 

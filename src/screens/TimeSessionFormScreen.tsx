@@ -8,12 +8,12 @@ import { DurationCard } from '../components/time/DurationCard';
 import { InstantFields } from '../components/time/InstantFields';
 import type { TimeSession } from '../db/rows';
 import { useAccount } from '../hooks/useAccount';
-import { useAccountMutation } from '../hooks/useAccountMutation';
-import { useAccountSnapshot } from '../hooks/useAccountQuery';
-import { useFormSubmission } from '../hooks/useFormSubmission';
-import { useRetainedRecord } from '../hooks/useRetainedRecord';
-import { useTimeRangeForm } from '../hooks/useTimeRangeForm';
-import { useUnsavedChangesGuard } from '../hooks/useUnsavedChangesGuard';
+import { useAccountMutation } from '../hooks/data/useAccountMutation';
+import { useAccountSnapshot } from '../hooks/data/useAccountQuery';
+import { useFormSubmission } from '../hooks/forms/useFormSubmission';
+import { useRetainedRecord } from '../hooks/data/useRetainedRecord';
+import { useTimeRangeForm } from '../hooks/time/useTimeRangeForm';
+import { useUnsavedChangesGuard } from '../hooks/forms/useUnsavedChangesGuard';
 import {
   addManualSession,
   correctTimeSession,

@@ -10,7 +10,7 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
-jest.mock('../../src/hooks/useCameraAccess', () => ({ useCameraAccess: () => 'denied' }));
+jest.mock('../../src/hooks/scanner/useCameraAccess', () => ({ useCameraAccess: () => 'denied' }));
 
 async function openReassembly(prepareJob = async (_account, _job): Promise<any> => null) {
   const { account, seeded } = await renderSeededApp(async (account) => {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { User } from '../../../protocol/auth';
-import { useSignedOutBackup } from '../../hooks/useBackup';
+import { useSignedOutBackup } from '../../hooks/files/useBackup';
 import { BackupSheet } from '../backup/BackupSheet';
 import { Notice } from '../Notice';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useHideSplashScreen } from '../../hooks/useHideSplashScreen';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useHideSplashScreen } from '../../hooks/ui/useHideSplashScreen';
 import type { ButtonProps } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { EmptyState } from '../EmptyState';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useEraseLocalData } from '../../hooks/useEraseLocalData';
+import { useEraseLocalData } from '../../hooks/account/useEraseLocalData';
 import { useErrorToast } from '../../hooks/useErrorHandlers';
-import { useSession, useSessionState } from '../../hooks/useSession';
+import { useSession, useSessionState } from '../../hooks/account/useSession';
 import { isStorageFullError } from '../../services/errorMessages';
 import { Button } from '../Button';
 import { MessageScreen } from './MessageScreen';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { resetRequestSchema } from '../../../protocol/auth';
-import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { useFormSubmission } from '../../hooks/forms/useFormSubmission';
+import { useValidatedForm } from '../../hooks/forms/useValidatedForm';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { FormTextField } from '../FormTextField';

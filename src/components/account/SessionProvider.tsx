@@ -1,6 +1,6 @@
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useServices } from '../../hooks/useServices';
-import { SessionContext } from '../../hooks/useSession';
+import { SessionContext } from '../../hooks/account/useSession';
 import { createSession } from '../../services/session/createSession';
 
 export function SessionProvider({ children }: PropsWithChildren) {

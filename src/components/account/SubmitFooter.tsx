@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import type { FormSubmission } from '../../hooks/useFormSubmission';
+import type { FormSubmission } from '../../hooks/forms/useFormSubmission';
 import { spacing } from '../../theme';
 import { Button, type ButtonProps } from '../Button';
 import { Notice } from '../Notice';

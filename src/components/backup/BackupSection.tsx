@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { User } from '../../../protocol/auth';
-import { useBackup, useSignedOutBackup } from '../../hooks/useBackup';
-import { useSessionState } from '../../hooks/useSession';
+import { useBackup, useSignedOutBackup } from '../../hooks/files/useBackup';
+import { useSessionState } from '../../hooks/account/useSession';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 import { SectionTitle } from '../SectionTitle';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { BackupJob } from '../../hooks/useBackup';
+import type { BackupJob } from '../../hooks/files/useBackup';
 import { useErrorToast } from '../../hooks/useErrorHandlers';
 import { useServices } from '../../hooks/useServices';
 import type { BackupFile } from '../../services/backup/createBackup';

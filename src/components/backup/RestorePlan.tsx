@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { CheckedBackup } from '../../hooks/useRestore';
+import type { CheckedBackup } from '../../hooks/files/useRestore';
 import { OUTCOMES, type Outcome } from '../../services/backup/planRestore';
 import { RECORD_GROUPS } from '../../services/backup/previewRestore';
 import { spacing, type Tone } from '../../theme';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { EntryFormControl } from '../../hooks/useEntryDraft';
-import { useFormField } from '../../hooks/useFormField';
+import type { EntryFormControl } from '../../hooks/entries/useEntryDraft';
+import { useFormField } from '../../hooks/forms/useFormField';
 import { formatShortCode } from '../../services/labels/shortCodes';
 import { Chip } from '../Chip';
 import { Field } from '../Field';

@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import type { BagBatch } from '../../hooks/useBagBatch';
+import type { BagBatch } from '../../hooks/bags/useBagBatch';
 import { getMatchKey } from '../../services/labels/bagBatches';
 import type { LabelMatch } from '../../services/labels/labelLookup';
 import { formatShortCode } from '../../services/labels/shortCodes';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAccountMutation } from '../../hooks/useAccountMutation';
+import { useAccountMutation } from '../../hooks/data/useAccountMutation';
 import { getAttachedLabels, type Bag } from '../../services/labels/bags';
 import { attachLabel, detachLabel } from '../../services/labels/labelClaims';
 import { formatShortCode } from '../../services/labels/shortCodes';

@@ -1,6 +1,6 @@
 import { omitBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { useItemSheet } from '../../hooks/useItemSheet';
+import { useItemSheet } from '../../hooks/ui/useItemSheet';
 import { getHeader, type ImportOptions } from '../../services/csv/previewImport';
 import type { CsvTable } from '../../services/csv/readCsvFile';
 import { matchColumns } from '../../services/csv/taskColumns';

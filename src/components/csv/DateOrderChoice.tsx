@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useDateFormatters } from '../../hooks/time/useDateFormatters';
 import type { DateAmbiguity } from '../../services/csv/dateOrder';
 import type { DateOrder } from '../../services/csv/parseDate';
 import { ChoiceRow } from '../ChoiceRow';

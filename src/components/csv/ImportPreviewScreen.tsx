@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { useAccountMutation } from '../../hooks/useAccountMutation';
+import { useAccountMutation } from '../../hooks/data/useAccountMutation';
 import { previewImport, suggestImportOptions, type RowProblem } from '../../services/csv/previewImport';
 import type { CsvTable } from '../../services/csv/readCsvFile';
 import { createTasks, type TaskFormValues } from '../../services/tasks/tasks';

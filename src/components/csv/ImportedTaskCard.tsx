@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useDateFormatters } from '../../hooks/time/useDateFormatters';
 import type { TaskFormValues } from '../../services/tasks/tasks';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useAccountQuery } from '../../hooks/useAccountQuery';
-import { useToday } from '../../hooks/useToday';
+import { useAccountQuery } from '../../hooks/data/useAccountQuery';
+import { useToday } from '../../hooks/time/useToday';
 import { countOverdueTasks } from '../../services/tasks/dueList';
 import type { RootNavigation } from '../../types/navigation';
 import { IconButton } from '../IconButton';

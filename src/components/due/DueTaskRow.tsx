@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useTimerActions } from '../../hooks/useTimerActions';
+import { useTimerActions } from '../../hooks/time/useTimerActions';
 import type { TaskSummary } from '../../services/tasks/taskList';
 import { spacing } from '../../theme';
 import type { CalendarDay } from '../../utils/calendarDay';

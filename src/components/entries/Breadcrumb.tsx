@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Project, Task } from '../../db/rows';
-import { useParentNavigation } from '../../hooks/useParentNavigation';
+import { useParentNavigation } from '../../hooks/entries/useParentNavigation';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';

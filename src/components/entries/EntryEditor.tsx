@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../protocol/limits';
-import { useEntryDetail } from '../../hooks/useEntryDetail';
-import { useEntryEditor, type EntryEditorOptions } from '../../hooks/useEntryEditor';
-import { useSectionReveal } from '../../hooks/useSectionReveal';
+import { useEntryDetail } from '../../hooks/entries/useEntryDetail';
+import { useEntryEditor, type EntryEditorOptions } from '../../hooks/entries/useEntryEditor';
+import { useSectionReveal } from '../../hooks/ui/useSectionReveal';
 import { BagField } from '../bags/BagField';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';

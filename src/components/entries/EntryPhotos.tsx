@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useAccountMutation } from '../../hooks/useAccountMutation';
+import { useAccountMutation } from '../../hooks/data/useAccountMutation';
 import type { TimelineEntry } from '../../services/entries/entryQueries';
 import { retryFailedPhotos } from '../../sync/photos/queueItems';
 import type { RootNavigation } from '../../types/navigation';

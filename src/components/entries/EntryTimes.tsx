@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Entry } from '../../db/rows';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useDateFormatters } from '../../hooks/time/useDateFormatters';
 import { IconLabel } from '../IconLabel';
 import { Row } from '../Row';
 

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { useEntryEditor } from '../../hooks/useEntryEditor';
+import type { useEntryEditor } from '../../hooks/entries/useEntryEditor';
 import { useErrorToast } from '../../hooks/useErrorHandlers';
 import { AppText } from '../AppText';
 import { Button } from '../Button';

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
-import type { CaptureRequest } from '../../hooks/useLabelSharing';
+import type { CaptureRequest } from '../../hooks/labels/useLabelSharing';
 import { snapCodeToPixels } from '../../services/labels/qrCodes';
 import { LabelView } from './LabelView';
 

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { IssueLabels, RecordPrint } from '../../hooks/useLabelPrinting';
-import { useLabelSharing } from '../../hooks/useLabelSharing';
-import { usePrintSettings } from '../../hooks/usePrintSettings';
+import type { IssueLabels, RecordPrint } from '../../hooks/labels/useLabelPrinting';
+import { useLabelSharing } from '../../hooks/labels/useLabelSharing';
+import { usePrintSettings } from '../../hooks/labels/usePrintSettings';
 import { layOutLabel, type LabelContent } from '../../services/labels/labelLayout';
 import { LABEL_SIZE_NAMES, LABEL_SIZES } from '../../services/labels/labelStock';
 import { MAX_COPY_COUNT } from '../../services/labels/printSettings';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePrintSettings } from '../../hooks/usePrintSettings';
+import { usePrintSettings } from '../../hooks/labels/usePrintSettings';
 import { countSlots } from '../../services/labels/labelStock';
 import { countPages } from '../../services/labels/printSettings';
 import { ListGroup } from '../ListGroup';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useLabelPrinting, type IssueLabels, type RecordPrint } from '../../hooks/useLabelPrinting';
-import { usePrintSettings } from '../../hooks/usePrintSettings';
+import { useLabelPrinting, type IssueLabels, type RecordPrint } from '../../hooks/labels/useLabelPrinting';
+import { usePrintSettings } from '../../hooks/labels/usePrintSettings';
 import type { LabelContent } from '../../services/labels/labelLayout';
 import { MAX_LABELS_PER_PRINT } from '../../services/labels/printJobs';
 import { countPages } from '../../services/labels/printSettings';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { PrintState } from '../../hooks/useLabelPrinting';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import type { PrintState } from '../../hooks/labels/useLabelPrinting';
 import { MAX_LABELS_PER_PRINT } from '../../services/labels/printJobs';
 import { AppText } from '../AppText';
 import { Notice } from '../Notice';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { MAX_LABELS_PER_PRINT } from '../../services/labels/printJobs';
 import { ActionBar } from '../ActionBar';
 

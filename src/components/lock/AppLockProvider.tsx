@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState, useSyncExternalStore, type PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
-import { AppLockContext, AppLockStateContext } from '../../hooks/useAppLock';
+import { AppLockContext, AppLockStateContext } from '../../hooks/settings/useAppLock';
 import { ServicesContext, useServices } from '../../hooks/useServices';
 import { createAppLock } from '../../services/lock/appLock';
 import { exemptSystemDialogs } from '../../services/lock/exemptSystemDialogs';

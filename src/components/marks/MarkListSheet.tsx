@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import type { MarkupEditor } from '../../hooks/useMarkupEditor';
+import type { MarkupEditor } from '../../hooks/photos/useMarkupEditor';
 import { getPartTone } from '../../services/marks/markShapes';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';

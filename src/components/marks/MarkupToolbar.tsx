@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MarkupEditor } from '../../hooks/useMarkupEditor';
+import type { MarkupEditor } from '../../hooks/photos/useMarkupEditor';
 import { MAX_ZOOM_SCALE } from '../../services/marks/viewport';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';

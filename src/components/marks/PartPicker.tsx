@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { MarkupEditor } from '../../hooks/useMarkupEditor';
+import type { MarkupEditor } from '../../hooks/photos/useMarkupEditor';
 import { getPartTone } from '../../services/marks/markShapes';
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Attachment } from '../../db/rows';
-import { useMarkupEditor, type MarkupEditorOptions } from '../../hooks/useMarkupEditor';
+import { useMarkupEditor, type MarkupEditorOptions } from '../../hooks/photos/useMarkupEditor';
 import { sizes } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';

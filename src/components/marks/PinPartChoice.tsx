@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MarkupEditor } from '../../hooks/useMarkupEditor';
+import type { MarkupEditor } from '../../hooks/photos/useMarkupEditor';
 import { getPartTone } from '../../services/marks/markShapes';
 import type { Pin } from '../../types/marks';
 import { Chip } from '../Chip';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { MarkupEditor } from '../../hooks/useMarkupEditor';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import type { MarkupEditor } from '../../hooks/photos/useMarkupEditor';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 import { describeMarks } from './describeMarks';

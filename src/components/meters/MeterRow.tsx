@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
-import { useMeter } from '../../hooks/useMeter';
+import { useDateFormatters } from '../../hooks/time/useDateFormatters';
+import { useMeter } from '../../hooks/projects/useMeter';
 import { formatMeterValue } from '../../i18n/formatRepeat';
 import type { RootNavigation } from '../../types/navigation';
 import { ListGroup } from '../ListGroup';

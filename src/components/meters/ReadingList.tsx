@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAccountMutation } from '../../hooks/useAccountMutation';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useAccountMutation } from '../../hooks/data/useAccountMutation';
+import { useDateFormatters } from '../../hooks/time/useDateFormatters';
 import { formatMeterValue } from '../../i18n/formatRepeat';
 import { deleteMeterReading, type Meter } from '../../services/meters/meterReadings';
 import { requestConfirmation } from '../../stores/confirmationStore';

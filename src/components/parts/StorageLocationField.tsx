@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../protocol/limits';
-import { useAccountQuery } from '../../hooks/useAccountQuery';
+import { useAccountQuery } from '../../hooks/data/useAccountQuery';
 import { listStorageLocations, suggestStorageLocations } from '../../services/parts/storageLocations';
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';

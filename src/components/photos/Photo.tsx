@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Attachment } from '../../db/rows';
-import { usePhotoDownload } from '../../hooks/usePhotoDownload';
-import { usePhotoUri } from '../../hooks/usePhotoUri';
+import { usePhotoDownload } from '../../hooks/photos/usePhotoDownload';
+import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
 import type { EntryPhoto } from '../../services/entries/entryQueries';
 import type { PhotoSize } from '../../services/photos/photoFiles';
 import { radii, useStyles, type Palette } from '../../theme';

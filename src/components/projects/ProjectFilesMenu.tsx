@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Project } from '../../db/rows';
-import { useAccountMutation } from '../../hooks/useAccountMutation';
-import { useBackup } from '../../hooks/useBackup';
+import { useAccountMutation } from '../../hooks/data/useAccountMutation';
+import { useBackup } from '../../hooks/files/useBackup';
 import { useServices } from '../../hooks/useServices';
 import { exportTasks } from '../../services/csv/exportTasks';
 import { shareCsv } from '../../services/csv/shareCsv';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import type { ProjectList } from '../../hooks/useProjectList';
-import { useSyncSummary } from '../../hooks/useSyncSummary';
+import type { ProjectList } from '../../hooks/projects/useProjectList';
+import { useSyncSummary } from '../../hooks/sync/useSyncSummary';
 import { EmptyState } from '../EmptyState';
 import { ErrorState } from '../ErrorState';
 import { LoadingState } from '../LoadingState';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useAccountQuery } from '../../hooks/useAccountQuery';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useAccountQuery } from '../../hooks/data/useAccountQuery';
+import { useDateFormatters } from '../../hooks/time/useDateFormatters';
 import { findStep } from '../../services/reassembly/reassemblyQueries';
 import { Badge } from '../Badge';
 import { Row } from '../Row';

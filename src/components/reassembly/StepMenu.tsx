@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useChangeStepStatus } from '../../hooks/useChangeStepStatus';
+import { useChangeStepStatus } from '../../hooks/reassembly/useChangeStepStatus';
 import type { ReassemblyStep } from '../../services/reassembly/steps';
 import type { RootNavigation } from '../../types/navigation';
 import { MenuSheet, type MenuItem } from '../MenuSheet';

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { REPEAT_ORIGINS, type MeterUnit } from '../../../protocol/records/repeatRule';
 import type { Task } from '../../db/rows';
-import type { TaskEditorControl } from '../../hooks/useTaskForm';
+import type { TaskEditorControl } from '../../hooks/tasks/useTaskForm';
 import { REPEAT_BASES } from '../../services/repeats/repeatForm';
 import { Field } from '../Field';
 import { FormTextField } from '../FormTextField';

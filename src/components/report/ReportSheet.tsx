@@ -1,8 +1,8 @@
 import { getLocales } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccountQuery } from '../../hooks/useAccountQuery';
-import { useReportCreation } from '../../hooks/useReportCreation';
+import { useAccountQuery } from '../../hooks/data/useAccountQuery';
+import { useReportCreation } from '../../hooks/files/useReportCreation';
 import { PHOTOS_PERCENT } from '../../services/report/createReport';
 import {
   describeExceededLimit,

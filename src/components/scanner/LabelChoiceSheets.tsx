@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { LabelOpener } from '../../hooks/useOpenLabel';
+import type { LabelOpener } from '../../hooks/labels/useOpenLabel';
 import { formatShortCode } from '../../services/labels/shortCodes';
 import { AppText } from '../AppText';
 import { Sheet } from '../Sheet';

@@ -1,6 +1,6 @@
 import { CameraView, type BarcodeBounds, type BarcodeSettings, type CameraViewProps } from 'expo-camera';
 import { StyleSheet, View } from 'react-native';
-import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
+import { useIsScreenFocused } from '../../hooks/ui/useIsScreenFocused';
 
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr'] };
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { useScanner } from '../../hooks/useScanner';
+import type { useScanner } from '../../hooks/scanner/useScanner';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 import { Notice } from '../Notice';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useFormSubmission } from '../../hooks/useFormSubmission';
-import type { CodeHandler } from '../../hooks/useScanHandler';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { useFormSubmission } from '../../hooks/forms/useFormSubmission';
+import type { CodeHandler } from '../../hooks/scanner/useScanHandler';
+import { useValidatedForm } from '../../hooks/forms/useValidatedForm';
 import { parseTypedCode } from '../../services/labels/labelCodes';
 import { Button } from '../Button';
 import { FormTextField } from '../FormTextField';

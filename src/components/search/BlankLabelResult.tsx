@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccountQuery } from '../../hooks/useAccountQuery';
+import { useAccountQuery } from '../../hooks/data/useAccountQuery';
 import { findBlankLabel } from '../../services/labels/blankLabels';
 import { createLabelPayload, parseTypedCode } from '../../services/labels/labelCodes';
 import { formatShortCode } from '../../services/labels/shortCodes';

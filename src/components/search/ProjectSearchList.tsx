@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
-import type { ProjectList } from '../../hooks/useProjectList';
-import { useSearchSections, type SearchItem, type SearchSection } from '../../hooks/useSearchSections';
-import { useToday } from '../../hooks/useToday';
+import type { ProjectList } from '../../hooks/projects/useProjectList';
+import {
+  useSearchSections,
+  type SearchItem,
+  type SearchSection,
+} from '../../hooks/projects/useSearchSections';
+import { useToday } from '../../hooks/time/useToday';
 import type { ProjectSummary } from '../../services/projects/projectList';
 import { SEARCH_RESULT_LIMIT } from '../../services/search/searchEntries';
 import { spacing } from '../../theme';

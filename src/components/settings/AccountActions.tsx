@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useEraseLocalData } from '../../hooks/useEraseLocalData';
-import { useSessionState } from '../../hooks/useSession';
-import { useSignOut } from '../../hooks/useSignOut';
+import { useEraseLocalData } from '../../hooks/account/useEraseLocalData';
+import { useSessionState } from '../../hooks/account/useSession';
+import { useSignOut } from '../../hooks/account/useSignOut';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
-import { useSessionUser } from '../../hooks/useSession';
+import { useDateFormatters } from '../../hooks/time/useDateFormatters';
+import { useSessionUser } from '../../hooks/account/useSession';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 import { RingBadge } from '../RingBadge';

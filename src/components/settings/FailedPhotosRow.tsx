@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAccountMutation } from '../../hooks/useAccountMutation';
+import { useAccountMutation } from '../../hooks/data/useAccountMutation';
 import { translateServerError } from '../../services/errorMessages';
 import { retryFailedPhotos } from '../../sync/photos/queueItems';
 import { AppText } from '../AppText';

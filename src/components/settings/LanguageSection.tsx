@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGES } from '../../../protocol/languages';
-import { useLanguageSetting, type LanguageSetting } from '../../hooks/useLanguageSetting';
+import { useLanguageSetting, type LanguageSetting } from '../../hooks/settings/useLanguageSetting';
 import { LANGUAGE_NAMES } from '../../i18n/languages';
 import type { ChoiceOption } from '../ChoiceRow';
 import { ChoiceSheet } from '../ChoiceSheet';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAppLock, useAppLockState } from '../../hooks/useAppLock';
+import { useAppLock, useAppLockState } from '../../hooks/settings/useAppLock';
 import { useErrorToast } from '../../hooks/useErrorHandlers';
 import { useServices } from '../../hooks/useServices';
 import { showToast } from '../../stores/toastStore';

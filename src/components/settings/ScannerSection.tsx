@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useScanSettings } from '../../hooks/useScanSettings';
+import { useScanSettings } from '../../hooks/scanner/useScanSettings';
 import { BlankLabelsRow } from '../bags/BlankLabelsRow';
 import { ListGroup } from '../ListGroup';
 import { SectionTitle } from '../SectionTitle';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useSessionState } from '../../hooks/useSession';
-import { useSyncNow } from '../../hooks/useSyncEngine';
-import { countSyncIssues, useSyncSummary } from '../../hooks/useSyncSummary';
+import { useSessionState } from '../../hooks/account/useSession';
+import { useSyncNow } from '../../hooks/sync/useSyncEngine';
+import { countSyncIssues, useSyncSummary } from '../../hooks/sync/useSyncSummary';
 import { getSyncErrorMessage } from '../../services/errorMessages';
 import { useSyncStatusStore } from '../../stores/syncStatusStore';
 import { getSyncState } from '../../sync/syncState';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useDateFormatters } from '../../hooks/time/useDateFormatters';
 import type { SyncState } from '../../sync/syncState';
 import type { Tone } from '../../theme';
 import { Icon, type IconName } from '../Icon';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { APPEARANCE_SETTINGS, useAppearanceSetting } from '../../hooks/useAppearanceSetting';
+import { APPEARANCE_SETTINGS, useAppearanceSetting } from '../../hooks/settings/useAppearanceSetting';
 import { SectionTitle } from '../SectionTitle';
 import { SegmentedSwitch } from '../SegmentedSwitch';
 

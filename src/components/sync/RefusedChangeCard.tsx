@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
-import { useAccountMutation } from '../../hooks/useAccountMutation';
+import { useAccountMutation } from '../../hooks/data/useAccountMutation';
 import { useErrorToast } from '../../hooks/useErrorHandlers';
 import { translateServerError } from '../../services/errorMessages';
 import { requestConfirmation } from '../../stores/confirmationStore';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAccountMutation } from '../../hooks/useAccountMutation';
+import { useAccountMutation } from '../../hooks/data/useAccountMutation';
 import { dismissRescue, type Rescue } from '../../sync/issues/rescues';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';

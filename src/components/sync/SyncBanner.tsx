@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useSessionState } from '../../hooks/useSession';
-import { useSyncSummary } from '../../hooks/useSyncSummary';
+import { useSessionState } from '../../hooks/account/useSession';
+import { useSyncSummary } from '../../hooks/sync/useSyncSummary';
 import { useSyncStatusStore } from '../../stores/syncStatusStore';
 import type { RootNavigation } from '../../types/navigation';
 import { Notice } from '../Notice';

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-import { useManualSync } from '../../hooks/useManualSync';
+import { useManualSync } from '../../hooks/sync/useManualSync';
 import { usePalette } from '../../theme';
 
 interface SyncRefreshControlProps extends Partial<RefreshControlProps> {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAccountMutation } from '../../hooks/useAccountMutation';
+import { useAccountMutation } from '../../hooks/data/useAccountMutation';
 import { requestConfirmation } from '../../stores/confirmationStore';
 import { resolveTextConflict, type TextConflict } from '../../sync/issues/textConflicts';
 import { AppText } from '../AppText';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAccountQuery } from '../../hooks/useAccountQuery';
+import { useAccountQuery } from '../../hooks/data/useAccountQuery';
 import { listTextConflicts } from '../../sync/issues/textConflicts';
 import { AppText } from '../AppText';
 import { Card } from '../Card';

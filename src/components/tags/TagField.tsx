@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../protocol/limits';
-import type { EntryFormControl } from '../../hooks/useEntryDraft';
-import { useFormField } from '../../hooks/useFormField';
+import type { EntryFormControl } from '../../hooks/entries/useEntryDraft';
+import { useFormField } from '../../hooks/forms/useFormField';
 import { addTagByName, isTagNameTooLong, splitTagNames, suggestTags } from '../../services/tags/draftTags';
 import type { TagWithUsage } from '../../services/tags/tags';
 import { Chip } from '../Chip';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/time/useToday';
 import { addCalendarDays, type CalendarDay } from '../../utils/calendarDay';
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/time/useToday';
 import { formatRepeatRule } from '../../i18n/formatRepeat';
 import type { TaskDetail } from '../../services/tasks/tasks';
 import { spacing } from '../../theme';
 import { Badge } from '../Badge';
 import { Chip } from '../Chip';
 import { Row } from '../Row';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useDateFormatters } from '../../hooks/time/useDateFormatters';
 import { PRIORITY_TONES, STATUS_APPEARANCES } from './taskAppearance';
 import { TaskStatusSheet } from './TaskStatusSheet';
 import { useDueLabels } from './useDueLabels';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccountQuery } from '../../hooks/useAccountQuery';
+import { useAccountQuery } from '../../hooks/data/useAccountQuery';
 import { listTaskChoices, TASK_CHOICE_LIMIT } from '../../services/tasks/taskChoices';
 import { ErrorState } from '../ErrorState';
 import { ListGroup } from '../ListGroup';

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../protocol/limits';
-import { useFormField } from '../../hooks/useFormField';
+import { useFormField } from '../../hooks/forms/useFormField';
 import { Field } from '../Field';
 import { FormTextField } from '../FormTextField';
 import { RepeatFields, type RepeatFieldsProps } from '../repeats/RepeatFields';

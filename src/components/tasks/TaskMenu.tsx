@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirmedDeletion } from '../../hooks/useConfirmedDeletion';
+import { useConfirmedDeletion } from '../../hooks/data/useConfirmedDeletion';
 import type { TaskDetail } from '../../services/tasks/tasks';
 import type { RootNavigation } from '../../types/navigation';
 import { MenuSheet, type MenuItem } from '../MenuSheet';

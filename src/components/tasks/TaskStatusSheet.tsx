@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Task } from '../../db/rows';
-import { useTimerActions } from '../../hooks/useTimerActions';
+import { useTimerActions } from '../../hooks/time/useTimerActions';
 import { ChoiceSheet } from '../ChoiceSheet';
 import type { SheetProps } from '../Sheet';
 import { getStatusOptions } from './taskAppearance';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useDateFormatters } from '../../hooks/time/useDateFormatters';
 import { formatMeterValue } from '../../i18n/formatRepeat';
 import type { MeterStatus } from '../../services/meters/latestReading';
 import { getMeterState, isOverdue, type DueTask } from '../../services/tasks/dueDates';

@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { useDurationText } from '../../hooks/useDurationText';
+import { useDurationText } from '../../hooks/time/useDurationText';
 import { formatDuration } from '../../i18n/formatDuration';
 import type { TotalTime } from '../../services/time/totalTime';
 import { AppText } from '../AppText';

@@ -1,6 +1,6 @@
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useFormField } from '../../hooks/useFormField';
+import { useFormField } from '../../hooks/forms/useFormField';
 import { getLocalDateTime, type LocalDateTime } from '../../services/time/timeRanges';
 import type { TimeRange } from '../../services/time/timeSessions';
 import { DateField } from '../DateField';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRunningTimer } from '../../hooks/useRunningTimer';
-import { useTimerActions } from '../../hooks/useTimerActions';
+import { useRunningTimer } from '../../hooks/time/useRunningTimer';
+import { useTimerActions } from '../../hooks/time/useTimerActions';
 import { formatDurationWithSeconds } from '../../i18n/formatDuration';
 import { radii, sizes, spacing, useStyles, type Palette } from '../../theme';
 import type { RootNavigation } from '../../types/navigation';

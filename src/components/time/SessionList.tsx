@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAccountQuery } from '../../hooks/useAccountQuery';
+import { useAccountQuery } from '../../hooks/data/useAccountQuery';
 import { listTimeSessions } from '../../services/time/timeSessions';
 import { spacing } from '../../theme';
 import type { RootNavigation } from '../../types/navigation';

@@ -2,7 +2,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TimeSession } from '../../db/rows';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useDateFormatters } from '../../hooks/time/useDateFormatters';
 import { formatDuration } from '../../i18n/formatDuration';
 import { sizes, spacing, useStyles, type Palette } from '../../theme';
 import { AppText } from '../AppText';

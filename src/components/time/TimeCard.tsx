@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DOUBLE_TAP_TIMEOUT_MS } from '../../config/gestures';
-import { useHasJustChanged } from '../../hooks/useHasJustChanged';
-import { useTimerActions } from '../../hooks/useTimerActions';
+import { useHasJustChanged } from '../../hooks/ui/useHasJustChanged';
+import { useTimerActions } from '../../hooks/time/useTimerActions';
 import { formatSecondsSuffix } from '../../i18n/formatDuration';
 import type { TaskDetail } from '../../services/tasks/tasks';
 import { spacing } from '../../theme';

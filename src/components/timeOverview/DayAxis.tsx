@@ -1,6 +1,6 @@
 import { daysInWeek } from 'date-fns/constants';
 import { StyleSheet, View } from 'react-native';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useDateFormatters } from '../../hooks/time/useDateFormatters';
 import type { TimeOverview } from '../../services/timeOverview/timeOverview';
 import { spacing } from '../../theme';
 import type { CalendarDay } from '../../utils/calendarDay';

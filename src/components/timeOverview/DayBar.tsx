@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useDateFormatters } from '../../hooks/time/useDateFormatters';
 import { formatDuration } from '../../i18n/formatDuration';
 import type { DayTotal } from '../../services/timeOverview/timeOverview';
 import { Touchable } from '../Touchable';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useDateFormatters } from '../../hooks/time/useDateFormatters';
 import { formatDuration } from '../../i18n/formatDuration';
 import type { DayTotal, SessionSegment } from '../../services/timeOverview/timeOverview';
 import type { RootNavigation } from '../../types/navigation';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
-import type { PeriodSelection } from '../../hooks/useTimeOverview';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useDateFormatters } from '../../hooks/time/useDateFormatters';
+import type { PeriodSelection } from '../../hooks/time/useTimeOverview';
 import { PERIOD_UNITS } from '../../services/timeOverview/periods';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';

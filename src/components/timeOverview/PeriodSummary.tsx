@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
-import { useItemSheet } from '../../hooks/useItemSheet';
+import { useDateFormatters } from '../../hooks/time/useDateFormatters';
+import { useItemSheet } from '../../hooks/ui/useItemSheet';
 import { formatDuration } from '../../i18n/formatDuration';
 import type { TimeOverview } from '../../services/timeOverview/timeOverview';
 import type { CalendarDay } from '../../utils/calendarDay';

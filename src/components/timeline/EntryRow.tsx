@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDateFormatters } from '../../hooks/useDateFormatters';
+import { useDateFormatters } from '../../hooks/time/useDateFormatters';
 import type { TimelineEntry } from '../../services/entries/entryQueries';
 import { formatStepNumber } from '../../services/entries/stepNumbers';
 import { getAttachedLabels } from '../../services/labels/bags';

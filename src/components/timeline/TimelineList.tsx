@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, type FlatListProps } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { useScrollToAddedEntry } from '../../hooks/useScrollToAddedEntry';
-import type { Timeline } from '../../hooks/useTimeline';
+import { useScrollToAddedEntry } from '../../hooks/entries/useScrollToAddedEntry';
+import type { Timeline } from '../../hooks/entries/useTimeline';
 import type { TimelineEntry } from '../../services/entries/entryQueries';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';

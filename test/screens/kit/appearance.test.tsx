@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
 import { AppText } from '../../../src/components/AppText';
 import { Button } from '../../../src/components/Button';
-import { useAppearanceSetting } from '../../../src/hooks/useAppearanceSetting';
+import { useAppearanceSetting } from '../../../src/hooks/settings/useAppearanceSetting';
 import { darkPalette } from '../../../src/theme';
 import { pressButton, renderWithUi } from './renderWithUi';
 

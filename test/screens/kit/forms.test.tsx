@@ -5,8 +5,8 @@ import { z } from 'zod';
 import { Button } from '../../../src/components/Button';
 import { FormTextField } from '../../../src/components/FormTextField';
 import { Screen } from '../../../src/components/Screen';
-import { useUnsavedChangesGuard } from '../../../src/hooks/useUnsavedChangesGuard';
-import { useValidatedForm } from '../../../src/hooks/useValidatedForm';
+import { useUnsavedChangesGuard } from '../../../src/hooks/forms/useUnsavedChangesGuard';
+import { useValidatedForm } from '../../../src/hooks/forms/useValidatedForm';
 import { pressButton, renderWithUi } from './renderWithUi';
 
 const Stack = createNativeStackNavigator();

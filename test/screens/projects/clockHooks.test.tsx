@@ -2,9 +2,9 @@ import { NavigationContext } from '@react-navigation/native';
 import { act, renderHook } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
-import { useDurationText } from '../../../src/hooks/useDurationText';
+import { useDurationText } from '../../../src/hooks/time/useDurationText';
 import { ServicesContext } from '../../../src/hooks/useServices';
-import { useToday } from '../../../src/hooks/useToday';
+import { useToday } from '../../../src/hooks/time/useToday';
 import { formatDuration } from '../../../src/i18n/formatDuration';
 
 function renderClockHook(useValue: () => string, isFocused = true) {

@@ -1,0 +1,30 @@
+import { useEffect, useState } from 'react';
+import { findStoredDraft } from '../../services/entries/drafts';
+import { countEntries, listTimelineEntries, type TimelineRange } from '../../services/entries/entryQueries';
+import { useAddedEntryStore } from '../../stores/addedEntryStore';
+import { useAccountQuery } from '../data/useAccountQuery';
+
+export type Timeline = ReturnType<typeof useTimeline>;
+
+/**
+ * A long timeline opens with its first steps, and switches to its last ones when the user adds a step.
+ * A list can only scroll to a row by mounting every row before it.
+ */
+export function useTimeline(taskId: string) {
+  const [range, setRange] = useState<TimelineRange>('first');
+  useEffect(() => useAddedEntryStore.subscribe(({ entryId }) => entryId !== null && setRange('last')), []);
+
+  const query = useAccountQuery(['timeline', taskId, range], async (account) => {
+    const entries = await listTimelineEntries(account, taskId, range);
+    const isPartial = entries.length < (await countEntries(account, taskId));
+    const hasLaterEntries = isPartial && range === 'first';
+    return {
+      entries,
+      hasEarlierEntries: isPartial && range === 'last',
+      hasLaterEntries,
+      // The draft follows the last step.
+      draft: hasLaterEntries ? null : await findStoredDraft(account, { taskId, entryId: null }),
+    };
+  });
+  return { query, showAllEntries: () => setRange('all') };
+}

@@ -1,6 +1,0 @@
-import { findMeter } from '../services/meters/meterReadings';
-import { useAccountQuery } from './useAccountQuery';
-
-export function useMeter(projectId: string) {
-  return useAccountQuery(['meter', projectId], (account) => findMeter(account, projectId));
-}
