@@ -4,7 +4,8 @@ CREATE TABLE "pending_account_deletions" (
 --> statement-breakpoint
 CREATE TABLE "photo_usage" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
-	"byte_count" bigint DEFAULT 0 NOT NULL
+	"byte_count" bigint DEFAULT 0 NOT NULL,
+	"listed_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "photos" (

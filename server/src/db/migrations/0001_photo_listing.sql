@@ -1,1 +1,0 @@
-ALTER TABLE "photo_usage" ADD COLUMN "listed_at" timestamp with time zone;

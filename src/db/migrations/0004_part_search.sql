@@ -1,1 +1,0 @@
-ALTER TABLE `parts` ADD `searchText` text DEFAULT '' NOT NULL;

@@ -1,1 +1,0 @@
-CREATE INDEX `missingAttachments` ON `attachments` (`entryId`) WHERE "attachments"."localUri" IS NULL AND "attachments"."remotePath" IS NOT NULL;
