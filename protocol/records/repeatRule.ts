@@ -5,7 +5,6 @@ export const CALENDAR_UNITS = ['day', 'week', 'month', 'year'] as const;
 export const METER_UNITS = ['hours', 'km', 'miles', 'cycles'] as const;
 export const REPEAT_ORIGINS = ['due', 'completion'] as const;
 
-export type CalendarUnit = (typeof CALENDAR_UNITS)[number];
 export type MeterUnit = (typeof METER_UNITS)[number];
 
 export const meterValueSchema = z.number().min(0).max(LIMITS.meterValue);

@@ -9,7 +9,7 @@ export interface Cursor {
   commitToken: string;
 }
 
-export const INITIAL_CURSOR: Cursor = { position: 0, commitVersion: 0, commitToken: '' };
+const INITIAL_CURSOR: Cursor = { position: 0, commitVersion: 0, commitToken: '' };
 
 export const cursorSchema = z.string().regex(/^\d{1,15}\.\d{1,15}\.[\w-]{0,36}$/);
 

@@ -10,7 +10,7 @@ interface FieldVersion {
 }
 
 /** A version of a text field that lost to a concurrent edit. */
-export interface DisplacedText {
+interface DisplacedText {
   conflictId: string;
   field: string;
   text: unknown;

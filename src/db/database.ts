@@ -7,7 +7,7 @@ import { runInTransaction } from './runInTransaction';
 
 export type Db = SqliteRemoteDatabase;
 /** Only a `user` write starts a sync and refreshes the screen at once. */
-export type WriteOrigin = 'user' | 'draft' | 'sync';
+type WriteOrigin = 'user' | 'draft' | 'sync';
 
 interface WriteEnvironment {
   userId: string;

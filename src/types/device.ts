@@ -12,7 +12,7 @@ export interface RandomSource {
   createBytes(byteCount: number): Uint8Array;
 }
 
-export interface ResizedImage {
+interface ResizedImage {
   /** A temporary file. */
   uri: string;
   width: number;

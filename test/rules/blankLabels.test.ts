@@ -13,7 +13,7 @@ import { searchLabelCodes } from '../../src/services/search/searchEntries';
 import { listTaskChoices } from '../../src/services/tasks/taskChoices';
 import { startTimer } from '../../src/services/time/timer';
 import { addBaggedEntry, addBlankLabels, readLabelState } from '../support/sampleBags';
-import { addEntry, addProject, addTask, editEntry, readRow, readRows } from '../support/sampleRecords';
+import { addEntry, addProject, addTask, editEntry, readRows } from '../support/sampleRecords';
 import { MINUTE_MS, openTestAccount, reopenTestAccount } from '../support/testAccount';
 
 let account, taskId, label, otherLabel;

@@ -1,5 +1,5 @@
 import { mkdir, mkdtemp, open, readFile, rm } from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
 import type { PickedFile, TemporaryFileStore } from '../../src/types/files';
 import { sanitizeFileName } from '../../src/utils/sanitizeFileName';
 
@@ -20,21 +20,6 @@ export function createNodeTemporaryFileStore(rootDirectory: string): TemporaryFi
       }
     },
     takeBase64: (path) => readFile(path, 'base64').finally(() => rm(path)),
-  };
-}
-
-/** Opens `path` as if the user had picked it. */
-export async function openPickedFile(path: string): Promise<PickedFile> {
-  const handle = await open(path);
-  const { size } = await handle.stat();
-  return {
-    name: basename(path),
-    byteCount: size,
-    async readBytes(offset, byteCount) {
-      const { buffer, bytesRead } = await handle.read(new Uint8Array(byteCount), 0, byteCount, offset);
-      return buffer.subarray(0, bytesRead);
-    },
-    close: () => handle.close(),
   };
 }
 

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 
 export const APPEARANCE_SETTINGS = ['system', 'light', 'dark'] as const;
-export type AppearanceSetting = (typeof APPEARANCE_SETTINGS)[number];
+type AppearanceSetting = (typeof APPEARANCE_SETTINGS)[number];
 
 interface AppearanceState {
   appearance: AppearanceSetting;

@@ -7,7 +7,7 @@ import { planRestore, type Outcome } from './planRestore';
 /** The tables that users know by name. All others are counted together. */
 export const RECORD_GROUPS = ['projects', 'tasks', 'entries', 'attachments', 'other'] as const;
 
-export type RecordGroup = (typeof RECORD_GROUPS)[number];
+type RecordGroup = (typeof RECORD_GROUPS)[number];
 
 export interface RestorePreview {
   counts: Partial<Record<RecordGroup, Partial<Record<Outcome, number>>>>;

@@ -16,11 +16,11 @@ export const TIMELINE_PAGE_SIZE = 30;
 
 /** The first or last `TIMELINE_PAGE_SIZE` steps, or all of them. */
 export type TimelineRange = 'first' | 'last' | 'all';
-export type EntryTag = Pick<Tag, 'id' | 'name' | 'color'>;
+type EntryTag = Pick<Tag, 'id' | 'name' | 'color'>;
 export type EntryPhoto = Attachment & MarkedPhoto;
 /** A part's number is its position in `parts`, from 1. */
 export type TimelineEntry = Entry & { photos: EntryPhoto[]; tags: EntryTag[]; parts: Part[]; bags: Bag[] };
-export type AdjacentEntry = Pick<Entry, 'id' | 'stepNumber' | 'stepSuffix'>;
+type AdjacentEntry = Pick<Entry, 'id' | 'stepNumber' | 'stepSuffix'>;
 
 export interface EntryWithParents {
   entry: Entry;

@@ -24,7 +24,7 @@ export function getNoteExcerpt({ note }: { note: string }): string {
   return truncateText(note, NOTE_EXCERPT_LENGTH);
 }
 
-export function createEntryLabel({ entry, task, project }: EntryWithParents): LabelContent {
+function createEntryLabel({ entry, task, project }: EntryWithParents): LabelContent {
   return {
     payload: createLabelPayload(entry.id),
     shortCode: entry.shortCode,

@@ -24,7 +24,7 @@ export interface LabelContent {
   note?: string;
 }
 
-export type LabelFont = 'regular' | 'bold' | 'mono';
+type LabelFont = 'regular' | 'bold' | 'mono';
 
 /** `y` is the top of the line, which is `fontSize * LINE_HEIGHT` high. */
 export interface LabelLine extends Point {

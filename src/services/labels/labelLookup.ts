@@ -35,7 +35,7 @@ const getBagsByCodeQuery = definePreparedQuery((db, kind: LabelCode['kind']) =>
 );
 
 /** Several entries match if different devices gave them one short code, or claimed one blank label. */
-export async function selectMatchesByCode(db: Db, code: LabelCode): Promise<LabelMatch[]> {
+async function selectMatchesByCode(db: Db, code: LabelCode): Promise<LabelMatch[]> {
   const ownRows = await getEntriesByCodeQuery(db, code.kind).all(code);
   const matches = ownRows.map((row) => ({ ...row, bag: getOwnBag(row.entry) }));
   for (const bag of await getBagsByCodeQuery(db, code.kind).all(code)) {

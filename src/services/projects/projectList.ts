@@ -14,7 +14,7 @@ import { TASK_CLOSED_MS, type TotalTime } from '../time/totalTime';
 
 export const PROJECT_SORTS = ['updated', 'name', 'due'] as const;
 
-export type ProjectSort = (typeof PROJECT_SORTS)[number];
+type ProjectSort = (typeof PROJECT_SORTS)[number];
 
 export interface ProjectListOptions {
   archived: boolean;

@@ -8,7 +8,7 @@ export const COMPARISON_DELAY_MS = 50;
 /** Keeps a label that passes the edge of the view from being taken while the user aims at another. */
 export const OUTSIDE_FRAME_DELAY_MS = 500;
 
-export interface Rectangle {
+interface Rectangle {
   x: number;
   y: number;
   width: number;

@@ -18,7 +18,7 @@ export type TagFormValues = z.infer<typeof tagFormSchema>;
 export type TagWithUsage = Tag & { entryCount: number };
 export type TagUpdateResult = { status: 'saved' } | { status: 'name_taken'; existingTag: Tag };
 
-export function sortTagsByName<Item extends Pick<Tag, 'name'>>(items: Item[]): Item[] {
+function sortTagsByName<Item extends Pick<Tag, 'name'>>(items: Item[]): Item[] {
   return sortBy(items, [(tag) => foldSearchText(tag.name)]);
 }
 

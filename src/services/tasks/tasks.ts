@@ -39,7 +39,7 @@ export const DEFAULT_TASK_VALUES: TaskFormValues = {
 };
 
 /** The fields of a new task that has no steps, does not repeat and follows no other. */
-export const INITIAL_TASK_FIELDS = {
+const INITIAL_TASK_FIELDS = {
   lastStepNumber: 0,
   dueMeter: null,
   repeat: null,

@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
-export const MM_PER_INCH = 25.4;
+const MM_PER_INCH = 25.4;
 const MM_PER_POINT = MM_PER_INCH / 72;
 /** A thermal label printer's resolution. */
 export const PRINTER_DOTS_PER_MM = 203 / MM_PER_INCH;

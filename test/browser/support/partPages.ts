@@ -9,7 +9,7 @@ interface PartOptions {
 /** In points from the centre of the markup canvas. */
 type Offset = [x: number, y: number];
 
-export async function fillPart(container: Locator, { name, count = '1', torque = '' }: PartOptions) {
+async function fillPart(container: Locator, { name, count = '1', torque = '' }: PartOptions) {
   await container.getByRole('textbox', { name: 'Name or size' }).fill(name);
   await container.getByRole('textbox', { name: 'Count' }).fill(count);
   await container.getByRole('textbox', { name: 'Torque' }).fill(torque);

@@ -6,7 +6,7 @@ import { fillField, pressControl } from './actions';
 import type { TourAction, TourContext } from './tour';
 
 /** Runs `callback` on another device of the account, and syncs that device before and after it. */
-export async function runOnOtherDevice<Result>(
+async function runOnOtherDevice<Result>(
   { site, account }: TourContext,
   callback: (device: TestDevice) => Promise<Result>,
 ): Promise<Result> {

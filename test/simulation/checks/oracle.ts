@@ -4,7 +4,7 @@ import type { Deletion, Edit, Ledger } from '../ledger/ledger';
 import { LEDGER_TABLES } from '../ledger/tables';
 
 /** What a new device holds once the history has healed. */
-export interface Outcome {
+interface Outcome {
   ledger: Ledger;
   rows: Row[];
   facts: Set<Fact>;
