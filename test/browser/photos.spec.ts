@@ -160,7 +160,7 @@ test.describe('the full-screen viewer', () => {
   });
 
   test('zooms on a double tap', async ({ page }) => {
-    await page.mouse.dblclick(195, 420);
+    await page.mouse.dblclick(195, 420, { delay: 50 });
     const image = page.locator('img:visible').first();
     await expect.poll(async () => (await image.boundingBox())?.width).toBeGreaterThan(780);
   });
