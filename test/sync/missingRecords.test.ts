@@ -106,3 +106,17 @@ test('a scan that the server dropped under a deleted step is sent again once the
 
   expect(await readRows(tablet, 'bagScans')).toMatchObject([{ entryId }]);
 });
+
+test('the tag links of a refused step are refused with it instead of being sent without end', async () => {
+  phone = await fixture.addDevice();
+  await addEntry(phone, await addTask(phone), { tagNames: ['screws', 'cable'] });
+  await syncDevices(phone);
+  await phone.database.write((tx) => tx.db.delete(projects));
+  await fixture.server.database.query('truncate sync_heads, sync_commits, sync_records, applied_changes');
+  await phone.database.write(enqueueFullResend);
+
+  const context = { ...phone.syncContext, changesPerPush: 1 };
+  for (let pushCount = 0; pushCount < 100; pushCount += 1) await pushBatch(context);
+
+  expect(await pushBatch(context)).toBe(false);
+});

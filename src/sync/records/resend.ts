@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, notInArray, sql } from 'drizzle-orm';
 import { getParentFields, TABLE_NAMES } from '../../../protocol/records/metadata';
 import { isInList } from '../../db/bulkSql';
 import type { Transaction } from '../../db/database';
@@ -17,10 +17,17 @@ const IS_LOCAL_AND_UPLOADED = and(isNotNull(attachments.localUri), eq(attachment
 /** The server drops a new link, mark or scan under a deleted parent, so it is sent again if that comes back. */
 export async function enqueueCascadingChildren(tx: Transaction, parentIds: string[]): Promise<void> {
   if (parentIds.length === 0) return;
+  // A child with a queued or refused rescue is skipped. Its `put` would start another rescue, without end.
+  const rescueIds = tx.db.select({ id: outbox.recordId }).from(outbox).where(eq(outbox.operation, 'rescue'));
   const changes: NewChange[] = [];
   for (const table of TABLE_NAMES) {
     for (const field of getParentFields(table).filter((parent) => parent.onUnseenDelete === 'cascade')) {
-      const children = await selectRows(tx.db, table, isInList(sql.identifier(field.name), parentIds));
+      const isChild = isInList(sql.identifier(field.name), parentIds);
+      const children = await selectRows(
+        tx.db,
+        table,
+        and(isChild, notInArray(SYNCED_TABLES[table].id, rescueIds)),
+      );
       children.forEach((child) => changes.push(createWholeChange('put', table, child)));
     }
   }
