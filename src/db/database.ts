@@ -40,8 +40,8 @@ const PRAGMAS = [
   'journal_mode = WAL',
   'foreign_keys = ON',
   'temp_store = MEMORY',
-  // Random ids spread each pulled page over whole indexes. A 16 MB cache and a 32 MB log absorb that.
-  'cache_size = -16000',
+  // Random ids spread each pulled page over whole indexes. A cache and a log of 32 MB each absorb that.
+  'cache_size = -32000',
   'wal_autocheckpoint = 8000',
   'journal_size_limit = 4000000',
 ];

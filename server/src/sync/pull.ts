@@ -5,8 +5,10 @@ import { ApiError } from '../http/ApiError';
 import { isCursorInHistory } from './history';
 import { syncHeads, syncRecords } from './schema';
 
-const MAX_PAGE_RECORDS = 2500;
-const MAX_PAGE_BYTES = 1024 * 1024;
+const SMALL_PAGE = { recordCount: 2500, byteCount: 1024 ** 2 };
+const LARGE_PAGE = { recordCount: 12_000, byteCount: 4 * 1024 ** 2 };
+/** Small pages show data sooner. But each page rewrites most of a device's indexes, which grow. */
+const LARGE_PAGE_POSITION = 20_000;
 
 /** One row per table in the page. An empty page gives one row without `items`. */
 type PageRow = {
@@ -22,16 +24,17 @@ type PageRow = {
 
 /** One statement, so that the head and the page come from one snapshot. */
 async function selectPage(db: Database, userId: string, cursor: Cursor): Promise<PageRow[]> {
+  const pageLimits = cursor.position < LARGE_PAGE_POSITION ? SMALL_PAGE : LARGE_PAGE;
   const { rows } = await db.execute<PageRow>(sql`
     with candidates as (
       select version, json, case when not is_deleted then table_name end as "table",
         sum(octet_length(json)) over (order by version) - octet_length(json) as preceding_bytes
       from ${syncRecords}
       where user_id = ${userId} and version > ${cursor.position}
-      order by version limit ${MAX_PAGE_RECORDS}
+      order by version limit ${pageLimits.recordCount}
     ), page as (
       select "table", string_agg(json, ',') as items, max(version) as "lastVersion"
-      from candidates where preceding_bytes < ${MAX_PAGE_BYTES} group by "table"
+      from candidates where preceding_bytes < ${pageLimits.byteCount} group by "table"
     )
     select history."isInHistory", head.version as "headVersion", head.token as "headToken", page.*
     from (select ${isCursorInHistory(userId, cursor)} as "isInHistory") history
