@@ -120,5 +120,5 @@ test('photos that were still being resized when the app was killed join the draf
   await findButton('Photo 2 of 2');
   await saveAndClose();
 
-  expect(await findButton(/^Step 1, 2 photos/)).toBeOnTheScreen();
+  expect(await findButton(/^Step 1, .*, 2 photos/)).toBeOnTheScreen();
 });
