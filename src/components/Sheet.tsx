@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useId, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useAndroidBackButton } from '../hooks/ui/useAndroidBackButton';
 import { useIsScreenFocused } from '../hooks/ui/useIsScreenFocused';
@@ -18,6 +18,8 @@ export interface SheetProps extends SheetContentProps {
  */
 export function Sheet(props: SheetProps) {
   const { isOpen, onClose } = props;
+  // The portal host lists sheets without keys, so a closing sheet would remount the one opened after it.
+  const overlayKey = useId();
   const isTopSheet = useIsTopSheet(isOpen);
   const isScreenFocused = useIsScreenFocused();
   useAndroidBackButton(isTopSheet && isScreenFocused, onClose);
@@ -34,7 +36,7 @@ export function Sheet(props: SheetProps) {
   if (!isMounted) return null;
   return (
     <Portal>
-      <SheetOverlay {...props} isTopSheet={isTopSheet} onExited={unmountOverlay} />
+      <SheetOverlay key={overlayKey} {...props} isTopSheet={isTopSheet} onExited={unmountOverlay} />
     </Portal>
   );
 }
