@@ -93,5 +93,6 @@ export async function pushRecords(
   }
   if (writtenRecords.length > 0) log.tokensByVersion.set(log.headVersion, commit.token);
   appliedChangeIds.forEach((id) => log.appliedChangeIds.add(id));
-  return { results, cursor: createCursor(log, position) };
+  const cursor = createCursor(log, position);
+  return { results, cursor, page: request.includePage ? pullRecords(log, cursor) : undefined };
 }

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { uploadFieldsSchema } from '../../protocol/attachments';
 import { LIMITS } from '../../protocol/limits';
 import { pushRequestSchema } from '../../protocol/sync/messages';
@@ -50,10 +51,13 @@ export function createMemoryStorageApi(context: BackendContext, files: FileStore
     pullChanges: (accessToken, cursor) =>
       handleAccountRequest(accessToken, ({ recordLog }) => copyAsJson(pullRecords(recordLog, cursor))),
 
+    preparePush: noop,
+
     pushChanges: (accessToken, request) =>
-      handleAccountRequest(accessToken, ({ recordLog }) => {
+      handleAccountRequest(accessToken, async ({ recordLog }) => {
         const commit = { time: context.clock.now(), token: context.random.createUuid() };
-        return pushRecords(recordLog, parseRequest(pushRequestSchema, copyAsJson(request)), commit);
+        const validRequest = parseRequest(pushRequestSchema, copyAsJson(request));
+        return copyAsJson(await pushRecords(recordLog, validRequest, commit));
       }),
   };
 }

@@ -46,6 +46,8 @@ export const pushRequestSchema = z.object({
   /** Device time, from which the server derives the device's clock offset. */
   sentAt: z.int(),
   changes: z.array(z.unknown()).max(LIMITS.changesPerPush),
+  /** Asks for the first page of the pull that would follow, which saves a request. */
+  includePage: z.boolean().optional(),
 });
 
 export const pullQuerySchema = z.object({ cursor: cursorSchema.optional() });
@@ -74,7 +76,7 @@ export type Stamps = Record<string, Stamp>;
 export type Change = z.infer<typeof changeSchema>;
 export type ChangeResult = z.infer<typeof changeResultSchema>;
 export type PushRequest = z.infer<typeof pushRequestSchema>;
-export type PushResponse = z.infer<typeof pushResponseSchema>;
+export type PushResponse = z.infer<typeof pushResponseSchema> & { page?: PullResponse };
 
 /** `generation` and `stamps` are omitted while they are 0 and empty. */
 export interface PulledRecord {

@@ -1,6 +1,6 @@
-import { getDefaultValues } from '../records/metadata';
 import type { TableName } from '../records/tables';
 import type { Change, PulledRecord, Stamps, Tombstone } from './messages';
+import { isImpliedField } from './stamps';
 
 export interface ServerRecord {
   id: string;
@@ -17,12 +17,10 @@ export function isLiveRecord(record: ServerRecord | undefined): record is LiveRe
   return Boolean(record?.fields);
 }
 
-/** Omits the fields that still have their default value. */
 export function toPulledRecord({ id, table, generation, stamps, fields }: LiveRecord): PulledRecord {
-  const defaultValues = getDefaultValues(table);
   const record: PulledRecord = { id };
-  for (const [name, value] of Object.entries(fields)) {
-    if (value !== defaultValues[name] || stamps[name]) record[name] = value;
+  for (const name of Object.keys(fields)) {
+    if (!isImpliedField(table, name, fields[name], stamps)) record[name] = fields[name];
   }
   if (generation > 0) record.generation = generation;
   if (Object.keys(stamps).length > 0) record.stamps = stamps;

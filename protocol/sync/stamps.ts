@@ -1,5 +1,5 @@
 import type { Field } from '../records/fields';
-import { getFields } from '../records/metadata';
+import { getDefaultValues, getFields } from '../records/metadata';
 import type { TableName } from '../records/tables';
 import { MAX_LINEAGE_LENGTH, type Stamp, type Stamps } from './messages';
 
@@ -36,4 +36,9 @@ export function hasUnseenWork(table: TableName, stamps: Stamps, seenStamps: Stam
       stamp.time !== AUTOMATIC_EDIT_TIME &&
       !hasSeenEdit(seenStamps[name], stamp),
   );
+}
+
+/** Whether a whole record may omit the field, because it was never edited and has its default value. */
+export function isImpliedField(table: TableName, name: string, value: unknown, stamps: Stamps): boolean {
+  return value === getDefaultValues(table)[name] && !stamps[name];
 }

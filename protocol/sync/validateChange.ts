@@ -1,4 +1,5 @@
 import { memoize } from 'es-toolkit';
+import { z } from 'zod';
 import { getDefaultValues, getFields, getRecordSchema, isTableName } from '../records/metadata';
 import type { TableName } from '../records/tables';
 import { changeSchema, type Change, type ChangeResult } from './messages';
@@ -17,7 +18,8 @@ export function createRefusal(code: keyof typeof MESSAGE_BY_REFUSAL_CODE, fieldN
   return { status: 'refused', code, message: MESSAGE_BY_REFUSAL_CODE[code] + detail };
 }
 
-const getPartialSchema = memoize((table: TableName) => getRecordSchema(table).partial().strict());
+const compiledChangeSchema = z.compile(changeSchema);
+const getPartialSchema = memoize((table: TableName) => z.compile(getRecordSchema(table).partial().strict()));
 
 /** An older app omits a field that was added later, which is nullable or has a default. */
 const getRequiredFieldNames = memoize((table: TableName) =>
@@ -35,7 +37,7 @@ function findInvalidFieldName({ operation, table, fields, stamps }: ValidChange)
 }
 
 export function validateChange(input: unknown): ValidChange | Refusal {
-  const { data: change } = changeSchema.safeParse(input);
+  const { data: change } = compiledChangeSchema.safeParse(input);
   if (!change) return createRefusal('invalid_change');
   const { table } = change;
   if (!isTableName(table)) return createRefusal('server_outdated');

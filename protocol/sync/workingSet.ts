@@ -62,12 +62,13 @@ export async function loadWorkingSet(
   now: number,
 ): Promise<WorkingSet> {
   const workingSet = new WorkingSet(now);
-  const ids = changes.flatMap((change) => [
-    change.recordId,
-    ...getParentIds(change),
-    ...getSupersededConflictIds(change),
-  ]);
-  for (const record of await store.findRecords([...new Set(ids)])) workingSet.addRecord(record);
+  const ids = new Set<string>();
+  for (const change of changes) {
+    ids.add(change.recordId);
+    for (const id of getParentIds(change)) ids.add(id);
+    for (const id of getSupersededConflictIds(change)) ids.add(id);
+  }
+  for (const record of await store.findRecords([...ids])) workingSet.addRecord(record);
 
   // A deletion depends on the record's children, and on theirs where it cascades.
   const expandedIds = new Set<string>();

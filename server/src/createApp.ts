@@ -30,7 +30,8 @@ export function createApp(context: ServerContext, middleware: RequestHandler[]):
   // Helmet's other headers protect HTML pages, and would add 600 bytes to every sync poll.
   app.use(strictTransportSecurity({ includeSubDomains: false }), xContentTypeOptions());
   // On a sync page, level 5 is about 20% faster than the default and 2% larger.
-  app.use(preventCaching, compression({ level: 5, chunkSize: 128 * 1024 }));
+  // A body under the threshold fits in a few packets, so compressing it would only add latency.
+  app.use(preventCaching, compression({ level: 5, chunkSize: 128 * 1024, threshold: 4096 }));
   app.use(['/account', '/attachments', '/sync'], createAuthenticator(context));
   app.use(limitContentLength, parseJsonBody);
 

@@ -13,25 +13,32 @@ export function isInList(column: SQLWrapper, values: readonly (string | number)[
   return sql`${column} IN (SELECT value FROM json_each(${json}))`;
 }
 
-function encodeValue(column: SQLiteColumn, value: unknown): unknown {
-  const valueOrDefault = value ?? column.default ?? null;
-  return valueOrDefault === null ? null : column.mapToDriverValue(valueOrDefault);
+type RowValues = Record<string, unknown>;
+
+/** Returns the function that gives a row's value for `column`. SQLite itself reads a JSON boolean as 0 or 1. */
+function createValueReader({ name, dataType, default: defaultValue = null }: SQLiteColumn) {
+  const isJson = dataType === 'json';
+  return (row: RowValues) => {
+    const value = row[name] ?? defaultValue;
+    return isJson && value !== null ? JSON.stringify(value) : value;
+  };
 }
 
 /** Inserts `rows` in one statement. Of an existing row, only `overwrittenColumns` are updated. */
 export async function upsertRows(
   db: Db,
   table: SQLiteTable,
-  rows: Record<string, unknown>[],
+  rows: RowValues[],
   overwrittenColumns: string[] = [],
 ): Promise<void> {
   if (rows.length === 0) return;
   const columns = Object.values(getTableColumns(table)).filter(({ name }) =>
     rows.some((row) => row[name] !== undefined),
   );
-  const values = rows.map((row) => columns.map((column) => encodeValue(column, row[column.name])));
+  const readers = columns.map(createValueReader);
+  const values = rows.map((row) => readers.map((readValue) => readValue(row)));
   const columnList = columns.map(({ name }) => `"${name}"`).join();
-  const selectList = columns.map((_, index) => `item ->> ${index}`).join();
+  const selectList = columns.map((_, index) => `item ->> '$[${index}]'`).join();
   const assignments = overwrittenColumns.map((name) => `"${name}" = excluded."${name}"`).join();
   const conflictAction = assignments ? `UPDATE SET ${assignments}` : 'NOTHING';
 

@@ -64,6 +64,15 @@ export async function openLocalDatabase(
     return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
   });
 
+  let synchronousMode: string | undefined;
+  async function setSynchronousMode(mode: string): Promise<void> {
+    if (mode === synchronousMode) return;
+    // If the statement fails, the connection's mode is unknown.
+    synchronousMode = undefined;
+    await connection.execute(`PRAGMA synchronous = ${mode}`, []);
+    synchronousMode = mode;
+  }
+
   return {
     read: (query) => mutex.runExclusive(async () => query(db)),
 
@@ -78,7 +87,7 @@ export async function openLocalDatabase(
           now: clock.now(),
           runAfterCommit: (cleanUp) => cleanUps.push(cleanUp),
         };
-        await connection.execute(`PRAGMA synchronous = ${SYNCHRONOUS_MODE_BY_ORIGIN[origin]}`, []);
+        await setSynchronousMode(SYNCHRONOUS_MODE_BY_ORIGIN[origin]);
         const result = await runInTransaction(connection, () => work(tx));
         await Promise.allSettled(cleanUps.map((cleanUp) => cleanUp()));
         listeners.forEach((listener) => listener(origin));

@@ -2,6 +2,7 @@ import { pick } from 'es-toolkit';
 import { getFields } from '../../protocol/records/metadata';
 import type { TableName } from '../../protocol/records/tables';
 import type { Change, PulledRecord, Tombstone } from '../../protocol/sync/messages';
+import { isImpliedField } from '../../protocol/sync/stamps';
 import { upsertRows } from './bulkSql';
 import type { Transaction } from './database';
 import { outbox } from './schema/localTables';
@@ -13,14 +14,16 @@ export function createWholeChange(
   table: TableName,
   record: Required<PulledRecord>,
 ): NewChange {
-  const fields = pick(record, Object.keys(getFields(table)));
+  const fieldNames = Object.keys(getFields(table)).filter(
+    (name) => !isImpliedField(table, name, record[name], record.stamps),
+  );
   return {
     operation,
     table,
     recordId: record.id,
     generation: record.generation,
     stamps: record.stamps,
-    fields,
+    fields: pick(record, fieldNames),
   };
 }
 

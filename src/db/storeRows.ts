@@ -1,10 +1,12 @@
+import { sql } from 'drizzle-orm';
 import { getFields, TABLE_NAMES } from '../../protocol/records/metadata';
 import type { FieldValues, TableName } from '../../protocol/records/tables';
 import type { PulledRecord, Tombstone } from '../../protocol/sync/messages';
 import { getCharacterMask } from '../utils/characterMask';
 import { foldCase, foldSearchText } from '../utils/foldText';
 import { isInList, upsertRows } from './bulkSql';
-import type { Transaction } from './database';
+import type { Db, Transaction } from './database';
+import { definePreparedQuery } from './preparedQuery';
 import { SYNCED_TABLES, type Row, type RowsByTable } from './rows';
 import { tombstones } from './schema/localTables';
 
@@ -54,7 +56,22 @@ export function storeTombstones(tx: Transaction, rows: Tombstone[]): Promise<voi
   return upsertRows(tx.db, tombstones, rows, ['generation', 'stamps']);
 }
 
+const getAnyTombstoneQuery = definePreparedQuery((db) =>
+  db.select({ id: tombstones.id }).from(tombstones).limit(1),
+);
+
+export async function hasTombstones(db: Db): Promise<boolean> {
+  return Boolean(await getAnyTombstoneQuery(db).get());
+}
+
+const getTombstoneDeletion = definePreparedQuery((db) =>
+  db
+    .delete(tombstones)
+    .where(isInList(tombstones.id, sql.placeholder('ids')))
+    .returning(),
+);
+
 /** Returns the removed tombstones. */
-export async function removeTombstones(tx: Transaction, ids: string[]): Promise<Tombstone[]> {
-  return tx.db.delete(tombstones).where(isInList(tombstones.id, ids)).returning();
+export function removeTombstones(tx: Transaction, ids: string[]): Promise<Tombstone[]> {
+  return getTombstoneDeletion(tx.db).all({ ids: JSON.stringify(ids) });
 }

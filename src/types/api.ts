@@ -23,6 +23,8 @@ export interface StorageApi {
   /** Returns those of `attachmentIds` that the server has no file for. */
   findMissingAttachments(accessToken: string, attachmentIds: string[]): Promise<string[]>;
   pullChanges(accessToken: string, cursor: string | null): Promise<PullResponse>;
+  /** Encodes `changes` ahead of the `pushChanges` call that sends the same array. */
+  preparePush(changes: PushRequest['changes']): void;
   pushChanges(accessToken: string, request: PushRequest): Promise<PushResponse>;
 }
 

@@ -81,6 +81,20 @@ describe.each(BACKEND_NAMES)('StorageApi on the %s', (backendName) => {
     expect((await pullChanges()).records).toEqual({ projects: [{ id: change.recordId, ...change.fields }] });
   });
 
+  test('a push returns no page by default', async () => {
+    expect((await pushChanges([createProjectChange()])).page).toBeUndefined();
+  });
+
+  test('a push with includePage returns the page that follows its cursor', async () => {
+    await pushChanges([createProjectChange()]);
+    const request = { cursor: null, sentAt: 0, changes: [createProjectChange()], includePage: true };
+
+    const { cursor, page } = await backend.storage.pushChanges(backend.account.accessToken, request);
+
+    expect(page.records.projects).toHaveLength(2);
+    expect(page).toEqual(await pullChanges(cursor));
+  });
+
   test('a repeated push adds nothing to pull', async () => {
     const changes = createPhotoChanges();
     await pushChanges(changes);

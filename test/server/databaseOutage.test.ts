@@ -3,6 +3,7 @@ import net from 'node:net';
 import { pipeline } from 'node:stream';
 import { sql } from 'drizzle-orm';
 import { noop } from 'es-toolkit';
+import { runInTransaction } from '../../server/src/db/connection';
 import { createApi } from '../support/serverRequests';
 import { waitForBlockedQuery } from '../support/serverState';
 import { createTestDatabase } from '../support/testDatabase';
@@ -88,6 +89,6 @@ test('a connection lost at BEGIN is released from the pool', async () => {
   const { db } = server.context;
   await db.execute(sql`select 1`);
   proxy.dropConnections();
-  await expect(db.transaction(async () => {})).rejects.toThrow('begin');
+  await expect(runInTransaction(db, async () => {})).rejects.toThrow('begin');
   expect(db.$client.totalCount).toBe(db.$client.idleCount);
 });

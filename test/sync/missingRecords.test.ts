@@ -118,5 +118,5 @@ test('the tag links of a refused step are refused with it instead of being sent 
   const context = { ...phone.syncContext, changesPerPush: 1 };
   for (let pushCount = 0; pushCount < 100; pushCount += 1) await pushBatch(context);
 
-  expect(await pushBatch(context)).toBe(false);
+  expect(await pushBatch(context)).toBeNull();
 });

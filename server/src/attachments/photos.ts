@@ -1,6 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 import type { ServerContext } from '../context';
+import { runInTransaction } from '../db/connection';
 import { ApiError } from '../http/ApiError';
 import { syncRecords } from '../sync/schema';
 import { photos } from './schema';
@@ -24,7 +25,7 @@ export function savePhoto(
   photoId: PhotoId,
   file: { path: string; size: number },
 ): Promise<{ isNew: boolean }> {
-  return mediaDb.transaction(async (tx) => {
+  return runInTransaction(mediaDb, async (tx) => {
     const usedBytes = await lockPhotoUsage(tx, photoId.userId);
     const [replacedPhoto] = await tx.select().from(photos).where(matchPhoto(photoId));
     const addedBytes = file.size - (replacedPhoto?.byteCount ?? 0);
@@ -53,7 +54,7 @@ export function deletePhoto(
   uploadedBefore?: Date,
 ): Promise<void> {
   const key = getPhotoKey(photoId);
-  return mediaDb.transaction(async (tx) => {
+  return runInTransaction(mediaDb, async (tx) => {
     const usedBytes = await lockPhotoUsage(tx, photoId.userId);
     const [photo] = await tx.select().from(photos).where(matchPhoto(photoId));
     if (photo && uploadedBefore && photo.uploadedAt >= uploadedBefore) return;

@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { AuthSession, Credentials } from '../../../protocol/auth';
 import type { ServerContext } from '../context';
+import { runInTransaction } from '../db/connection';
 import { ApiError } from '../http/ApiError';
 import { users } from './schema';
 import { hashPassword, verifyPassword } from './secrets';
@@ -11,7 +12,7 @@ export async function registerUser(
   { email, password }: Credentials,
 ): Promise<AuthSession> {
   const passwordHash = await hashPassword(password);
-  return db.transaction(async (tx) => {
+  return runInTransaction(db, async (tx) => {
     const [user] = await tx
       .insert(users)
       .values({ email, passwordHash, createdAt: new Date(clock.now()) })
@@ -30,7 +31,7 @@ export async function logInUser(
   const isPasswordValid = await verifyPassword(password, user?.passwordHash);
   if (!user || !isPasswordValid) throw new ApiError('invalid_credentials');
 
-  return db.transaction(async (tx) => {
+  return runInTransaction(db, async (tx) => {
     // A password reset or an account deletion may have committed during the verification.
     const [unchangedUser] = await tx
       .select()

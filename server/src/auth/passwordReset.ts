@@ -4,6 +4,7 @@ import { RESET_CODE_LENGTH, type ResetConfirmation } from '../../../protocol/aut
 import { createBase32Code } from '../../../protocol/base32';
 import type { Language } from '../../../protocol/languages';
 import type { ServerContext } from '../context';
+import { runInTransaction } from '../db/connection';
 import { ApiError } from '../http/ApiError';
 import { composeResetMail } from './resetMail';
 import { resetCodes, signIns, users } from './schema';
@@ -41,7 +42,7 @@ export async function resetPassword(
 ): Promise<void> {
   const passwordHash = await hashPassword(password);
   const isUnexpired = gt(resetCodes.expiresAt, new Date(clock.now()));
-  await db.transaction(async (tx) => {
+  await runInTransaction(db, async (tx) => {
     const [resetCode] = await tx
       .delete(resetCodes)
       .where(and(eq(resetCodes.codeHash, hashResetCode(email, code)), isUnexpired))

@@ -1,12 +1,14 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { noop } from 'es-toolkit';
-import { Pool } from 'pg';
+import { Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+export const COLUMN_CASING = 'snake_case';
 
 export type Database = NodePgDatabase & { $client: Pool };
-export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+/** Bound to the one connection on which the transaction is open. */
+export type Transaction = NodePgDatabase & { $client: PoolClient };
 
 export function openDatabase(databaseUrl: string, poolSize: number, logger: Logger): Database {
   const pool = new Pool({
@@ -22,15 +24,19 @@ export function openDatabase(databaseUrl: string, poolSize: number, logger: Logg
   });
   pool.on('error', noop);
 
-  const db = drizzle({ client: pool, casing: 'snake_case' });
-  // Drizzle 0.45 does not release the client when BEGIN fails, so outages would exhaust the pool.
-  db.transaction = async (callback, config) => {
-    const client = await pool.connect();
-    try {
-      return await drizzle({ client, casing: 'snake_case' }).transaction(callback, config);
-    } finally {
-      client.release();
-    }
-  };
-  return db;
+  return drizzle({ client: pool, casing: COLUMN_CASING });
+}
+
+/** Use this, not `db.transaction`: in Drizzle 0.45 that leaks its client when BEGIN fails. */
+export async function runInTransaction<Result>(
+  db: Database,
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await db.$client.connect();
+  try {
+    const tx = drizzle({ client, casing: COLUMN_CASING });
+    return await tx.transaction(() => work(tx));
+  } finally {
+    client.release();
+  }
 }

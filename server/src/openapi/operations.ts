@@ -9,8 +9,8 @@ import {
   resetRequestSchema,
 } from '../../../protocol/auth';
 import type { ErrorCode } from '../../../protocol/errors';
-import { pullQuerySchema, pushResponseSchema } from '../../../protocol/sync/messages';
-import { documentedPushRequestSchema, pullResponseSchema } from './syncSchemas';
+import { pullQuerySchema } from '../../../protocol/sync/messages';
+import { documentedPushRequestSchema, documentedPushResponseSchema, pullResponseSchema } from './syncSchemas';
 
 export interface Body {
   schema: z.ZodType;
@@ -148,7 +148,7 @@ export const OPERATIONS: Operation[] = [
     requiresToken: true,
     request: { schema: documentedPushRequestSchema },
     successStatuses: [200],
-    response: { schema: pushResponseSchema },
+    response: { schema: documentedPushResponseSchema },
     errorCodes: ['history_changed'],
   },
   {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../../../protocol/limits';
 import { getRecordSchema, TABLE_NAMES } from '../../../protocol/records/metadata';
-import { changeSchema, pushRequestSchema } from '../../../protocol/sync/messages';
+import { changeSchema, pushRequestSchema, pushResponseSchema } from '../../../protocol/sync/messages';
 
 const { recordId: id, generation, stamps } = changeSchema.shape;
 const table = z.enum(TABLE_NAMES);
@@ -27,4 +27,8 @@ export const pullResponseSchema = z.object({
   tombstones: z.array(z.object({ id, table, generation, stamps })),
   cursor: z.string(),
   hasMore: z.boolean(),
+});
+
+export const documentedPushResponseSchema = pushResponseSchema.extend({
+  page: pullResponseSchema.optional(),
 });

@@ -7,6 +7,7 @@ import { photos, photoUsage } from '../attachments/schema';
 import { lockPhotoUsage } from '../attachments/usage';
 import { users } from '../auth/schema';
 import type { ServerContext } from '../context';
+import { runInTransaction } from '../db/connection';
 
 /** Bounds how long a sweep can delay a shutdown. */
 const MAX_ACCOUNTS_PER_SWEEP = 200;
@@ -32,7 +33,7 @@ export function registerUntrackedPhotos(
   { mediaDb, mediaStore, clock }: ServerContext,
   userId: string,
 ): Promise<void> {
-  return mediaDb.transaction(async (tx) => {
+  return runInTransaction(mediaDb, async (tx) => {
     const usedBytes = await lockPhotoUsage(tx, userId);
     const now = new Date(clock.now());
     const storedPhotos = (await mediaStore.listFiles(userId)).flatMap(({ key, byteCount }) => {

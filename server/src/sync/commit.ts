@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { getParents } from '../../../protocol/records/metadata';
 import type { PushOutcome } from '../../../protocol/sync/applyChanges';
 import {
@@ -9,39 +9,63 @@ import {
   type ServerRecord,
 } from '../../../protocol/sync/serverRecord';
 import type { Transaction } from '../db/connection';
+import { defineStatement } from '../db/statement';
 import { appliedChanges, syncCommits, syncHeads, syncRecords } from './schema';
+import { decodeTextArray, encodeTextArray } from './textArrays';
 
 export interface Head {
   version: number;
   token: string;
 }
 
-/** Binds `values` as one string, which needs no escaping. No id or JSON text contains a line break. */
-function bindTextArray(values: (string | undefined)[]): SQL {
-  return sql`string_to_array(${values.join('\n')}, chr(10), '')`;
+function encodeRecordColumns(records: ServerRecord[]) {
+  const parents = records.map(({ table, fields }) => (fields ? getParents(table, fields) : []));
+  const encodeBody = (record: ServerRecord) =>
+    JSON.stringify(isLiveRecord(record) ? toPulledRecord(record) : toTombstone(record));
+  return {
+    ids: encodeTextArray(records.map((record) => record.id)),
+    tableNames: encodeTextArray(records.map((record) => record.table)),
+    deletionFlags: encodeTextArray(records.map((record) => String(!record.fields))),
+    firstParentIds: encodeTextArray(parents.map(([first]) => first?.id)),
+    secondParentIds: encodeTextArray(parents.map(([, second]) => second?.id)),
+    bodies: encodeTextArray(records.map(encodeBody)),
+  };
 }
 
-function buildRecordUpsert(userId: string, records: ServerRecord[], headVersion: number): SQL {
-  const parents = records.map(({ table, fields }) => (fields ? getParents(table, fields) : []));
-  const bodies = records.map((record) =>
-    isLiveRecord(record) ? toPulledRecord(record) : toTombstone(record),
-  );
-  return sql`
-    insert into ${syncRecords}
-      (user_id, version, id, table_name, is_deleted, first_parent_id, second_parent_id, json)
-    select ${userId}, ${headVersion} + ordinal, id, table_name, is_deleted, first_parent_id, second_parent_id, json
-    from unnest(
-      ${bindTextArray(records.map((record) => record.id))},
-      ${bindTextArray(records.map((record) => record.table))},
-      ${sql.param(records.map((record) => !record.fields))}::boolean[],
-      ${bindTextArray(parents.map(([first]) => first?.id))},
-      ${bindTextArray(parents.map(([, second]) => second?.id))},
-      ${bindTextArray(bodies.map((body) => JSON.stringify(body)))}
-    ) with ordinality as input (id, table_name, is_deleted, first_parent_id, second_parent_id, json, ordinal)
-    on conflict (user_id, id) do update set
-      version = excluded.version, is_deleted = excluded.is_deleted, json = excluded.json,
-      first_parent_id = excluded.first_parent_id, second_parent_id = excluded.second_parent_id`;
-}
+type ChangeIdValues = { userId: string; changeIds: string };
+type CommitValues = ChangeIdValues &
+  Head &
+  ReturnType<typeof encodeRecordColumns> & { previousVersion: number };
+
+const USER_ID = sql.placeholder('userId');
+const VERSION = sql.placeholder('version');
+const TOKEN = sql.placeholder('token');
+
+const CHANGE_ID_INSERT = sql`
+  insert into ${appliedChanges} select ${USER_ID}, unnest(${decodeTextArray('changeIds')}::uuid[])`;
+
+const RECORD_UPSERT = sql`
+  insert into ${syncRecords}
+    (user_id, version, id, table_name, is_deleted, first_parent_id, second_parent_id, json)
+  select ${USER_ID}, ${sql.placeholder('previousVersion')} + ordinal,
+    id, table_name, is_deleted, first_parent_id, second_parent_id, json
+  from unnest(
+    ${decodeTextArray('ids')}, ${decodeTextArray('tableNames')}, ${decodeTextArray('deletionFlags')}::boolean[],
+    ${decodeTextArray('firstParentIds')}, ${decodeTextArray('secondParentIds')}, ${decodeTextArray('bodies')}
+  ) with ordinality as input (id, table_name, is_deleted, first_parent_id, second_parent_id, json, ordinal)
+  on conflict (user_id, id) do update set
+    version = excluded.version, is_deleted = excluded.is_deleted, json = excluded.json,
+    first_parent_id = excluded.first_parent_id, second_parent_id = excluded.second_parent_id`;
+
+const insertChangeIds = defineStatement<ChangeIdValues>(CHANGE_ID_INSERT);
+
+const insertCommit = defineStatement<CommitValues>(
+  sql`
+    with change_ids as (${CHANGE_ID_INSERT}), records as (${RECORD_UPSERT}),
+      commits as (insert into ${syncCommits} (user_id, version, token) values (${USER_ID}, ${VERSION}, ${TOKEN}))
+    update ${syncHeads} set version = ${VERSION}, token = ${TOKEN} where user_id = ${USER_ID}`,
+  'insert_sync_commit',
+);
 
 /** Stores a push in one statement, its records under the versions that follow `head`. Returns the new head. */
 export async function commitOutcome(
@@ -50,19 +74,17 @@ export async function commitOutcome(
   { writtenRecords, appliedChangeIds }: PushOutcome,
   head: Head,
 ): Promise<Head> {
-  const changeIdInsert = sql`
-    insert into ${appliedChanges} select ${userId}, unnest(${bindTextArray(appliedChangeIds)}::uuid[])`;
+  const changeIds = encodeTextArray(appliedChangeIds);
   if (writtenRecords.length === 0) {
-    await tx.execute(changeIdInsert);
+    await insertChangeIds(tx, { userId, changeIds });
     return head;
   }
 
-  const version = head.version + writtenRecords.length;
-  const token = randomBytes(9).toString('base64url');
-  await tx.execute(sql`
-    with change_ids as (${changeIdInsert}),
-      records as (${buildRecordUpsert(userId, writtenRecords, head.version)}),
-      commits as (insert into ${syncCommits} (user_id, version, token) values (${userId}, ${version}, ${token}))
-    update ${syncHeads} set version = ${version}, token = ${token} where user_id = ${userId}`);
-  return { version, token };
+  const nextHead = {
+    version: head.version + writtenRecords.length,
+    token: randomBytes(9).toString('base64url'),
+  };
+  const columns = encodeRecordColumns(writtenRecords);
+  await insertCommit(tx, { userId, changeIds, previousVersion: head.version, ...nextHead, ...columns });
+  return nextHead;
 }

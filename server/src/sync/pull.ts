@@ -1,8 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { formatCursor, type Cursor } from '../../../protocol/sync/cursor';
 import type { Database } from '../db/connection';
+import { defineStatement } from '../db/statement';
 import { ApiError } from '../http/ApiError';
-import { isCursorInHistory } from './history';
+import { IS_CURSOR_IN_HISTORY, type AccountCursor } from './history';
 import { syncHeads, syncRecords } from './schema';
 
 const SMALL_PAGE = { recordCount: 2500, byteCount: 1024 ** 2 };
@@ -22,30 +23,31 @@ type PageRow = {
   lastVersion: string | null;
 };
 
-/** One statement, so that the head and the page come from one snapshot. */
-async function selectPage(db: Database, userId: string, cursor: Cursor): Promise<PageRow[]> {
-  const pageLimits = cursor.position < LARGE_PAGE_POSITION ? SMALL_PAGE : LARGE_PAGE;
-  const { rows } = await db.execute<PageRow>(sql`
-    with candidates as (
-      select version, json, case when not is_deleted then table_name end as "table",
-        sum(octet_length(json)) over (order by version) - octet_length(json) as preceding_bytes
-      from ${syncRecords}
-      where user_id = ${userId} and version > ${cursor.position}
-      order by version limit ${pageLimits.recordCount}
-    ), page as (
-      select "table", string_agg(json, ',') as items, max(version) as "lastVersion"
-      from candidates where preceding_bytes < ${pageLimits.byteCount} group by "table"
-    )
-    select history."isInHistory", head.version as "headVersion", head.token as "headToken", page.*
-    from (select ${isCursorInHistory(userId, cursor)} as "isInHistory") history
-    left join ${syncHeads} head on head.user_id = ${userId}
-    left join page on true`);
-  return rows;
-}
+/**
+ * One statement, so that the head and the page come from one snapshot. The subquery hides the limit from the
+ * planner, which otherwise sorts the whole account for each page whenever it underestimates the account.
+ */
+const selectPage = defineStatement<AccountCursor & typeof SMALL_PAGE, PageRow>(sql`
+  with candidates as (
+    select version, json, case when not is_deleted then table_name end as "table",
+      sum(octet_length(json)) over (order by version rows unbounded preceding) - octet_length(json)
+        as preceding_bytes
+    from ${syncRecords}
+    where user_id = ${sql.placeholder('userId')} and version > ${sql.placeholder('position')}
+    order by version limit (select ${sql.placeholder('recordCount')}::integer)
+  ), page as (
+    select "table", string_agg(json, ',') as items, max(version) as "lastVersion"
+    from candidates where preceding_bytes < ${sql.placeholder('byteCount')} group by "table"
+  )
+  select history."isInHistory", head.version as "headVersion", head.token as "headToken", page.*
+  from (select ${IS_CURSOR_IN_HISTORY} as "isInHistory") history
+  left join ${syncHeads} head on head.user_id = ${sql.placeholder('userId')}
+  left join page on true`);
 
 /** Returns the JSON text of a `PullResponse`. */
 export async function pullChanges(db: Database, userId: string, cursor: Cursor): Promise<string> {
-  const rows = await selectPage(db, userId, cursor);
+  const pageLimits = cursor.position < LARGE_PAGE_POSITION ? SMALL_PAGE : LARGE_PAGE;
+  const rows = await selectPage(db, { userId, ...cursor, ...pageLimits });
   const [firstRow] = rows;
   if (!firstRow?.isInHistory) throw new ApiError('history_changed');
 

@@ -17,7 +17,12 @@ export function createSyncRouter(context: ServerContext): Router {
 
   router.post('/sync/changes', async (request, response) => {
     const pushRequest = parseInput(pushRequestSchema, request.body);
-    response.json(await pushChanges(context, getUserId(response), pushRequest));
+    const userId = getUserId(response);
+    const { results, cursor } = await pushChanges(context, userId, pushRequest);
+    if (!pushRequest.includePage) return void response.json({ results, cursor });
+
+    const page = await pullChanges(context.db, userId, parseCursor(cursor));
+    response.type('json').send(`{"results":${JSON.stringify(results)},"cursor":"${cursor}","page":${page}}`);
   });
 
   return router;

@@ -1,12 +1,7 @@
 import { authSessionSchema } from '../../../protocol/auth';
 import type { AuthApi } from '../../types/api';
-import {
-  createHttpClient,
-  createJsonReader,
-  encodeJson,
-  readEmptyResponse,
-  type ResponseReader,
-} from './httpClient';
+import { createHttpClient, createJsonReader, readEmptyResponse, type ResponseReader } from './httpClient';
+import { encodeJson } from './jsonBody';
 
 export const AUTH_TIMEOUT_MS = 15_000;
 

@@ -1,14 +1,11 @@
 import { attempt } from 'es-toolkit';
-import { gzipSync, strToU8 } from 'fflate';
 import type { ZodType } from 'zod';
 import { errorBodySchema, type ErrorCode } from '../../../protocol/errors';
 import { ApiError, NetworkError } from './errors';
 
-/** A shorter body fits in a few packets, so compressing it saves no time. */
-const MIN_COMPRESSED_LENGTH = 4096;
 const NETWORK_AUTHENTICATION_REQUIRED = 511;
 
-interface RequestContent {
+export interface RequestContent {
   headers?: Record<string, string>;
   body?: BodyInit;
 }
@@ -59,15 +56,6 @@ export function createHttpClient(baseUrl: string) {
       clearTimeout(timer);
     }
   };
-}
-
-export function encodeJson(value: unknown): RequestContent {
-  const json = JSON.stringify(value);
-  const headers = { 'Content-Type': 'application/json' };
-  if (json.length < MIN_COMPRESSED_LENGTH) return { headers, body: json };
-  // The fastest level, because compression blocks the JavaScript thread.
-  const body = gzipSync(strToU8(json), { level: 1 });
-  return { headers: { ...headers, 'Content-Encoding': 'gzip' }, body };
 }
 
 export function createJsonReader<Result>(schema: ZodType<Result>): ResponseReader<Result> {

@@ -5,7 +5,8 @@ import { LIMITS } from '../../../protocol/limits';
 import { pushResponseSchema, type PulledRecord, type Tombstone } from '../../../protocol/sync/messages';
 import type { StorageApi } from '../../types/api';
 import type { FileStore } from '../../types/storage';
-import { createHttpClient, createJsonReader, encodeJson, readEmptyResponse } from './httpClient';
+import { createHttpClient, createJsonReader, readEmptyResponse } from './httpClient';
+import { encodeJson, prepareJsonBody, type PreparedBody } from './jsonBody';
 
 const SMALL_REQUEST_TIMEOUT_MS = 30_000;
 const SYNC_PAGE_TIMEOUT_MS = 90_000;
@@ -22,8 +23,11 @@ const pullEnvelopeSchema = z.object({
   hasMore: z.boolean(),
 });
 
+const pushEnvelopeSchema = pushResponseSchema.extend({ page: pullEnvelopeSchema.optional() });
+
 export function createHttpStorageApi(baseUrl: string, files: FileStore): StorageApi {
   const sendRequest = createHttpClient(baseUrl);
+  const bodyByChanges = new WeakMap<unknown[], PreparedBody>();
 
   return {
     async uploadAttachment(accessToken, { attachmentId, entryId }, path) {
@@ -80,11 +84,16 @@ export function createHttpStorageApi(baseUrl: string, files: FileStore): Storage
       );
     },
 
-    pushChanges(accessToken, request) {
-      const content = encodeJson(request);
+    preparePush(changes) {
+      bodyByChanges.set(changes, prepareJsonBody({ changes }));
+    },
+
+    pushChanges(accessToken, { changes, ...envelope }) {
+      const completeBody = bodyByChanges.get(changes) ?? prepareJsonBody({ changes });
+      const content = completeBody(envelope);
       return sendRequest(
         { method: 'POST', path: '/sync/changes', accessToken, timeoutMs: SYNC_PAGE_TIMEOUT_MS, ...content },
-        createJsonReader(pushResponseSchema),
+        createJsonReader(pushEnvelopeSchema),
       );
     },
   };

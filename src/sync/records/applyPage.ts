@@ -1,12 +1,14 @@
 import { and, isNull, sql } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
 import { TABLE_NAMES } from '../../../protocol/records/metadata';
 import type { TableName } from '../../../protocol/records/tables';
 import type { PulledRecord, PullResponse } from '../../../protocol/sync/messages';
 import { isInList } from '../../db/bulkSql';
 import type { Db, Transaction } from '../../db/database';
+import { definePreparedQuery } from '../../db/preparedQuery';
 import { findRows } from '../../db/readRecords';
-import { outbox, users } from '../../db/schema/localTables';
-import { removeTombstones, storeRows } from '../../db/storeRows';
+import { outbox } from '../../db/schema/localTables';
+import { hasTombstones, removeTombstones, storeRows } from '../../db/storeRows';
 import { findPendingDeletion } from '../../services/deletion/undoableDeletion';
 import { enforceRules } from '../../services/enforceRules';
 import { enforceUniqueStepNumbers } from '../../services/entries/stepNumbers';
@@ -17,15 +19,18 @@ import {
   releaseRetainedRecords,
 } from './remoteDeletions';
 import { enqueueCascadingChildren } from './resend';
-import { writeCursor } from './syncCursor';
+import { writeCursor, writeSyncTime } from './syncCursor';
 
 function getRecordIds(page: PullResponse): string[] {
   return Object.values(page.records).flatMap((records) => records.map((record) => record.id));
 }
 
+const getPendingRecordsQuery = definePreparedQuery((db) =>
+  db.select({ id: outbox.recordId }).from(outbox).where(isNull(outbox.refusal)),
+);
+
 async function findPendingRecordIds(db: Db): Promise<string[]> {
-  const rows = await db.select({ id: outbox.recordId }).from(outbox).where(isNull(outbox.refusal));
-  return rows.map((row) => row.id);
+  return (await getPendingRecordsQuery(db).all()).map((row) => row.id);
 }
 
 /** Whether the page would overwrite a record with a pending change, or delete one of its ancestors. */
@@ -56,7 +61,7 @@ async function retryOrphanedChanges({ db }: Transaction, page: PullResponse): Pr
 /** Returns the ids of the local rows that the server has brought back from a deletion since they were stored. */
 async function findRescuedIds(db: Db, table: TableName, records: PulledRecord[]): Promise<string[]> {
   const generationById = new Map(
-    records.flatMap(({ id, generation }) => (generation ? [[id, generation] as const] : [])),
+    records.filter(({ generation }) => generation).map(({ id, generation }) => [id, generation]),
   );
   if (generationById.size === 0) return [];
   const rows = await findRows(db, table, [...generationById.keys()]);
@@ -68,13 +73,14 @@ async function storeRecords(tx: Transaction, page: PullResponse, refusedIds: Set
   const rescuedIds: string[] = [];
   for (const table of TABLE_NAMES) {
     // A record with a refused change keeps the user's version until they retry or discard it.
-    const records = page.records[table]?.filter((record) => !refusedIds.has(record.id)) ?? [];
+    const records = page.records[table]?.filter((record) => !refusedIds.has(record.id));
+    if (!records) continue;
     rescuedIds.push(...(await findRescuedIds(tx.db, table, records)));
     await storeRows(tx, table, records);
   }
   await enqueueCascadingChildren(tx, rescuedIds);
-  await removeTombstones(tx, getRecordIds(page));
-  await enforceUniqueStepNumbers(tx, page.records.entries?.map((entry) => String(entry.taskId)) ?? []);
+  if (await hasTombstones(tx.db)) await removeTombstones(tx, getRecordIds(page));
+  await enforceUniqueStepNumbers(tx, uniq(page.records.entries?.map((entry) => String(entry.taskId)) ?? []));
 }
 
 /**
@@ -102,6 +108,6 @@ export async function applyPage(
   // The rules need a complete copy, which only the last page gives.
   if (pendingIds.length === 0) await releaseRetainedRecords(tx, openRecordIds);
   if (hasRecords || page.tombstones.length > 0) await enforceRules(tx);
-  await tx.db.update(users).set({ lastSyncedAt: tx.now });
+  await writeSyncTime(tx);
   return true;
 }

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { getFields, TABLE_NAMES } from '../../../protocol/records/metadata';
 import { formatCursor, parseCursor } from '../../../protocol/sync/cursor';
 import type { Db, LocalDatabase, Transaction } from '../../db/database';
@@ -9,13 +10,23 @@ const SYNCED_FIELDS = TABLE_NAMES.map((table) => `${table}:${Object.keys(getFiel
 );
 
 const getUserQuery = definePreparedQuery((db) => db.select().from(users));
+const getCursorUpdate = definePreparedQuery((db) =>
+  db.update(users).set({ syncCursor: sql`${sql.placeholder('syncCursor')}` }),
+);
+const getSyncTimeUpdate = definePreparedQuery((db) =>
+  db.update(users).set({ lastSyncedAt: sql`${sql.placeholder('now')}` }),
+);
 
 export async function readCursor(db: Db): Promise<string | null> {
   return (await getUserQuery(db).get())?.syncCursor ?? null;
 }
 
 export async function writeCursor(tx: Transaction, syncCursor: string | null): Promise<void> {
-  await tx.db.update(users).set({ syncCursor });
+  await getCursorUpdate(tx.db).run({ syncCursor });
+}
+
+export async function writeSyncTime({ db, now }: Transaction): Promise<void> {
+  await getSyncTimeUpdate(db).run({ now });
 }
 
 /** Makes the next sync pull every record again. A sync in progress cannot overwrite this request. */

@@ -1,29 +1,38 @@
 import { isNull } from 'drizzle-orm';
 import { noop } from 'es-toolkit';
 import { parseCursor } from '../../../protocol/sync/cursor';
+import type { PullResponse } from '../../../protocol/sync/messages';
 import type { Db } from '../../db/database';
+import { definePreparedQuery } from '../../db/preparedQuery';
 import { outbox } from '../../db/schema/localTables';
 import { hasErrorCode } from '../../services/api/errors';
 import { findPendingDeletion, getPendingDeletion } from '../../services/deletion/undoableDeletion';
 import { listOpenRecordIds } from '../../services/openForms';
 import type { SyncContext } from '../syncContext';
 import { applyPage } from './applyPage';
-import { pushBatch } from './push';
+import { pushBatch, type Prefetched } from './push';
 import { enqueueFullResend } from './resend';
 import { readCursor, rewindCursorIfNeeded } from './syncCursor';
 
 /** Receives the pulled fraction, from 0 to 1, after each page that is not the last. */
 type ProgressListener = (fraction: number) => void;
 
+const getPendingChangeQuery = definePreparedQuery((db) =>
+  db.select({ sequence: outbox.sequence }).from(outbox).where(isNull(outbox.refusal)).limit(1),
+);
+
 export async function hasPendingChanges(db: Db): Promise<boolean> {
-  const rows = await db.select({ id: outbox.id }).from(outbox).where(isNull(outbox.refusal)).limit(1);
-  return rows.length > 0;
+  return Boolean(await getPendingChangeQuery(db).get());
 }
 
 /** Returns false if a local write interrupted the pull. */
-async function pullPages({ account, storage, authorize }: SyncContext, onProgress: ProgressListener) {
+async function pullPages(
+  { account, storage, authorize }: SyncContext,
+  onProgress: ProgressListener,
+  firstPage?: PullResponse,
+) {
   const fetchPage = (cursor: string | null) => authorize((token) => storage.pullChanges(token, cursor));
-  let page = await fetchPage(await account.database.read(readCursor));
+  let page = firstPage ?? (await fetchPage(await account.database.read(readCursor)));
 
   for (;;) {
     // The next page downloads while this one is stored. If it is never awaited, its error is irrelevant.
@@ -42,10 +51,13 @@ async function pullPages({ account, storage, authorize }: SyncContext, onProgres
 }
 
 async function exchangeChanges(context: SyncContext, onProgress: ProgressListener): Promise<void> {
+  let prefetched: Prefetched | null = null;
   // An undo puts back the rows as they were, so nothing may be pulled until its period has ended.
   while (!(await getPendingDeletion(context.account))) {
-    if (await pushBatch(context)) continue;
-    const isComplete = await pullPages(context, onProgress);
+    const { nextBatch, page }: Prefetched = prefetched ?? {};
+    prefetched = await pushBatch(context, nextBatch);
+    if (prefetched) continue;
+    const isComplete = await pullPages(context, onProgress, page);
     if (isComplete && !(await context.account.database.read(hasPendingChanges))) return;
   }
 }

@@ -27,5 +27,6 @@ export function describeExchange(url: URL, init: RequestInit, { status, body }: 
   if (url.pathname !== '/sync/changes' || status !== 200) return summary;
   const response = JSON.parse(body.toString());
   const details = init.method === 'POST' ? describeChanges(init, response) : describePage(response);
+  if (response.page) details.push('with the page:', ...describePage(response.page));
   return [summary, ...details].join('\n         ');
 }

@@ -3,7 +3,7 @@ import { readUnsentRows } from '../device/readCopy';
 import { InjectedFault, type World } from '../world';
 import { describeExchange } from './describeExchange';
 import { sendRequest, sendTruncatedRequest, type Reply } from './transport';
-import { truncatePage } from './truncatePage';
+import { truncateReply } from './truncatePage';
 
 async function deliverRequest(
   device: Device,
@@ -12,8 +12,8 @@ async function deliverRequest(
   label: string | null,
 ): Promise<Reply> {
   const reply = await sendRequest(url, init);
-  const isPage = init.method === 'GET' && url.pathname === '/sync/changes' && reply.status === 200;
-  if (isPage) reply.body = await truncatePage(device.world, url, reply.body);
+  if (url.pathname === '/sync/changes' && reply.status === 200)
+    reply.body = await truncateReply(device.world, url, init.method!, reply.body);
   device.logEvent(`  ${label ? `(${label}) ` : ''}${describeExchange(url, init, reply)}`);
   return reply;
 }
