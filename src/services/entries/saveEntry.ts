@@ -1,4 +1,4 @@
-import { differenceBy, differenceWith, isEqual } from 'es-toolkit';
+import { differenceBy, differenceWith, isEqual, memoize } from 'es-toolkit';
 import { z } from 'zod';
 import { LIMITS } from '../../../protocol/limits';
 import { getRecordSchema } from '../../../protocol/records/metadata';
@@ -24,10 +24,8 @@ import { deleteDrafts, getAddedPhotos, getDraftOwnerId, getPhotoId } from './dra
 import { allocateStepNumber } from './stepNumbers';
 
 /** The custom message is a translation key. */
-export function createEntryContentSchema(baseline: EntryDraft['baseline']) {
-  // Photos added on different devices can exceed the limit, which therefore binds only additions.
-  const maxPhotoCount = Math.max(LIMITS.photosPerEntry, baseline.photos.length);
-  return z
+const getContentSchema = memoize((maxPhotoCount: number) =>
+  z
     .object({
       note: getRecordSchema('entries').shape.note,
       photos: z.array(z.custom<DraftPhoto>()).max(maxPhotoCount),
@@ -39,7 +37,12 @@ export function createEntryContentSchema(baseline: EntryDraft['baseline']) {
     .refine((content) => Object.values(content).some((value) => value.length > 0), {
       path: ['note'],
       error: 'entries.errors.empty',
-    });
+    }),
+);
+
+export function createEntryContentSchema(baseline: EntryDraft['baseline']) {
+  // Photos added on different devices can exceed the limit, which therefore binds only additions.
+  return getContentSchema(Math.max(LIMITS.photosPerEntry, baseline.photos.length));
 }
 
 async function insertEntry(tx: Transaction, { taskId, note, storageLocation }: EntryDraft): Promise<string> {

@@ -1,6 +1,7 @@
-import { and, count, eq, gt, max } from 'drizzle-orm';
+import { and, count, eq, gt, max, sql } from 'drizzle-orm';
 import { isInList } from '../../db/bulkSql';
 import type { Transaction } from '../../db/database';
+import { definePreparedQuery } from '../../db/preparedQuery';
 import { getRow } from '../../db/readRecords';
 import type { Entry } from '../../db/rows';
 import { entries } from '../../db/schema/syncedTables';
@@ -43,15 +44,19 @@ function assignSuffixes(entriesOldestFirst: Entry[]): RecordEdit<'entries'>[] {
   return edits;
 }
 
+const getCollisionsQuery = definePreparedQuery((db) =>
+  db
+    .select({ taskId: entries.taskId, stepNumber: entries.stepNumber })
+    .from(entries)
+    .where(isInList(entries.taskId, sql.placeholder('taskIds')))
+    .groupBy(entries.taskId, entries.stepNumber, entries.stepSuffix)
+    .having(gt(count(), 1)),
+);
+
 /** Gives a suffix to the later of two entries that got one step number on different devices. */
 export async function enforceUniqueStepNumbers(tx: Transaction, taskIds: string[]): Promise<void> {
   if (taskIds.length === 0) return;
-  const collisions = await tx.db
-    .select({ taskId: entries.taskId, stepNumber: entries.stepNumber })
-    .from(entries)
-    .where(isInList(entries.taskId, taskIds))
-    .groupBy(entries.taskId, entries.stepNumber, entries.stepSuffix)
-    .having(gt(count(), 1));
+  const collisions = await getCollisionsQuery(tx.db).all({ taskIds: JSON.stringify(taskIds) });
 
   for (const { taskId, stepNumber } of collisions) {
     const collidingEntries = await tx.db
