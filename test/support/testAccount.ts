@@ -28,8 +28,9 @@ export async function openTestAccount(
   user: User = { id: randomUUID(), email: 'owner@example.com', createdAt: '2026-01-01T00:00:00Z' },
   clock = createManualClock(),
   directory = mkdtempSync(join(tmpdir(), 'benchtag-account-')),
+  createServices = createNodeServices,
 ) {
-  const account = await openAccount(createNodeServices(directory, clock), user);
+  const account = await openAccount(createServices(directory, clock), user);
   return {
     ...account,
     clock,
