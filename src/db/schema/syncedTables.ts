@@ -1,4 +1,4 @@
-import { isNull, sql } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createSyncedColumns } from './syncedColumns';
 
@@ -15,14 +15,34 @@ export const tasks = sqliteTable(
   'tasks',
   { ...createSyncedColumns('tasks'), searchText: text().notNull().default('') },
   (table) => [
+    // The due list and the task chooser filter and sort on this index alone.
     index('tasksByProject').on(
       table.projectId,
       table.status,
       table.dueDate,
       table.dueMeter,
+      table.priority,
+      table.sortIndex,
       table.updatedAt,
       table.id,
     ),
+    index('tasksByUpdateTime').on(table.projectId, table.updatedAt),
+    index('tasksByCreationTime').on(table.createdAt),
+    index('openTasksByDueDate')
+      .on(table.projectId, table.dueDate)
+      .where(sql`${table.dueDate} IS NOT NULL AND ${table.status} != 'done'`),
+    index('tasksByDueMeter')
+      .on(table.projectId, table.dueMeter, table.status)
+      .where(isNotNull(table.dueMeter)),
+    // These are nearly always empty. They spare the rules a scan of all tasks after each pull.
+    index('tasksWithInconsistentCompletion')
+      .on(table.status)
+      .where(
+        sql`CASE ${table.status} WHEN 'done' THEN ${table.progress} != 100 OR ${table.completedAt} IS NULL ELSE ${table.completedAt} IS NOT NULL END`,
+      ),
+    index('tasksWithMeterMismatch')
+      .on(table.status)
+      .where(sql`(${table.dueMeter} IS NULL) != (${table.repeat} ->> 'meterInterval' IS NULL)`),
     index('unrepeatedTasks')
       .on(table.status)
       .where(sql`${table.repeat} IS NOT NULL AND NOT ${table.hasRepeated}`),
@@ -31,7 +51,7 @@ export const tasks = sqliteTable(
 
 export const timeSessions = sqliteTable('timeSessions', createSyncedColumns('timeSessions'), (table) => [
   index('timeSessionsByTask').on(table.taskId, table.startedAt, table.endedAt),
-  index('openTimeSessions').on(table.startedAt).where(isNull(table.endedAt)),
+  index('timeSessionsByEnd').on(table.endedAt, table.startedAt),
 ]);
 
 export const entries = sqliteTable(
@@ -45,9 +65,11 @@ export const entries = sqliteTable(
   (table) => [
     index('entriesByTask').on(table.taskId, table.stepNumber, table.stepSuffix),
     index('entriesByShortCode').on(table.shortCode),
-    index('entriesByStorageLocation').on(table.storageLocation, table.updatedAt),
-    // Search scans this index alone, newest first, and stops at its limit.
-    index('entriesForSearch').on(table.createdAt, table.searchMask, table.searchText),
+    index('entriesByStorageLocation')
+      .on(table.storageLocation, table.updatedAt)
+      .where(sql`${table.storageLocation} != ''`),
+    // Search scans this index newest first, and reads only the rows whose mask matches.
+    index('entriesForSearch').on(table.createdAt, table.searchMask),
   ],
 );
 
@@ -62,12 +84,16 @@ export const attachments = sqliteTable(
       .default('uploaded'),
     /** The server must be asked whether it still has the file. */
     needsVerification: integer({ mode: 'boolean' }).notNull().default(false),
+    /** The photo's project, if prefetching found it archived. The photo is skipped until it is active again. */
+    archivedProjectId: text(),
   },
   (table) => [
     index('attachmentsByEntry').on(table.entryId),
+    // A pulled row has a NULL key, so it is appended to this index.
     index('missingAttachments')
-      .on(table.entryId)
+      .on(table.archivedProjectId)
       .where(sql`${table.localUri} IS NULL AND ${table.remotePath} IS NOT NULL`),
+    index('storedAttachments').on(table.id).where(isNotNull(table.localUri)),
     index('unverifiedAttachments')
       .on(table.id)
       .where(sql`${table.needsVerification}`),
@@ -97,7 +123,8 @@ export const tags = sqliteTable('tags', {
 
 export const entryTags = sqliteTable('entryTags', createSyncedColumns('entryTags'), (table) => [
   index('entryTagsByEntry').on(table.entryId),
-  index('entryTagsByTag').on(table.tagId),
+  // The task filter looks up many entries under one tag, which keeps it within few pages of this index.
+  index('entryTagsByTag').on(table.tagId, table.entryId),
 ]);
 
 export const meterReadings = sqliteTable('meterReadings', createSyncedColumns('meterReadings'), (table) => [
