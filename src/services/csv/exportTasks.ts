@@ -3,7 +3,7 @@ import { selectRows } from '../../db/readRecords';
 import { tasks } from '../../db/schema/syncedTables';
 import { en } from '../../i18n/locales/en';
 import type { AccountContext } from '../accountContext';
-import { sortTasks } from '../tasks/taskFilters';
+import { sortInManualOrder } from '../tasks/taskFilters';
 import type { CsvCell } from './formatCsv';
 import { TASK_FIELDS } from './taskVocabulary';
 
@@ -11,7 +11,7 @@ import { TASK_FIELDS } from './taskVocabulary';
 export async function exportTasks({ database }: AccountContext, projectId: string): Promise<CsvCell[][]> {
   const { fields, statuses, priorities } = en.tasks;
   const projectTasks = await database.read((db) => selectRows(db, 'tasks', eq(tasks.projectId, projectId)));
-  const records = sortTasks(projectTasks, 'manual').map((task) => ({
+  const records = sortInManualOrder(projectTasks).map((task) => ({
     ...task,
     status: statuses[task.status],
     priority: priorities[task.priority],

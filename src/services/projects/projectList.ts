@@ -1,16 +1,17 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { orderBy } from 'es-toolkit';
+import { orderBy, sortBy } from 'es-toolkit';
 import type { TaskStatus } from '../../../protocol/records/tables';
 import type { Db } from '../../db/database';
+import { encodeReal, selectJsonList } from '../../db/jsonSql';
 import { definePreparedQuery } from '../../db/preparedQuery';
-import { projects, tasks } from '../../db/schema/syncedTables';
+import { projects } from '../../db/schema/syncedTables';
+import { selectSingleRow } from '../../db/singleRow';
 import type { CalendarDay } from '../../utils/calendarDay';
 import type { AccountContext } from '../accountContext';
 import { PROJECT_METER_READING, type MeterStatus } from '../meters/latestReading';
 import { containsWords, parseSearchWords } from '../search/searchWords';
-import { getDueSortKey, type DueTask } from '../tasks/dueDates';
-import { findRunningTimer } from '../time/timerRules';
-import { TASK_CLOSED_MS, type TotalTime } from '../time/totalTime';
+import { getMeterState, LATEST_DUE_KEY, type DueTask } from '../tasks/dueDates';
+import { PROJECT_TIME_COLUMNS, type TotalTime } from '../time/totalTime';
 
 export const PROJECT_SORTS = ['updated', 'name', 'due'] as const;
 
@@ -38,14 +39,14 @@ export interface ProjectSummary extends TotalTime, MeterStatus {
 
 const nameCollator = new Intl.Collator(undefined, { numeric: true });
 
-function countTasks(status: TaskStatus) {
-  return sql<number>`count(*) FILTER (WHERE ${tasks.status} = ${status})`;
-}
-
 /** Describes the project as one open task that is due when its first task is. */
 export function getNearestDue(summary: ProjectSummary): DueTask & MeterStatus {
   const { nearestDueDate, dueMeter, meterReading, meterUnit } = summary;
   return { status: 'todo', dueDate: nearestDueDate, dueMeter, meterReading, meterUnit };
+}
+
+function getDueSortKey(summary: ProjectSummary): string {
+  return getMeterState(getNearestDue(summary)) === 'notDue' ? (summary.nearestDueDate ?? LATEST_DUE_KEY) : '';
 }
 
 function sortProjects(summaries: ProjectSummary[], sort: ProjectSort): ProjectSummary[] {
@@ -55,60 +56,60 @@ function sortProjects(summaries: ProjectSummary[], sort: ProjectSort): ProjectSu
     case 'name':
       return summaries.sort((first, second) => nameCollator.compare(first.name, second.name));
     case 'due':
-      return orderBy(
-        summaries,
-        [(summary) => getDueSortKey(getNearestDue(summary)), 'updatedAt'],
-        ['asc', 'desc'],
-      );
+      return orderBy(summaries, [getDueSortKey, 'updatedAt'], ['asc', 'desc']);
   }
 }
 
+/** With a subquery of its own, each aggregate reads only its range of an index. */
+function aggregateTasks<Value>(aggregate: SQL, condition: SQL = sql`true`) {
+  return sql<Value>`(SELECT ${aggregate} FROM tasks WHERE projectId = projects.id AND ${condition})`;
+}
+
+function countTasks(status: TaskStatus) {
+  return aggregateTasks<number>(sql`count(*)`, sql`status = ${status}`);
+}
+
 function selectSummaries(db: Db, archived: boolean, searchCondition?: SQL) {
-  return db
-    .select({
-      id: projects.id,
-      name: projects.name,
-      description: searchCondition ? projects.description : sql<string>`''`,
-      archived: projects.archived,
-      taskCounts: {
-        todo: countTasks('todo'),
-        in_progress: countTasks('in_progress'),
-        blocked: countTasks('blocked'),
-        done: countTasks('done'),
-      },
-      nearestDueDate: sql<CalendarDay | null>`min(${tasks.dueDate}) FILTER (WHERE ${tasks.status} != 'done')`,
-      meterUnit: projects.meterUnit,
-      dueMeter: sql<number | null>`min(${tasks.dueMeter}) FILTER (WHERE ${tasks.status} != 'done')`,
-      meterReading: PROJECT_METER_READING,
-      updatedAt: sql<number>`max(${projects.updatedAt}, coalesce(max(${tasks.updatedAt}), 0))`,
-      closedMs: sql<number>`total(${TASK_CLOSED_MS})`,
-    })
-    .from(projects)
-    .leftJoin(tasks, eq(tasks.projectId, projects.id))
-    .where(and(eq(projects.archived, archived), searchCondition))
-    .groupBy(projects.id);
+  const lastTaskUpdate = aggregateTasks(sql`max(tasks.updatedAt)`);
+  const fields = {
+    id: projects.id,
+    name: projects.name,
+    description: searchCondition ? projects.description : sql<string>`''`,
+    archived: projects.archived,
+    taskCounts: {
+      todo: countTasks('todo'),
+      in_progress: countTasks('in_progress'),
+      blocked: countTasks('blocked'),
+      done: countTasks('done'),
+    },
+    nearestDueDate: aggregateTasks<CalendarDay | null>(
+      sql`min(dueDate)`,
+      sql`dueDate IS NOT NULL AND status != 'done'`,
+    ),
+    meterUnit: projects.meterUnit,
+    dueMeter: encodeReal(aggregateTasks(sql`min(dueMeter)`, sql`dueMeter IS NOT NULL AND status != 'done'`)),
+    meterReading: encodeReal(PROJECT_METER_READING),
+    updatedAt: sql<number>`max(projects.updatedAt, coalesce(${lastTaskUpdate}, 0))`,
+    ...PROJECT_TIME_COLUMNS,
+  };
+  const source = sql`projects WHERE ${and(eq(projects.archived, archived), searchCondition)}`;
+  return selectSingleRow(db, { summaries: selectJsonList(fields, source) });
 }
 
 const getSummariesQuery = definePreparedQuery(selectSummaries);
 
-export function listProjects(
+export async function listProjects(
   { database }: AccountContext,
   { archived, search, sort }: ProjectListOptions,
 ): Promise<ProjectSummary[]> {
   const searchCondition = containsWords(projects.searchText, parseSearchWords(search));
-
-  return database.read(async (db) => {
-    const timer = await findRunningTimer(db);
-    const query = searchCondition
-      ? selectSummaries(db, archived, searchCondition)
-      : getSummariesQuery(db, archived);
-    const rows = await query.all();
-    const summaries = rows.map((row) => ({
-      ...row,
-      runningSince: timer?.task.projectId === row.id ? timer.session.startedAt : null,
-    }));
-    return sortProjects(summaries, sort);
-  });
+  const { summaries } = await database.read((db) =>
+    searchCondition
+      ? selectSummaries(db, archived, searchCondition).get()
+      : getSummariesQuery(db, archived).get(),
+  );
+  // Ties keep the order of their ids, which is the same on every device.
+  return sortProjects(sortBy(summaries, ['id']), sort);
 }
 
 /** Counts archived projects too. */

@@ -6,7 +6,7 @@ import { tasks } from '../../db/schema/syncedTables';
 import { insertRecords } from '../../db/writeRecords';
 import type { AccountContext } from '../accountContext';
 import { insertProject, type ProjectFormValues } from '../projects/projects';
-import { sortTasks } from '../tasks/taskFilters';
+import { sortInManualOrder } from '../tasks/taskFilters';
 import { getOccurrenceIndex, getSeriesId } from './occurrenceIds';
 import { createTaskCopy } from './taskCopies';
 
@@ -25,7 +25,7 @@ export function copyProject(
     const { meterUnit } = await getRow(tx.db, 'projects', earlierProjectId);
     const earlierTasks = await selectRows(tx.db, 'tasks', eq(tasks.projectId, earlierProjectId));
     const projectId = await insertProject(tx, { ...values, meterUnit });
-    const copies = sortTasks(keepLatestOccurrences(earlierTasks), 'manual').map((task, sortIndex) => ({
+    const copies = sortInManualOrder(keepLatestOccurrences(earlierTasks)).map((task, sortIndex) => ({
       ...createTaskCopy(task, tx.now),
       id: tx.random.createUuid(),
       projectId,

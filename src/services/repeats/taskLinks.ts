@@ -3,7 +3,7 @@ import type { Db } from '../../db/database';
 import type { Task } from '../../db/rows';
 import { projects, tasks } from '../../db/schema/syncedTables';
 import type { AccountContext } from '../accountContext';
-import { selectTaskSummaries, type TaskSummary } from '../tasks/taskList';
+import { findTaskSummary, type TaskSummary } from '../tasks/taskList';
 import { getNextOccurrenceId } from './occurrenceIds';
 
 export interface EarlierTask extends Pick<Task, 'id' | 'projectId' | 'completedAt'> {
@@ -49,7 +49,7 @@ export function findTaskLinks(
   { id, earlierTaskId }: Pick<Task, 'id' | 'earlierTaskId'>,
 ): Promise<TaskLinks> {
   return database.read(async (db) => {
-    const [nextTask = null] = await selectTaskSummaries(db, eq(tasks.id, getNextOccurrenceId(id)));
+    const nextTask = await findTaskSummary(db, getNextOccurrenceId(id));
     return { nextTask, earlierTask: earlierTaskId ? await findEarlierTask(db, earlierTaskId) : null };
   });
 }

@@ -1,10 +1,13 @@
 import type { Task } from '../../db/rows';
-import { addCalendarDays, type CalendarDay } from '../../utils/calendarDay';
+import type { CalendarDay } from '../../utils/calendarDay';
 import type { MeterStatus } from '../meters/latestReading';
 
 export const DUE_WINDOWS = ['overdue', 'today', 'week', 'none'] as const;
 
 export type DueWindow = (typeof DUE_WINDOWS)[number];
+
+/** Sorts a missing due date after every other. */
+export const LATEST_DUE_KEY = '9999-99-99';
 
 export type DueTask = Pick<Task, 'dueDate' | 'status'> & Partial<MeterStatus>;
 
@@ -23,31 +26,4 @@ export function getMeterState({
 export function isOverdue(task: DueTask, today: CalendarDay): boolean {
   const isPastDueDate = task.dueDate !== null && task.dueDate < today && task.status !== 'done';
   return isPastDueDate || getMeterState(task) === 'overdue';
-}
-
-/** A task counts by its date or its meter, whichever comes first. */
-export function createDueWindowFilter(window: DueWindow, today: CalendarDay): (task: DueTask) => boolean {
-  function isDueBy(task: DueTask, lastDay: CalendarDay): boolean {
-    if (isOverdue(task, today)) return false;
-    const { dueDate } = task;
-    return (dueDate !== null && dueDate >= today && dueDate <= lastDay) || getMeterState(task) === 'due';
-  }
-
-  switch (window) {
-    case 'overdue':
-      return (task) => isOverdue(task, today);
-    case 'today':
-      return (task) => isDueBy(task, today);
-    case 'week': {
-      const lastDay = addCalendarDays(today, 7);
-      return (task) => isDueBy(task, lastDay);
-    }
-    case 'none':
-      return (task) => task.dueDate === null && getMeterState(task) === 'notDue';
-  }
-}
-
-/** Sorts a task that the meter has reached before every due date, and a missing due date after. */
-export function getDueSortKey(task: DueTask): string {
-  return getMeterState(task) === 'notDue' ? (task.dueDate ?? '9999-99-99') : '';
 }

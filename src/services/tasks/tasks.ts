@@ -1,9 +1,10 @@
-import { eq, max } from 'drizzle-orm';
+import { eq, max, sql } from 'drizzle-orm';
 import { chunk, invariant } from 'es-toolkit';
 import type { z } from 'zod';
 import { getRecordSchema } from '../../../protocol/records/metadata';
 import { isInList, ROWS_PER_STATEMENT } from '../../db/bulkSql';
 import type { Transaction } from '../../db/database';
+import { definePreparedQuery } from '../../db/preparedQuery';
 import { getRow } from '../../db/readRecords';
 import type { Project, Task, TimeSession } from '../../db/rows';
 import { projects, tasks } from '../../db/schema/syncedTables';
@@ -13,7 +14,7 @@ import { PROJECT_METER_READING } from '../meters/latestReading';
 import { enforceRepeatRules } from '../repeats/repeatRules';
 import { closeSession } from '../time/timer';
 import { findRunningTimer } from '../time/timerRules';
-import { TASK_CLOSED_MS, type TotalTime } from '../time/totalTime';
+import { TASK_TIME_COLUMNS, type TotalTime } from '../time/totalTime';
 import { getCompletionValues } from './completionRules';
 
 export const taskFormSchema = getRecordSchema('tasks').pick({
@@ -54,22 +55,19 @@ export interface TaskDetail extends TotalTime {
   meterReading: number | null;
 }
 
-export function findTaskDetail({ database }: AccountContext, taskId: string): Promise<TaskDetail | null> {
-  return database.read(async (db) => {
-    const [row] = await db
-      .select({
-        task: tasks,
-        project: projects,
-        meterReading: PROJECT_METER_READING,
-        closedMs: TASK_CLOSED_MS,
-      })
-      .from(tasks)
-      .innerJoin(projects, eq(projects.id, tasks.projectId))
-      .where(eq(tasks.id, taskId));
-    if (!row) return null;
-    const timer = await findRunningTimer(db);
-    return { ...row, runningSince: timer?.task.id === taskId ? timer.session.startedAt : null };
-  });
+const getTaskDetailQuery = definePreparedQuery((db) =>
+  db
+    .select({ task: tasks, project: projects, meterReading: PROJECT_METER_READING, ...TASK_TIME_COLUMNS })
+    .from(tasks)
+    .innerJoin(projects, eq(projects.id, tasks.projectId))
+    .where(eq(tasks.id, sql.placeholder('taskId'))),
+);
+
+export async function findTaskDetail(
+  { database }: AccountContext,
+  taskId: string,
+): Promise<TaskDetail | null> {
+  return (await database.read((db) => getTaskDetailQuery(db).get({ taskId }))) ?? null;
 }
 
 /** Appends the tasks to the project in one transaction, and returns their ids. */
