@@ -20,7 +20,7 @@ import type { ScreenProps } from '../types/navigation';
 
 export function DueScreen({ navigation }: ScreenProps<'Due'>) {
   const { t } = useTranslation();
-  const { query, today, tags, filters, setFilters } = useDueList();
+  const { query, today, tags, filters, setFilters, loadMoreTasks } = useDueList();
   const statusSheet = useItemSheet<TaskSummary>();
 
   function renderEmptyState() {
@@ -51,16 +51,17 @@ export function DueScreen({ navigation }: ScreenProps<'Due'>) {
           renderItem={({ item }) => (
             <DueTaskRow task={item} today={today} onPressStatus={statusSheet.openSheet} />
           )}
-          renderSectionHeader={({ section: { key, data } }) => (
+          renderSectionHeader={({ section: { key, taskCount } }) => (
             <ListSectionHeader
               title={t(key === 'later' ? 'due.later' : `tasks.filters.dueWindows.${key}`)}
-              detail={t('projects.taskCount', { count: data.length })}
+              detail={t('projects.taskCount', { count: taskCount })}
             />
           )}
           renderSectionFooter={() => <listProps.ItemSeparatorComponent />}
           stickySectionHeadersEnabled={false}
           refreshControl={<SyncRefreshControl />}
           ListEmptyComponent={renderEmptyState()}
+          onEndReached={loadMoreTasks}
         />
       )}
     >
