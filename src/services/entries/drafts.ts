@@ -1,14 +1,14 @@
 import { eq } from 'drizzle-orm';
 import { isEqual, pick } from 'es-toolkit';
 import type { Db } from '../../db/database';
-import { getRow } from '../../db/readRecords';
+import { RecordNotFoundError } from '../../db/readRecords';
 import { entryDrafts } from '../../db/schema/localTables';
 import type { DraftPhoto, EntryDraft } from '../../types/drafts';
 import type { AccountContext } from '../accountContext';
 import { getAttachedLabels } from '../labels/bags';
 import { toDraftPart } from '../parts/draftParts';
 import { deleteDrafts, getDraftOwnerId } from './draftRows';
-import { loadPhotosAndTags, type EntryPhoto } from './entryQueries';
+import { findTimelineEntries, type EntryPhoto } from './timelineEntries';
 
 export type DraftTarget = Pick<EntryDraft, 'taskId' | 'entryId'>;
 
@@ -37,10 +37,11 @@ export function toDraftPhoto(photo: EntryPhoto): DraftPhoto {
 }
 
 async function loadBaseline(db: Db, entryId: string | null): Promise<EntryDraft['baseline']> {
-  const [entry] = entryId ? await loadPhotosAndTags(db, [await getRow(db, 'entries', entryId)]) : [];
-  if (!entry) {
+  if (!entryId) {
     return { note: '', photos: [], tags: [], parts: [], storageLocation: '', attachedLabels: [], stamps: {} };
   }
+  const [entry] = await findTimelineEntries(db, [entryId]);
+  if (!entry) throw new RecordNotFoundError('entries', entryId);
   return {
     ...pick(entry, ['note', 'tags', 'storageLocation', 'stamps']),
     photos: entry.photos.map(toDraftPhoto),

@@ -1,25 +1,21 @@
-import { eq, type SQL } from 'drizzle-orm';
-import { groupBy, keyBy } from 'es-toolkit';
-import { isInList } from '../../db/bulkSql';
+import { eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 import type { Db } from '../../db/database';
-import { findRows } from '../../db/readRecords';
-import type { Attachment, Entry, Part, Project, Tag, Task } from '../../db/rows';
-import { attachments, entries, entryTags, parts, projects, tags, tasks } from '../../db/schema/syncedTables';
-import type { MarkedPhoto } from '../../types/marks';
+import { selectJsonList } from '../../db/jsonSql';
+import { definePreparedQuery } from '../../db/preparedQuery';
+import type { Entry, Project, Task } from '../../db/rows';
+import { entries, projects, tasks } from '../../db/schema/syncedTables';
+import { selectSingleRow } from '../../db/singleRow';
 import type { AccountContext } from '../accountContext';
-import { loadBags, type Bag } from '../labels/bags';
-import { loadMarks } from '../marks/markQueries';
-import { numberPins } from '../marks/markShapes';
 import { sortInLoggingOrder } from './loggingOrder';
+import { findTimelineEntries, type TimelineEntry } from './timelineEntries';
+
+export type { EntryPhoto, TimelineEntry } from './timelineEntries';
 
 export const TIMELINE_PAGE_SIZE = 30;
 
 /** The first or last `TIMELINE_PAGE_SIZE` steps, or all of them. */
 export type TimelineRange = 'first' | 'last' | 'all';
-type EntryTag = Pick<Tag, 'id' | 'name' | 'color'>;
-export type EntryPhoto = Attachment & MarkedPhoto;
-/** A part's number is its position in `parts`, from 1. */
-export type TimelineEntry = Entry & { photos: EntryPhoto[]; tags: EntryTag[]; parts: Part[]; bags: Bag[] };
 type AdjacentEntry = Pick<Entry, 'id' | 'stepNumber' | 'stepSuffix'>;
 
 export interface EntryWithParents {
@@ -45,45 +41,25 @@ export function selectEntriesWithParents(db: Db, condition: SQL) {
     .orderBy(entries.createdAt);
 }
 
-export async function loadPhotosAndTags(db: Db, entryRows: Entry[]): Promise<TimelineEntry[]> {
-  const entryIds = entryRows.map((entry) => entry.id);
-  const photos = await db
-    .select()
-    .from(attachments)
-    .where(isInList(attachments.entryId, entryIds))
-    .orderBy(attachments.order, attachments.id);
-  const links = await db
-    .select({ entryId: entryTags.entryId, tag: { id: tags.id, name: tags.name, color: tags.color } })
-    .from(entryTags)
-    .innerJoin(tags, eq(tags.id, entryTags.tagId))
-    .where(isInList(entryTags.entryId, entryIds))
-    .orderBy(tags.foldedName);
-  const partRows = await db
-    .select()
-    .from(parts)
-    .where(isInList(parts.entryId, entryIds))
-    .orderBy(parts.order, parts.id);
-
-  const partsByEntry = groupBy(partRows, (part) => part.entryId);
-  const photosByEntry = groupBy(await loadMarks(db, photos), (photo) => photo.entryId);
-  const linksByEntry = groupBy(links, (link) => link.entryId);
-  return (await loadBags(db, entryRows)).map((entry) => ({
-    ...entry,
-    parts: partsByEntry[entry.id] ?? [],
-    photos: photosByEntry[entry.id]?.map((photo) => numberPins(photo, partsByEntry[entry.id] ?? [])) ?? [],
-    tags: linksByEntry[entry.id]?.map((link) => link.tag) ?? [],
-  }));
+/**
+ * Selects the steps of `taskId` that `sortInLoggingOrder` needs to order those with `stepNumbers`.
+ * In a task without suffixes, the logging order is that of the numbers, so no other step is needed.
+ */
+function selectStepsToSort(taskId: SQLWrapper, stepNumbers: SQL) {
+  const hasSuffixes = sql`EXISTS (SELECT 1 FROM entries WHERE taskId = ${taskId} AND stepSuffix > 0)`;
+  return selectJsonList(
+    pick(getTableColumns(entries), ['id', 'taskId', 'stepNumber', 'stepSuffix', 'createdAt']),
+    sql`entries WHERE taskId = ${taskId} AND (${hasSuffixes} OR stepNumber IN (${stepNumbers}))`,
+  );
 }
 
-/** Oldest first, with only the columns that decide the order. */
-async function selectOrderedSteps(db: Db, parentTaskId: string) {
-  const { id, taskId, stepNumber, stepSuffix, createdAt } = entries;
-  const rows = await db
-    .select({ id, taskId, stepNumber, stepSuffix, createdAt })
-    .from(entries)
-    .where(eq(taskId, parentTaskId));
-  return sortInLoggingOrder(rows);
-}
+const getTimelineStepsQuery = definePreparedQuery((db, range: TimelineRange) => {
+  const taskId = sql.placeholder('taskId');
+  const order = range === 'last' ? sql`stepNumber DESC` : sql`stepNumber`;
+  const limit = range === 'all' ? undefined : sql`LIMIT ${TIMELINE_PAGE_SIZE}`.inlineParams();
+  const stepNumbers = sql`SELECT stepNumber FROM entries WHERE taskId = ${taskId} ORDER BY ${order} ${limit}`;
+  return selectSingleRow(db, { steps: selectStepsToSort(taskId, stepNumbers) });
+});
 
 function sliceRange(ids: string[], range: TimelineRange): string[] {
   if (range === 'all') return ids;
@@ -97,11 +73,9 @@ export function listTimelineEntries(
   range: TimelineRange = 'all',
 ): Promise<TimelineEntry[]> {
   return database.read(async (db) => {
-    const orderedIds = (await selectOrderedSteps(db, taskId)).map((step) => step.id);
-    const ids = sliceRange(orderedIds, range);
-    const rowById = keyBy(await findRows(db, 'entries', ids), (row) => row.id);
-    const entryRows = ids.flatMap((id) => rowById[id] ?? []);
-    return loadPhotosAndTags(db, entryRows);
+    const { steps } = await getTimelineStepsQuery(db, range).get({ taskId });
+    const orderedIds = sortInLoggingOrder(steps).map((step) => step.id);
+    return findTimelineEntries(db, sliceRange(orderedIds, range));
   });
 }
 
@@ -109,17 +83,36 @@ export function countEntries({ database }: AccountContext, taskId: string): Prom
   return database.read((db) => db.$count(entries, eq(entries.taskId, taskId)));
 }
 
-async function findAdjacentEntries(db: Db, entry: Entry) {
-  const timeline = await selectOrderedSteps(db, entry.taskId);
-  const index = timeline.findIndex((row) => row.id === entry.id);
-  return { previousEntry: timeline[index - 1] ?? null, nextEntry: timeline[index + 1] ?? null };
-}
+const getEntryContextQuery = definePreparedQuery((db) => {
+  const entryId = sql.placeholder('entryId');
+  // Subqueries that do not refer to the outer row run only once.
+  const taskId = sql`(SELECT taskId FROM entries WHERE id = ${entryId})`;
+  const stepNumber = sql`(SELECT stepNumber FROM entries WHERE id = ${entryId})`;
+  const nearbyNumbers = sql`
+    (SELECT max(stepNumber) FROM entries WHERE taskId = ${taskId} AND stepNumber < ${stepNumber}),
+    ${stepNumber},
+    (SELECT min(stepNumber) FROM entries WHERE taskId = ${taskId} AND stepNumber > ${stepNumber})`;
+  return db
+    .select({ task: tasks, project: projects, steps: selectStepsToSort(taskId, nearbyNumbers) })
+    .from(tasks)
+    .innerJoin(projects, eq(projects.id, tasks.projectId))
+    .where(eq(tasks.id, taskId));
+});
 
 export function findEntryDetail({ database }: AccountContext, entryId: string): Promise<EntryDetail | null> {
   return database.read(async (db) => {
-    const [row] = await selectEntriesWithParents(db, eq(entries.id, entryId));
-    const [entry] = row ? await loadPhotosAndTags(db, [row.entry]) : [];
-    if (!row || !entry) return null;
-    return { ...row, entry, ...(await findAdjacentEntries(db, entry)) };
+    const context = await getEntryContextQuery(db).get({ entryId });
+    const [entry] = context ? await findTimelineEntries(db, [entryId]) : [];
+    if (!context || !entry) return null;
+    const { task, project } = context;
+    const steps = sortInLoggingOrder(context.steps);
+    const index = steps.findIndex((step) => step.id === entryId);
+    return {
+      entry,
+      task,
+      project,
+      previousEntry: steps[index - 1] ?? null,
+      nextEntry: steps[index + 1] ?? null,
+    };
   });
 }

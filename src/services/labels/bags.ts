@@ -1,7 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
-import { isInList } from '../../db/bulkSql';
-import type { Db } from '../../db/database';
+import { selectJsonList } from '../../db/jsonSql';
 import type { Entry } from '../../db/rows';
 import { labelClaims, preprintedLabels } from '../../db/schema/syncedTables';
 import type { PreprintedLabel } from '../../types/drafts';
@@ -26,21 +25,19 @@ export function getAttachedLabels(bags: Bag[]): PreprintedLabel[] {
 }
 
 /** Selects the claimed labels as bags, in the order they were attached. */
-export function selectAttachedBags(db: Db) {
-  return db
-    .select({ id: preprintedLabels.id, shortCode: preprintedLabels.shortCode, entryId: labelClaims.entryId })
-    .from(labelClaims)
-    .innerJoin(preprintedLabels, eq(preprintedLabels.id, labelClaims.labelId))
-    .orderBy(labelClaims.createdAt, preprintedLabels.shortCode);
+export function selectAttachedBags(condition: SQL): SQL<Bag[]> {
+  return selectJsonList(
+    { id: preprintedLabels.id, shortCode: preprintedLabels.shortCode, entryId: labelClaims.entryId },
+    sql`labelClaims JOIN preprintedLabels ON preprintedLabels.id = labelClaims.labelId WHERE ${condition}`,
+    [labelClaims.createdAt, preprintedLabels.shortCode],
+  );
 }
 
 /** Adds each entry's bags: its own label once that is printed, then the labels attached to it. */
-export async function loadBags<Row extends Pick<Entry, 'id' | 'shortCode' | 'printedAt'>>(
-  db: Db,
+export function addBags<Row extends Pick<Entry, 'id' | 'shortCode' | 'printedAt'>>(
   entryRows: Row[],
-): Promise<(Row & { bags: Bag[] })[]> {
-  const entryIds = entryRows.map((entry) => entry.id);
-  const attachedBags = await selectAttachedBags(db).where(isInList(labelClaims.entryId, entryIds));
+  attachedBags: Bag[],
+): (Row & { bags: Bag[] })[] {
   const bagsByEntry = groupBy(attachedBags, (bag) => bag.entryId);
   return entryRows.map((entry) => {
     const ownBags = entry.printedAt === null ? [] : [getOwnBag(entry)];

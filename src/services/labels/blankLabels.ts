@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../db/database';
 import { labelClaims, preprintedLabels } from '../../db/schema/syncedTables';
 import { insertRecords } from '../../db/writeRecords';
@@ -8,7 +8,6 @@ import type { PreprintedLabel } from '../../types/drafts';
 import type { AccountContext } from '../accountContext';
 import { createLabelPayload, type LabelCode } from './labelCodes';
 import type { LabelContent } from './labelLayout';
-import { hasCode } from './labelLookup';
 import { createRandomShortCode, createShortCode, findUsedShortCodes } from './shortCodes';
 
 /** Returns a label to preview. It is unknown to the account until `issueBlankLabels` stores it. */
@@ -53,6 +52,12 @@ export function issueBlankLabels(
   });
 }
 
+function hasCode(code: LabelCode): SQL {
+  return code.kind === 'id'
+    ? eq(preprintedLabels.id, code.id)
+    : eq(preprintedLabels.shortCode, code.shortCode);
+}
+
 /** A label with a claim is not blank, even if the claim's entry is deleted. */
 export async function findBlankLabel(
   { database }: AccountContext,
@@ -63,7 +68,7 @@ export async function findBlankLabel(
       .select({ id: preprintedLabels.id, shortCode: preprintedLabels.shortCode })
       .from(preprintedLabels)
       .leftJoin(labelClaims, eq(labelClaims.labelId, preprintedLabels.id))
-      .where(and(hasCode(preprintedLabels, code), isNull(labelClaims.id))),
+      .where(and(hasCode(code), isNull(labelClaims.id))),
   );
   return label ?? null;
 }

@@ -1,15 +1,18 @@
-import { eq } from 'drizzle-orm';
-import { sortBy, zipWith } from 'es-toolkit';
+import { getTableColumns, sql } from 'drizzle-orm';
+import { groupBy, sortBy } from 'es-toolkit';
 import { isInList } from '../../db/bulkSql';
+import { selectJsonList } from '../../db/jsonSql';
+import { definePreparedQuery } from '../../db/preparedQuery';
 import { findRows } from '../../db/readRecords';
-import { entries, tasks } from '../../db/schema/syncedTables';
+import { entries, projects, tasks } from '../../db/schema/syncedTables';
 import { updateRecords } from '../../db/writeRecords';
 import { i18n } from '../../i18n';
 import type { AccountContext } from '../accountContext';
 import { selectEntriesWithParents, type EntryWithParents } from '../entries/entryQueries';
+import { getScopeKey, getScopeSource, isInScope, type ScopeKey } from '../entries/entryScope';
 import { sortInLoggingOrder } from '../entries/loggingOrder';
 import { formatStepNumber } from '../entries/stepNumbers';
-import { loadBags, type EntryWithBags } from './bags';
+import { addBags, selectAttachedBags, type EntryWithBags } from './bags';
 import { createLabelPayload } from './labelCodes';
 import type { LabelContent } from './labelLayout';
 import { truncateText } from './labelText';
@@ -36,7 +39,7 @@ function createEntryLabel({ entry, task, project }: EntryWithParents): LabelCont
 }
 
 /** Tasks in their manual order, then steps as in the timeline. */
-function sortForPrinting(rows: EntryWithParents[]): EntryWithParents[] {
+function sortForPrinting<Row extends EntryWithParents>(rows: Row[]): Row[] {
   const sortedEntries = sortInLoggingOrder(rows.map((row) => row.entry));
   const indexById = new Map(sortedEntries.map((entry, index) => [entry.id, index]));
   return sortBy(rows, [
@@ -55,19 +58,31 @@ export async function listEntryLabels(
   return sortForPrinting(rows).map(createEntryLabel);
 }
 
+// A join would repeat the project and the task for each entry.
+const getPrintableEntriesQuery = definePreparedQuery((db, key: ScopeKey) =>
+  db
+    .select({
+      project: projects,
+      tasks: selectJsonList(getTableColumns(tasks), sql`tasks WHERE ${isInScope(key)}`),
+      entries: selectJsonList(getTableColumns(entries), getScopeSource(key)),
+      bags: selectAttachedBags(sql`entryId IN (SELECT entries.id FROM ${getScopeSource(key)})`),
+    })
+    .from(projects)
+    .where(sql`${projects.id} = (SELECT projectId FROM tasks WHERE ${isInScope(key)})`),
+);
+
 export async function listPrintableEntries(
   { database }: AccountContext,
   scope: { projectId: string } | { taskId: string },
 ): Promise<PrintableEntry[]> {
-  const condition = 'taskId' in scope ? eq(tasks.id, scope.taskId) : eq(tasks.projectId, scope.projectId);
-  return database.read(async (db) => {
-    const rows = sortForPrinting(await selectEntriesWithParents(db, condition));
-    const entriesWithBags = await loadBags(
-      db,
-      rows.map((row) => row.entry),
-    );
-    return zipWith(rows, entriesWithBags, (row, entry) => ({ ...row, entry }));
-  });
+  const rows = await database.read((db) => getPrintableEntriesQuery(db, getScopeKey(scope)).get(scope));
+  if (!rows) return [];
+  const entriesByTask = groupBy(addBags(rows.entries, rows.bags), (entry) => entry.taskId);
+  return sortForPrinting(
+    rows.tasks.flatMap((task) =>
+      (entriesByTask[task.id] ?? []).map((entry) => ({ entry, task, project: rows.project })),
+    ),
+  );
 }
 
 /** Returns the ids of the entries that changed, which is what an undo must change back. */

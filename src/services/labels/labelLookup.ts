@@ -1,8 +1,9 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { definePreparedQuery } from '../../db/preparedQuery';
 import { tombstones } from '../../db/schema/localTables';
 import { entries, preprintedLabels } from '../../db/schema/syncedTables';
+import { selectSingleRow } from '../../db/singleRow';
 import type { NetworkMonitor } from '../../types/device';
 import type { AccountContext } from '../accountContext';
 import { selectEntriesWithParents, type EntryWithParents } from '../entries/entryQueries';
@@ -22,23 +23,20 @@ export interface LabelMatch extends EntryWithParents {
   bag: Bag;
 }
 
-export function hasCode(table: typeof entries | typeof preprintedLabels, code: LabelCode): SQL {
-  return code.kind === 'id' ? eq(table.id, code.id) : eq(table.shortCode, code.shortCode);
-}
-
 const getEntriesByCodeQuery = definePreparedQuery((db, kind: LabelCode['kind']) =>
   selectEntriesWithParents(db, eq(entries[kind], sql.placeholder(kind))),
 );
 
 const getBagsByCodeQuery = definePreparedQuery((db, kind: LabelCode['kind']) =>
-  selectAttachedBags(db).where(eq(preprintedLabels[kind], sql.placeholder(kind))),
+  selectSingleRow(db, { bags: selectAttachedBags(eq(preprintedLabels[kind], sql.placeholder(kind))) }),
 );
 
 /** Several entries match if different devices gave them one short code, or claimed one blank label. */
 async function selectMatchesByCode(db: Db, code: LabelCode): Promise<LabelMatch[]> {
   const ownRows = await getEntriesByCodeQuery(db, code.kind).all(code);
   const matches = ownRows.map((row) => ({ ...row, bag: getOwnBag(row.entry) }));
-  for (const bag of await getBagsByCodeQuery(db, code.kind).all(code)) {
+  const { bags } = await getBagsByCodeQuery(db, code.kind).get(code);
+  for (const bag of bags) {
     const [row] = await selectEntriesWithParents(db, eq(entries.id, bag.entryId));
     if (row) matches.push({ ...row, bag });
   }

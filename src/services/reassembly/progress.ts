@@ -8,8 +8,7 @@ import type { AccountContext } from '../accountContext';
 import { deleteRecords } from '../deletion/deleteRecords';
 import { markTaskUpdated } from '../tasks/tasks';
 import { planMove } from './order';
-import { isInScope } from './reassemblyQueries';
-import { selectStep, selectStepRows, type StepStatus } from './steps';
+import { selectStep, selectSteps, type StepStatus } from './steps';
 
 async function deleteScans(tx: Transaction, entryIds: string[]): Promise<void> {
   const scans = await selectRows(tx.db, 'bagScans', isInList(bagScans.entryId, entryIds));
@@ -40,7 +39,7 @@ export function setStepStatus(
 /** Clears the ticks, scans and left-over marks. The order and the steps with nothing to refit are kept. */
 export function restartReassembly({ database }: AccountContext, scope: ReassemblyScope): Promise<void> {
   return database.write(async (tx) => {
-    const entryIds = (await selectStepRows(tx.db, isInScope(scope))).map((step) => step.id);
+    const entryIds = (await selectSteps(tx.db, scope)).map((step) => step.id);
     const edits = (await findRows(tx.db, 'entries', entryIds)).map((entry) => ({
       baseline: entry,
       values: { refittedAt: null, skipReason: entry.skipReason === 'leftOver' ? null : entry.skipReason },
@@ -55,7 +54,7 @@ export function moveStep({ database }: AccountContext, entryId: string, targetId
   return database.write(async (tx) => {
     const { taskId } = await getRow(tx.db, 'entries', entryId);
     const { projectId } = await getRow(tx.db, 'tasks', taskId);
-    const steps = await selectStepRows(tx.db, isInScope({ projectId }));
+    const steps = await selectSteps(tx.db, { projectId });
     const rankById = new Map(planMove(steps, entryId, targetId).map((step) => [step.id, step.rank]));
     const edits = (await findRows(tx.db, 'entries', [...rankById.keys()])).map((entry) => ({
       baseline: entry,

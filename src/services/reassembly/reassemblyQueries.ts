@@ -1,10 +1,8 @@
-import { eq, type SQL } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { findRows } from '../../db/readRecords';
-import { tasks } from '../../db/schema/syncedTables';
 import type { ReassemblyScope } from '../../types/navigation';
 import type { AccountContext } from '../accountContext';
-import { loadPhotosAndTags, type TimelineEntry } from '../entries/entryQueries';
+import { findTimelineEntries, type TimelineEntry } from '../entries/timelineEntries';
 import { selectStep, selectSteps, type ReassemblyStep } from './steps';
 
 export interface Reassembly {
@@ -14,10 +12,6 @@ export interface Reassembly {
   steps: ReassemblyStep[];
   /** The first pending step, with its whole entry. */
   next: { step: ReassemblyStep; entry: TimelineEntry } | null;
-}
-
-export function isInScope(scope: ReassemblyScope): SQL {
-  return 'taskId' in scope ? eq(tasks.id, scope.taskId) : eq(tasks.projectId, scope.projectId);
 }
 
 async function findOwner(db: Db, scope: ReassemblyScope) {
@@ -37,9 +31,9 @@ export function findReassembly(
   return database.read(async (db) => {
     const owner = await findOwner(db, scope);
     if (!owner) return null;
-    const steps = await selectSteps(db, isInScope(scope));
+    const steps = await selectSteps(db, scope);
     const step = steps.find(({ status }) => status === 'pending');
-    const [entry] = step ? await loadPhotosAndTags(db, await findRows(db, 'entries', [step.id])) : [];
+    const [entry] = step ? await findTimelineEntries(db, [step.id]) : [];
     return { ...owner, steps, next: step && entry ? { step, entry } : null };
   });
 }

@@ -1,10 +1,13 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
-import { groupBy, unionBy } from 'es-toolkit';
-import { isInList } from '../../db/bulkSql';
+import { getTableColumns, sql } from 'drizzle-orm';
+import { groupBy, pick, unionBy } from 'es-toolkit';
 import type { Db } from '../../db/database';
+import { selectJsonList } from '../../db/jsonSql';
+import { definePreparedQuery } from '../../db/preparedQuery';
 import type { Entry } from '../../db/rows';
 import { bagScans, entries, tasks } from '../../db/schema/syncedTables';
-import { getOwnBag, loadBags, type Bag } from '../labels/bags';
+import { selectSingleRow } from '../../db/singleRow';
+import { getScopeKey, getScopeSource, type EntryScope, type ScopeKey } from '../entries/entryScope';
+import { addBags, getOwnBag, selectAttachedBags, type Bag } from '../labels/bags';
 import { sortForReassembly, type OrderedFields, type Ranked } from './order';
 
 /** More than a row can show. Whole notes would make a large project slow to load. */
@@ -35,30 +38,35 @@ export interface ReassemblyStep extends StepRow {
   bags: StepBag[];
 }
 
-/** In reassembly order. `condition` may refer to `entries` and `tasks`. */
-export async function selectStepRows(db: Db, condition: SQL): Promise<StepRow[]> {
-  const rows = await db
-    .select({
-      id: entries.id,
-      taskId: entries.taskId,
-      stepNumber: entries.stepNumber,
-      stepSuffix: entries.stepSuffix,
-      createdAt: entries.createdAt,
-      reassemblyRank: entries.reassemblyRank,
-      shortCode: entries.shortCode,
-      printedAt: entries.printedAt,
-      storageLocation: entries.storageLocation,
-      refittedAt: entries.refittedAt,
-      skipReason: entries.skipReason,
-      taskTitle: tasks.title,
-      noteExcerpt: sql<string>`substr(${entries.note}, 1, ${NOTE_EXCERPT_LENGTH})`,
-      partNames: PART_NAMES,
-    })
-    .from(entries)
-    .innerJoin(tasks, eq(tasks.id, entries.taskId))
-    .where(condition);
-  return sortForReassembly(rows);
-}
+const STEP_COLUMNS = {
+  id: entries.id,
+  taskId: entries.taskId,
+  stepNumber: entries.stepNumber,
+  stepSuffix: entries.stepSuffix,
+  createdAt: entries.createdAt,
+  reassemblyRank: entries.reassemblyRank,
+  shortCode: entries.shortCode,
+  printedAt: entries.printedAt,
+  storageLocation: entries.storageLocation,
+  refittedAt: entries.refittedAt,
+  skipReason: entries.skipReason,
+  taskTitle: tasks.title,
+  noteExcerpt: sql<string>`substr(${entries.note}, 1, ${NOTE_EXCERPT_LENGTH})`,
+  partNames: PART_NAMES,
+};
+
+const getStepsQuery = definePreparedQuery((db, key: ScopeKey) => {
+  const source = getScopeSource(key);
+  const hasEntryInScope = sql`entryId IN (SELECT entries.id FROM ${source})`;
+  return selectSingleRow(db, {
+    steps: selectJsonList(STEP_COLUMNS, source),
+    bags: selectAttachedBags(hasEntryInScope),
+    scans: selectJsonList(
+      pick(getTableColumns(bagScans), ['entryId', 'bagId', 'createdAt']),
+      sql`bagScans WHERE ${hasEntryInScope}`,
+    ),
+  });
+});
 
 /** Returns when the last bag was scanned, or `null` if there is none or one is missing. */
 function getLastScanTime(bags: StepBag[]): number | null {
@@ -74,17 +82,11 @@ function joinScans(row: StepRow & { bags: Bag[] }, scans: { bagId: string; creat
   return bags.map((bag) => ({ ...bag, scannedAt: scanTimeByBag.get(bag.id) ?? null }));
 }
 
-/** As `selectStepRows`, with each step's bags and status. */
-export async function selectSteps(db: Db, condition: SQL): Promise<ReassemblyStep[]> {
-  const rows = await loadBags(db, await selectStepRows(db, condition));
-  const entryIds = rows.map((row) => row.id);
-  const scanRows = await db
-    .select({ entryId: bagScans.entryId, bagId: bagScans.bagId, createdAt: bagScans.createdAt })
-    .from(bagScans)
-    .where(isInList(bagScans.entryId, entryIds));
-
-  const scansByEntry = groupBy(scanRows, (scan) => scan.entryId);
-  return rows.map((row) => {
+/** In reassembly order. */
+export async function selectSteps(db: Db, scope: EntryScope): Promise<ReassemblyStep[]> {
+  const rows = await getStepsQuery(db, getScopeKey(scope)).get(scope);
+  const scansByEntry = groupBy(rows.scans, (scan) => scan.entryId);
+  return addBags(sortForReassembly(rows.steps), rows.bags).map((row) => {
     const bags = joinScans(row, scansByEntry[row.id] ?? []);
     // If two devices each scanned some of the bags, neither has set `refittedAt`.
     const refittedAt = row.refittedAt ?? getLastScanTime(bags);
@@ -98,7 +100,7 @@ export async function selectSteps(db: Db, condition: SQL): Promise<ReassemblySte
 }
 
 export async function selectStep(db: Db, entryId: string): Promise<ReassemblyStep | null> {
-  const [step] = await selectSteps(db, eq(entries.id, entryId));
+  const [step] = await selectSteps(db, { entryId });
   return step ?? null;
 }
 

@@ -5,8 +5,8 @@ import { getRow, selectRows } from '../../db/readRecords';
 import type { Project, Task } from '../../db/rows';
 import { attachments, entries, tasks, timeSessions } from '../../db/schema/syncedTables';
 import type { AccountContext } from '../accountContext';
-import { loadPhotosAndTags, type TimelineEntry } from '../entries/entryQueries';
 import { sortInLoggingOrder } from '../entries/loggingOrder';
+import { findTimelineEntries, type TimelineEntry } from '../entries/timelineEntries';
 import { splitAtMidnight, type DaySegment } from '../timeOverview/daySegments';
 import type { ReportCounts, ReportScope } from './reportOptions';
 
@@ -49,10 +49,14 @@ export function loadReportData({ database, clock }: AccountContext, scope: Repor
     const task = scope.taskId ? await getRow(db, 'tasks', scope.taskId) : null;
     const taskRows = await db.select().from(tasks).where(isInScope(scope)).orderBy(tasks.sortIndex, tasks.id);
     const taskIds = taskRows.map((row) => row.id);
-    const entryRows = await db.select().from(entries).where(isInList(entries.taskId, taskIds));
+    const entryRows = await db
+      .select({ id: entries.id })
+      .from(entries)
+      .where(isInList(entries.taskId, taskIds));
     const sessions = await selectRows(db, 'timeSessions', isInList(timeSessions.taskId, taskIds));
 
-    const steps = await loadPhotosAndTags(db, sortInLoggingOrder(entryRows));
+    const entryIds = entryRows.map((row) => row.id);
+    const steps = sortInLoggingOrder(await findTimelineEntries(db, entryIds));
     const stepsByTask = groupBy(steps, (step) => step.taskId);
     const sessionsByTask = groupBy(sessions, (session) => session.taskId);
     return {
