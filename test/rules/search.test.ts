@@ -4,7 +4,7 @@ import { insertRecords } from '../../src/db/writeRecords';
 import { deleteWithUndo, undoDeletion } from '../../src/services/deletion/undoableDeletion';
 import { setProjectArchived } from '../../src/services/projects/projects';
 import { searchAccount } from '../../src/services/search/searchAccount';
-import { searchEntryNotes, searchStorageLocations } from '../../src/services/search/searchEntries';
+import { searchEntryNotes } from '../../src/services/search/searchEntries';
 import { insertLinks } from '../../src/services/tags/tagLinks';
 import { addEntry, addProject, addTask, editEntry, readRow, readRows } from '../support/sampleRecords';
 import { openTestAccount, type TestAccount } from '../support/testAccount';
@@ -185,5 +185,5 @@ test('a pasted document is searched by its beginning', async () => {
 
 test('"tray a" does not find Tray B', async () => {
   await insertEntries([{ storageLocation: 'Tray A' }, { storageLocation: 'Tray B' }]);
-  expect(await searchStorageLocations(account, 'tray a')).toMatchObject([{ matchedText: 'Tray A' }]);
+  expect((await search('tray a')).locations).toMatchObject([{ matchedText: 'Tray A' }]);
 });

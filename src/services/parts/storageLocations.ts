@@ -1,8 +1,9 @@
-import { desc, gt, max } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { uniq, uniqBy } from 'es-toolkit';
 import { getRecordSchema } from '../../../protocol/records/metadata';
+import { selectJsonList } from '../../db/jsonSql';
 import { findRows } from '../../db/readRecords';
-import { entries } from '../../db/schema/syncedTables';
+import { selectSingleRow } from '../../db/singleRow';
 import { updateRecords } from '../../db/writeRecords';
 import { foldCase, foldSearchText } from '../../utils/foldText';
 import type { AccountContext } from '../accountContext';
@@ -17,18 +18,32 @@ export function getStorageLocationKey(storageLocation: string): string {
   return foldCase(storageLocation).trim().replace(/\s+/g, ' ');
 }
 
+/** A query must repeat this condition of the partial index `entriesByStorageLocation` to use it. */
+export const HAS_STORAGE_LOCATION = sql`storageLocation != ''`;
+
+/**
+ * The distinct storage locations, most recently used first. Unlike DISTINCT, the recursion reads one index
+ * entry per location.
+ */
+export const STORAGE_LOCATIONS = selectJsonList(
+  { name: sql<string>`name` },
+  sql`(
+    WITH RECURSIVE locations(name) AS (
+      SELECT ''
+      UNION ALL
+      SELECT (SELECT min(storageLocation) FROM entries WHERE ${HAS_STORAGE_LOCATION} AND storageLocation > name)
+      FROM locations WHERE name IS NOT NULL)
+    SELECT name FROM locations WHERE name != '')`,
+  [sql`(SELECT max(updatedAt) FROM entries WHERE ${HAS_STORAGE_LOCATION} AND storageLocation = name) DESC`],
+);
+
 /** The account's storage locations, most recently used first. */
 export async function listStorageLocations({ database }: AccountContext): Promise<string[]> {
-  const rows = await database.read((db) =>
-    db
-      .select({ name: entries.storageLocation })
-      .from(entries)
-      .where(gt(entries.storageLocation, ''))
-      .groupBy(entries.storageLocation)
-      .orderBy(desc(max(entries.updatedAt))),
+  const { locations } = await database.read((db) =>
+    selectSingleRow(db, { locations: STORAGE_LOCATIONS }).get(),
   );
   return uniqBy(
-    rows.map((row) => row.name),
+    locations.map((location) => location.name),
     getStorageLocationKey,
   );
 }

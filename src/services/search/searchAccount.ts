@@ -1,9 +1,13 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { selectJsonList } from '../../db/jsonSql';
 import type { Task } from '../../db/rows';
-import { projects, tasks } from '../../db/schema/syncedTables';
+import { parts, projects, tags, tasks } from '../../db/schema/syncedTables';
+import { selectSingleRow } from '../../db/singleRow';
 import type { AccountContext } from '../accountContext';
+import { STORAGE_LOCATIONS } from '../parts/storageLocations';
 import type { ProjectListOptions } from '../projects/projectList';
 import {
+  MAX_SORTED_MATCH_COUNT,
   SEARCH_RESULT_LIMIT,
   searchEntryNotes,
   searchEntryTags,
@@ -12,7 +16,7 @@ import {
   searchStorageLocations,
   type EntryMatch,
 } from './searchEntries';
-import { containsWords, parseSearchWords } from './searchWords';
+import { containsWords, filterByName, parseSearchWords } from './searchWords';
 
 export type EntryMatchGroup = 'codes' | 'notes' | 'parts' | 'locations' | 'tags';
 
@@ -40,6 +44,22 @@ function searchTasks({ database }: AccountContext, words: string[]): Promise<Tas
   );
 }
 
+/** Reads in one statement what decides which groups can have matches. Most have none. */
+function findCandidates({ database }: AccountContext, words: string[], archived: boolean) {
+  const isHiddenProject = and(eq(projects.archived, !archived), containsWords(projects.searchText, words));
+  const matchingParts = sql`(
+    SELECT rowid AS rowId FROM parts
+    WHERE ${containsWords(parts.searchText, words)} LIMIT ${MAX_SORTED_MATCH_COUNT + 1})`;
+  return database.read((db) =>
+    selectSingleRow(db, {
+      hiddenProjectCount: db.$count(projects, isHiddenProject),
+      parts: selectJsonList({ rowId: sql<number>`rowId` }, matchingParts),
+      locations: STORAGE_LOCATIONS,
+      tags: selectJsonList({ id: tags.id, name: tags.name }, sql`tags`),
+    }).get(),
+  );
+}
+
 /** Searches inside all projects, archived ones included. Resolves to `null` if `search` has no words. */
 export async function searchAccount(
   account: AccountContext,
@@ -47,14 +67,17 @@ export async function searchAccount(
 ): Promise<SearchResults | null> {
   const words = parseSearchWords(search);
   if (words.length === 0) return null;
-  const isHiddenProject = and(eq(projects.archived, !archived), containsWords(projects.searchText, words));
+  const candidates = await findCandidates(account, words, archived);
+  const partRowIds = candidates.parts.map((part) => part.rowId);
+  const locationNames = filterByName(candidates.locations, search).map((location) => location.name);
+  const tagIds = filterByName(candidates.tags, search).map((tag) => tag.id);
   return {
-    hiddenProjectCount: await account.database.read((db) => db.$count(projects, isHiddenProject)),
+    hiddenProjectCount: candidates.hiddenProjectCount,
     tasks: await searchTasks(account, words),
     codes: await searchLabelCodes(account, search),
     notes: await searchEntryNotes(account, search),
-    parts: await searchParts(account, search),
-    locations: await searchStorageLocations(account, search),
-    tags: await searchEntryTags(account, search),
+    parts: await searchParts(account, words, partRowIds),
+    locations: await searchStorageLocations(account, locationNames),
+    tags: await searchEntryTags(account, tagIds),
   };
 }

@@ -1,19 +1,20 @@
-import { and, between, eq, gt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, between, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { normalizeBase32Code } from '../../../protocol/base32';
+import { SHORT_CODE_LENGTH } from '../../../protocol/records/tables';
 import { isInList } from '../../db/bulkSql';
 import { entries, entryTags, parts, preprintedLabels, tags } from '../../db/schema/syncedTables';
 import { getCharacterMask } from '../../utils/characterMask';
 import type { AccountContext } from '../accountContext';
 import { parseTypedCode } from '../labels/labelCodes';
-import { listAllTags } from '../tags/tags';
-import { containsWords, filterByName, parseSearchWords } from './searchWords';
+import { HAS_STORAGE_LOCATION } from '../parts/storageLocations';
+import { containsWords, parseSearchWords } from './searchWords';
 
 export const SEARCH_RESULT_LIMIT = 50;
 
 // One of the two groups on a label. A shorter prefix would match codes for ordinary words.
 const MIN_CODE_PREFIX_LENGTH = 4;
 // Beyond this many matching children, reading entries newest first costs less than sorting the matches.
-const MAX_SORTED_MATCH_COUNT = 1000;
+export const MAX_SORTED_MATCH_COUNT = 1000;
 
 export interface EntryMatch {
   id: string;
@@ -81,13 +82,9 @@ async function hasManyMatches(
 }
 
 /** Joins `entries` and a child table in the order that reads fewer rows. */
-async function joinChildTable(
-  account: AccountContext,
-  table: typeof parts | typeof entryTags,
-  condition: SQL,
-) {
+function joinChildTable(table: typeof parts | typeof entryTags, condition: SQL, isCommon: boolean) {
   const isChild = eq(table.entryId, entries.id);
-  return (await hasManyMatches(account, table, condition))
+  return isCommon
     ? { source: sql`${entries} CROSS JOIN ${table} ON ${isChild}`, condition: disableIndex(condition) }
     : { source: sql`${table} CROSS JOIN ${entries} ON ${isChild}`, condition };
 }
@@ -101,31 +98,42 @@ export function searchEntryNotes(account: AccountContext, query: string): Promis
   return selectNewestMatches(account, { condition: hasWords && and(hasCharacters, hasWords) });
 }
 
-export async function searchStorageLocations(account: AccountContext, query: string): Promise<EntryMatch[]> {
-  const { storageLocation } = entries;
-  const locations = await account.database.read((db) =>
-    db.selectDistinct({ name: storageLocation }).from(entries).where(gt(storageLocation, '')),
-  );
-  const names = filterByName(locations, query).map((location) => location.name);
+export async function searchStorageLocations(
+  account: AccountContext,
+  names: string[],
+): Promise<EntryMatch[]> {
   if (names.length === 0) return [];
-  const condition = isInList(storageLocation, names);
+  const { storageLocation } = entries;
+  const condition = sql`${HAS_STORAGE_LOCATION} AND ${isInList(storageLocation, names)}`;
   return selectNewestMatches(account, {
     matchedText: storageLocation,
     condition: (await hasManyMatches(account, entries, condition)) ? disableIndex(condition) : condition,
   });
 }
 
-export async function searchParts(account: AccountContext, query: string): Promise<EntryMatch[]> {
-  const condition = containsWords(parts.searchText, parseSearchWords(query));
-  if (!condition) return [];
-  const join = await joinChildTable(account, parts, condition);
-  return selectNewestMatches(account, { ...join, matchedText: parts.name });
+/** `rowIds` are those of the parts that contain `words`, up to one more than `MAX_SORTED_MATCH_COUNT`. */
+export async function searchParts(
+  account: AccountContext,
+  words: string[],
+  rowIds: number[],
+): Promise<EntryMatch[]> {
+  const isCommon = rowIds.length > MAX_SORTED_MATCH_COUNT;
+  const condition = isCommon ? containsWords(parts.searchText, words) : isInList(sql`parts.rowid`, rowIds);
+  if (!condition || rowIds.length === 0) return [];
+  return selectNewestMatches(account, {
+    ...joinChildTable(parts, condition, isCommon),
+    matchedText: parts.name,
+  });
 }
 
-export async function searchEntryTags(account: AccountContext, query: string): Promise<EntryMatch[]> {
-  const tagIds = filterByName(await listAllTags(account), query).map((tag) => tag.id);
+export async function searchEntryTags(account: AccountContext, tagIds: string[]): Promise<EntryMatch[]> {
   if (tagIds.length === 0) return [];
-  const { source, condition } = await joinChildTable(account, entryTags, isInList(entryTags.tagId, tagIds));
+  const hasTag = isInList(entryTags.tagId, tagIds);
+  const { source, condition } = joinChildTable(
+    entryTags,
+    hasTag,
+    await hasManyMatches(account, entryTags, hasTag),
+  );
   return selectNewestMatches(account, {
     source: sql`${source} CROSS JOIN tags ON tags.id = entryTags.tagId`,
     matchedText: tags.name,
@@ -140,7 +148,7 @@ function createCodeCondition(
   const code = parseTypedCode(query);
   if (code?.kind === 'id') return eq(table.id, code.id);
   const prefix = normalizeBase32Code(query);
-  if (prefix.length < MIN_CODE_PREFIX_LENGTH) return undefined;
+  if (prefix.length < MIN_CODE_PREFIX_LENGTH || prefix.length > SHORT_CODE_LENGTH) return undefined;
   // A tilde sorts after every base32 character.
   return between(table.shortCode, prefix, `${prefix}~`);
 }

@@ -1,11 +1,12 @@
-import { count, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 import type { z } from 'zod';
 import { getRecordSchema } from '../../../protocol/records/metadata';
 import type { Db } from '../../db/database';
+import { definePreparedQuery } from '../../db/preparedQuery';
 import { getRow } from '../../db/readRecords';
 import type { Tag } from '../../db/rows';
-import { entries, entryTags, tags, tasks } from '../../db/schema/syncedTables';
+import { tags } from '../../db/schema/syncedTables';
 import { updateRecord } from '../../db/writeRecords';
 import { foldCase, foldSearchText } from '../../utils/foldText';
 import type { AccountContext } from '../accountContext';
@@ -32,15 +33,13 @@ export async function findTagByName(db: Db, name: string): Promise<Tag | undefin
   return db.select().from(tags).where(eq(tags.foldedName, foldedName)).get();
 }
 
+const getTagUsageQuery = definePreparedQuery((db) => {
+  const entryCount = sql<number>`(SELECT count(*) FROM entryTags WHERE tagId = tags.id)`;
+  return db.select({ ...getTableColumns(tags), entryCount }).from(tags);
+});
+
 export async function listTags({ database }: AccountContext): Promise<TagWithUsage[]> {
-  const rows = await database.read((db) =>
-    db
-      .select({ ...getTableColumns(tags), entryCount: count(entryTags.tagId) })
-      .from(tags)
-      .leftJoin(entryTags, eq(entryTags.tagId, tags.id))
-      .groupBy(tags.id),
-  );
-  return sortTagsByName(rows);
+  return sortTagsByName(await database.read((db) => getTagUsageQuery(db).all()));
 }
 
 /** As `listTags`, without the cost of counting their links. */
@@ -48,18 +47,21 @@ export async function listAllTags({ database }: AccountContext): Promise<Tag[]> 
   return sortTagsByName(await database.read((db) => db.select().from(tags)));
 }
 
+const getProjectTagsQuery = definePreparedQuery((db) => {
+  const usedTagIds = sql`
+    SELECT tagId FROM tasks
+    CROSS JOIN entries ON taskId = tasks.id
+    CROSS JOIN entryTags ON entryId = entries.id
+    WHERE projectId = ${sql.placeholder('projectId')}`;
+  return db
+    .select()
+    .from(tags)
+    .where(sql`${tags.id} IN (${usedTagIds})`);
+});
+
 /** Lists the tags that the project's entries carry. */
 export async function listProjectTags({ database }: AccountContext, projectId: string): Promise<Tag[]> {
-  const rows = await database.read((db) => {
-    const usedTagIds = db
-      .select({ id: entryTags.tagId })
-      .from(tasks)
-      .innerJoin(entries, eq(entries.taskId, tasks.id))
-      .innerJoin(entryTags, eq(entryTags.entryId, entries.id))
-      .where(eq(tasks.projectId, projectId));
-    return db.select().from(tags).where(inArray(tags.id, usedTagIds));
-  });
-  return sortTagsByName(rows);
+  return sortTagsByName(await database.read((db) => getProjectTagsQuery(db).all({ projectId })));
 }
 
 /** Changes nothing if another tag has the new name. The caller may then offer `mergeTags`. */
