@@ -1,6 +1,8 @@
+import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
+import { startOfDay } from 'date-fns/startOfDay';
 import { sumBy } from 'es-toolkit';
-import { addCalendarDays, getCalendarDay, type CalendarDay } from '../../utils/calendarDay';
+import { getCalendarDay, type CalendarDay } from '../../utils/calendarDay';
 import type { TimeRange } from '../time/timeSessions';
 
 /** The part of a time range that falls on one local day. */
@@ -8,9 +10,14 @@ export interface DaySegment extends TimeRange {
   day: CalendarDay;
 }
 
-/** Returns the first instant of the next day, which is not always 24 hours after this day's. */
+/** A day is not always 24 hours long, and does not always start at 00:00. */
+function getNextDayStart(instant: Date | number): number {
+  return startOfDay(addDays(startOfDay(instant), 1)).getTime();
+}
+
+/** Returns the first instant of the next day. */
 export function getDayEnd(day: CalendarDay): number {
-  return parseISO(addCalendarDays(day, 1)).getTime();
+  return getNextDayStart(parseISO(day));
 }
 
 /** Splits in the device's time zone. A range that does not end after its start has no segments. */
@@ -19,7 +26,7 @@ export function splitAtMidnight(range: TimeRange): DaySegment[] {
   let { startedAt } = range;
   while (startedAt < range.endedAt) {
     const day = getCalendarDay(startedAt);
-    const endedAt = Math.min(getDayEnd(day), range.endedAt);
+    const endedAt = Math.min(getNextDayStart(startedAt), range.endedAt);
     segments.push({ day, startedAt, endedAt });
     startedAt = endedAt;
   }

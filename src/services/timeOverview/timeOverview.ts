@@ -1,7 +1,10 @@
 import { parseISO } from 'date-fns/parseISO';
-import { and, eq, gt, isNull, lt, or } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { groupBy, sortBy, uniqBy } from 'es-toolkit';
+import { selectJsonList } from '../../db/jsonSql';
+import { definePreparedQuery } from '../../db/preparedQuery';
 import { projects, tasks, timeSessions } from '../../db/schema/syncedTables';
+import { selectSingleRow } from '../../db/singleRow';
 import type { CalendarDay } from '../../utils/calendarDay';
 import type { AccountContext } from '../accountContext';
 import { apportionMinutes } from './apportionMinutes';
@@ -44,35 +47,33 @@ export interface TimeOverview {
   days: DayTotal[];
 }
 
+const getSessionsQuery = definePreparedQuery((db) => {
+  const { id, startedAt, endedAt, manual, taskId } = timeSessions;
+  const parentColumns = {
+    taskId,
+    taskTitle: tasks.title,
+    projectId: tasks.projectId,
+    projectName: projects.name,
+  };
+  const source = sql`timeSessions
+    CROSS JOIN tasks ON tasks.id = taskId
+    CROSS JOIN projects ON projects.id = projectId
+    WHERE startedAt < ${sql.placeholder('periodEnd')}
+      AND (endedAt IS NULL OR endedAt > ${sql.placeholder('periodStart')})`;
+  const sessions = selectJsonList({ sessionId: id, startedAt, endedAt, manual, ...parentColumns }, source, [
+    startedAt,
+    id,
+  ]);
+  return selectSingleRow(db, { sessions });
+});
+
 async function listSegments({ database, clock }: AccountContext, period: Period): Promise<SessionSegment[]> {
   const periodStart = parseISO(period.firstDay).getTime();
   const periodEnd = getDayEnd(period.lastDay);
-  const rows = await database.read((db) =>
-    db
-      .select({
-        sessionId: timeSessions.id,
-        startedAt: timeSessions.startedAt,
-        endedAt: timeSessions.endedAt,
-        manual: timeSessions.manual,
-        taskId: timeSessions.taskId,
-        taskTitle: tasks.title,
-        projectId: tasks.projectId,
-        projectName: projects.name,
-      })
-      .from(timeSessions)
-      .innerJoin(tasks, eq(tasks.id, timeSessions.taskId))
-      .innerJoin(projects, eq(projects.id, tasks.projectId))
-      .where(
-        and(
-          lt(timeSessions.startedAt, periodEnd),
-          or(isNull(timeSessions.endedAt), gt(timeSessions.endedAt, periodStart)),
-        ),
-      )
-      .orderBy(timeSessions.startedAt, timeSessions.id),
-  );
+  const { sessions } = await database.read((db) => getSessionsQuery(db).get({ periodStart, periodEnd }));
 
   const now = clock.now();
-  return rows.flatMap((row) =>
+  return sessions.flatMap((row) =>
     splitAtMidnight({
       startedAt: Math.max(row.startedAt, periodStart),
       endedAt: Math.min(row.endedAt ?? now, periodEnd),
