@@ -1,11 +1,11 @@
 import { Semaphore } from 'async-mutex';
-import { and, desc, eq, isNotNull, isNull, sql } from 'drizzle-orm';
-import type { Db } from '../../db/database';
+import { eq } from 'drizzle-orm';
 import { findRows, getRow, RecordNotFoundError } from '../../db/readRecords';
-import { attachments, entries, projects, tasks } from '../../db/schema/syncedTables';
+import { attachments } from '../../db/schema/syncedTables';
 import { hasErrorCode } from '../../services/api/errors';
 import { createThumbnail, deletePhotoFiles, getPhotoPath } from '../../services/photos/photoFiles';
 import type { SyncContext } from '../syncContext';
+import { visitMissingActivePhotos } from './missingPhotos';
 
 const MAX_PARALLEL_DOWNLOADS = 3;
 
@@ -32,20 +32,6 @@ async function downloadIfMissing({ account, storage, authorize }: SyncContext, i
   }
 }
 
-/** Newest first. This runs after every sync, so it must read only the photos that are missing. */
-function listMissingActivePhotos(db: Db) {
-  // The unary plus keeps SQLite from scanning all entries in the order of their index.
-  const unindexedCreatedAt = sql`+${entries.createdAt}`;
-  return db
-    .select({ id: attachments.id })
-    .from(attachments)
-    .innerJoin(entries, eq(entries.id, attachments.entryId))
-    .innerJoin(tasks, eq(tasks.id, entries.taskId))
-    .innerJoin(projects, eq(projects.id, tasks.projectId))
-    .where(and(isNull(attachments.localUri), isNotNull(attachments.remotePath), eq(projects.archived, false)))
-    .orderBy(desc(unindexedCreatedAt));
-}
-
 export function createPhotoDownloader(context: SyncContext) {
   const downloadById = new Map<string, Promise<void>>();
   const semaphore = new Semaphore(MAX_PARALLEL_DOWNLOADS);
@@ -65,14 +51,14 @@ export function createPhotoDownloader(context: SyncContext) {
   }
 
   /** Downloads the photos of active projects, one at a time, so that they are available offline. */
-  async function prefetchPhotos(): Promise<void> {
-    for (const { id } of await context.account.database.read(listMissingActivePhotos)) {
+  function prefetchPhotos(): Promise<void> {
+    return visitMissingActivePhotos(context.account, async (id) => {
       try {
         await downloadPhoto(id);
       } catch (error) {
         if (!hasErrorCode(error, 'not_found')) throw error;
       }
-    }
+    });
   }
 
   return { downloadPhoto, prefetchPhotos };

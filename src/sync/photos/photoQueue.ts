@@ -2,7 +2,7 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import { identity, minBy } from 'es-toolkit';
 import { isInList } from '../../db/bulkSql';
 import type { Transaction } from '../../db/database';
-import { findRows, selectRows } from '../../db/readRecords';
+import { findRows } from '../../db/readRecords';
 import { syncQueue } from '../../db/schema/localTables';
 import { attachments } from '../../db/schema/syncedTables';
 import { updateRecord } from '../../db/writeRecords';
@@ -98,9 +98,13 @@ export async function processPhotoQueue(context: SyncContext): Promise<number | 
 /** Uploads again the photos that the server lost in a restore. Call it after a completed record sync. */
 export async function verifyUploads({ account, storage, authorize }: SyncContext): Promise<void> {
   const { database } = account;
-  const unverified = await database.read(async (db) =>
-    (await hasPendingChanges(db)) ? [] : selectRows(db, 'attachments', sql`${attachments.needsVerification}`),
-  );
+  const unverified = await database.read(async (db) => {
+    const rows = await db
+      .select({ id: attachments.id })
+      .from(attachments)
+      .where(sql`${attachments.needsVerification}`);
+    return rows.length > 0 && (await hasPendingChanges(db)) ? [] : rows;
+  });
   if (unverified.length === 0) return;
 
   const ids = unverified.map((attachment) => attachment.id);

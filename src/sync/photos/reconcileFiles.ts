@@ -1,8 +1,10 @@
-import { and, gt, isNotNull, sql } from 'drizzle-orm';
+import { and, isNotNull, sql } from 'drizzle-orm';
 import { isInList } from '../../db/bulkSql';
-import type { Db } from '../../db/database';
+import { selectJsonList } from '../../db/jsonSql';
+import { definePreparedQuery } from '../../db/preparedQuery';
 import { entryDrafts, syncQueue } from '../../db/schema/localTables';
 import { attachments } from '../../db/schema/syncedTables';
+import { selectSingleRow } from '../../db/singleRow';
 import type { AccountContext } from '../../services/accountContext';
 import { findPendingDeletion } from '../../services/deletion/undoableDeletion';
 import { getAddedPhotos, getPhotoId } from '../../services/entries/draftRows';
@@ -10,29 +12,26 @@ import { getPhotoDirectory, getPhotoFileName } from '../../services/photos/photo
 
 const ROWS_PER_READ = 1000;
 
-function selectStoredPhotos(db: Db, afterRowId: number) {
-  const rowId = sql<number>`rowid`;
-  return db
-    .select({ id: attachments.id, rowId })
-    .from(attachments)
-    .where(and(gt(rowId, afterRowId), isNotNull(attachments.localUri)))
-    .orderBy(rowId)
-    .limit(ROWS_PER_READ);
-}
+const getStoredPhotosQuery = definePreparedQuery((db) => {
+  const source = sql`(
+    SELECT id FROM attachments WHERE localUri IS NOT NULL AND id > ${sql.placeholder('afterId')}
+    ORDER BY id LIMIT ${ROWS_PER_READ})`;
+  return selectSingleRow(db, { photos: selectJsonList({ id: sql<string>`id` }, source, [sql`id`]) });
+});
 
 /** Finds rows without a file, and files without a row. Screens can use the database between its reads. */
 async function findMismatches({ database }: AccountContext, fileNames: Set<string>) {
   const unmatchedIds: string[] = [];
   const unmatchedFileNames = new Set(fileNames);
-  let lastRowId: number | undefined = 0;
-  while (lastRowId !== undefined) {
-    const afterRowId: number = lastRowId;
-    const photos = await database.read((db) => selectStoredPhotos(db, afterRowId));
+  let lastId: string | undefined = '';
+  while (lastId !== undefined) {
+    const afterId: string = lastId;
+    const { photos } = await database.read((db) => getStoredPhotosQuery(db).get({ afterId }));
     for (const { id } of photos) {
       if (!unmatchedFileNames.delete(getPhotoFileName(id, 'full'))) unmatchedIds.push(id);
       unmatchedFileNames.delete(getPhotoFileName(id, 'thumbnail'));
     }
-    lastRowId = photos.at(-1)?.rowId;
+    lastId = photos.at(-1)?.id;
   }
   return { unmatchedIds, unmatchedFileNames: [...unmatchedFileNames] };
 }
@@ -51,6 +50,7 @@ export async function reconcilePhotoFiles(account: AccountContext): Promise<void
   const fileNames = new Set(await files.listFileNames(directory));
   const { unmatchedIds, unmatchedFileNames } = await findMismatches(account, fileNames);
   const suspectIds = [...unmatchedIds, ...unmatchedFileNames.map(getFilePhotoId)];
+  if (suspectIds.length === 0) return;
 
   await database.write(async (tx) => {
     // An undoable deletion hides rows whose files are still needed.
