@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit';
+import { chunk, difference } from 'es-toolkit';
 import { upsertRows } from '../../db/bulkSql';
 import type { Transaction } from '../../db/database';
 import { findRows } from '../../db/readRecords';
@@ -13,6 +13,9 @@ import {
 } from '../photos/photoFiles';
 import { reportProgress, type JobOptions } from './jobProgress';
 import type { Backup } from './openBackup';
+
+/** Thumbnails are made off the JavaScript thread. Each decoded photo holds up to 17 MB meanwhile. */
+const PARALLEL_PHOTO_COUNT = 4;
 
 /** Copies a backup's photos to the device. If the app is killed, the next launch deletes the unused files. */
 export function createPhotoExtractor(account: AccountContext, backup: Backup) {
@@ -37,9 +40,13 @@ export function createPhotoExtractor(account: AccountContext, backup: Backup) {
         (id) =>
           !fileNames.has(getPhotoFileName(id, 'full')) || !fileNames.has(getPhotoFileName(id, 'thumbnail')),
       );
-      for (const [index, photoId] of absentIds.entries()) {
-        await reportProgress(options, index / absentIds.length);
-        await extractPhoto(photoId);
+      const batches = chunk(absentIds, PARALLEL_PHOTO_COUNT);
+      for (const [index, batch] of batches.entries()) {
+        await reportProgress(options, index / batches.length);
+        const extractions = batch.map(extractPhoto);
+        // After a failure, no extraction may still write a file while `deleteUnusedPhotos` runs.
+        await Promise.allSettled(extractions);
+        await Promise.all(extractions);
       }
     },
 
