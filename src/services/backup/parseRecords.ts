@@ -1,6 +1,6 @@
 import { mapValues, memoize, pick } from 'es-toolkit';
 import { z } from 'zod';
-import { getFields, getParentFields } from '../../../protocol/records/metadata';
+import { getDefaultValues, getFields, getParentFields } from '../../../protocol/records/metadata';
 import type { TableName } from '../../../protocol/records/tables';
 import { changeSchema, recordIdSchema } from '../../../protocol/sync/messages';
 import type { BackupRecord } from './backupFormat';
@@ -22,7 +22,7 @@ const recordFileSchema = z.array(
 /** A backup from an older app lacks the fields added since, which are nullable or have a default. */
 const getFieldsSchema = memoize((table: TableName) =>
   z.strictObject(
-    mapValues(getFields(table), ({ schema, defaultValue }) => schema.prefault(defaultValue ?? null)),
+    mapValues(getFields(table), ({ schema }, name) => schema.prefault(getDefaultValues(table)[name])),
   ),
 );
 
