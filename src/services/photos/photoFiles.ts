@@ -1,3 +1,4 @@
+import { intersection } from 'es-toolkit';
 import type { DraftPhoto } from '../../types/drafts';
 import type { AccountContext } from '../accountContext';
 
@@ -7,6 +8,9 @@ const JPEG_OPTIONS = {
   full: { maxEdge: 2048, quality: 0.8 },
   thumbnail: { maxEdge: 400, quality: 0.7 },
 };
+
+/** From this many photos on, one listing of the directory costs less than a call for each absent file. */
+const MIN_PHOTO_COUNT_FOR_LISTING = 500;
 
 export function getPhotoDirectory(userId: string): string {
   return `photos/${userId}`;
@@ -47,8 +51,9 @@ export async function deletePhotoFiles(
   { files, userId }: Pick<AccountContext, 'files' | 'userId'>,
   photoIds: string[],
 ): Promise<void> {
-  for (const photoId of photoIds) {
-    await files.deleteFile(getPhotoPath(userId, photoId, 'full'));
-    await files.deleteFile(getPhotoPath(userId, photoId, 'thumbnail'));
-  }
+  const directory = getPhotoDirectory(userId);
+  let fileNames = photoIds.flatMap((id) => [getPhotoFileName(id, 'full'), getPhotoFileName(id, 'thumbnail')]);
+  if (photoIds.length >= MIN_PHOTO_COUNT_FOR_LISTING)
+    fileNames = intersection(await files.listFileNames(directory), fileNames);
+  for (const fileName of fileNames) await files.deleteFile(`${directory}/${fileName}`);
 }
