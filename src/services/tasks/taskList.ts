@@ -1,10 +1,12 @@
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import type { Db } from '../../db/database';
+import { encodeReal, selectJsonList } from '../../db/jsonSql';
 import { definePreparedQuery } from '../../db/preparedQuery';
 import { selectRows } from '../../db/readRecords';
 import type { Project, Task } from '../../db/rows';
 import { projects, tasks } from '../../db/schema/syncedTables';
+import { selectSingleRow } from '../../db/singleRow';
 import { updateRecords } from '../../db/writeRecords';
 import type { CalendarDay } from '../../utils/calendarDay';
 import type { AccountContext } from '../accountContext';
@@ -39,31 +41,33 @@ export const TASK_SUMMARY_COLUMNS = {
   projectName: projects.name,
 };
 
-function selectSummaries(db: Db) {
-  return db.select(TASK_SUMMARY_COLUMNS).from(tasks).innerJoin(projects, eq(projects.id, tasks.projectId));
-}
-
 const getSummaryQuery = definePreparedQuery((db) =>
-  selectSummaries(db).where(eq(tasks.id, sql.placeholder('taskId'))),
+  db
+    .select(TASK_SUMMARY_COLUMNS)
+    .from(tasks)
+    .innerJoin(projects, eq(projects.id, tasks.projectId))
+    .where(eq(tasks.id, sql.placeholder('taskId'))),
 );
 
 export async function findTaskSummary(db: Db, taskId: string): Promise<TaskSummary | null> {
   return (await getSummaryQuery(db).get({ taskId })) ?? null;
 }
 
-const getProjectTasksQuery = definePreparedQuery((db, sort: TaskSort) =>
-  selectSummaries(db)
-    .where(and(eq(projects.id, sql.placeholder('projectId')), MATCHES_FILTERS))
-    .orderBy(...ORDER_BY_SORT[sort]),
-);
+const getProjectTasksQuery = definePreparedQuery((db, sort: TaskSort) => {
+  const fields = { ...TASK_SUMMARY_COLUMNS, meterReading: encodeReal(TASK_SUMMARY_COLUMNS.meterReading) };
+  const source = sql`projects CROSS JOIN tasks ON tasks.projectId = projects.id
+    WHERE projects.id = ${sql.placeholder('projectId')} AND ${MATCHES_FILTERS}`;
+  return selectSingleRow(db, { summaries: selectJsonList(fields, source, ORDER_BY_SORT[sort]) });
+});
 
-export function listTasks(
+export async function listTasks(
   { database }: AccountContext,
   projectId: string,
   { filters, sort, today }: TaskListOptions,
 ): Promise<TaskSummary[]> {
   const parameters = { ...getFilterParameters(filters, today), projectId };
-  return database.read((db) => getProjectTasksQuery(db, sort).all(parameters));
+  const { summaries } = await database.read((db) => getProjectTasksQuery(db, sort).get(parameters));
+  return summaries;
 }
 
 const getProjectDetailQuery = definePreparedQuery((db) =>
