@@ -37,12 +37,14 @@ export interface LocalDatabase {
 }
 
 const PRAGMAS = [
+  // Halves the write calls of a large pull. It applies only to a new file, and must precede WAL mode.
+  'page_size = 8192',
   'journal_mode = WAL',
   'foreign_keys = ON',
   'temp_store = MEMORY',
   // Random ids spread each pulled page over whole indexes. A cache and a log of 32 MB each absorb that.
   'cache_size = -32000',
-  'wal_autocheckpoint = 8000',
+  'wal_autocheckpoint = 4000',
   'journal_size_limit = 4000000',
 ];
 
