@@ -2,6 +2,7 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { eq } from 'drizzle-orm';
 import { outbox } from '../../src/db/schema/localTables';
+import { NetworkError } from '../../src/services/api/errors';
 import { createPhotoDownloader } from '../../src/sync/photos/downloads';
 import { pushBatch } from '../../src/sync/records/push';
 import { enqueueFullResend } from '../../src/sync/records/resend';
@@ -54,6 +55,46 @@ test('a restore between the batches of a deletion does not rescue the parent', a
   await syncDevices(phone);
 
   expect(await readRows(phone, 'projects')).toEqual([]);
+});
+
+describe('a rescue whose reply was lost before a restore', () => {
+  let phone, tablet, taskId, restoreServer;
+
+  beforeEach(async () => {
+    phone = await fixture.addDevice();
+    tablet = await fixture.addDevice();
+    taskId = await addTask(phone);
+    await syncDevices(phone, tablet);
+    restoreServer = await backUpServer();
+    await deletePermanently(tablet, 'tasks', taskId);
+    await syncDevices(tablet);
+    await addEntry(phone, taskId);
+    await pushBatch(phone.syncContext);
+
+    const { storage } = phone.syncContext;
+    const { pushChanges } = storage;
+    jest.spyOn(storage, 'pushChanges').mockImplementationOnce(async (...args) => {
+      await pushChanges(...args);
+      throw new NetworkError('timeout');
+    });
+    await expect(pushBatch(phone.syncContext)).rejects.toThrow(NetworkError);
+  });
+
+  test('still saves work that the deletion had not seen', async () => {
+    await restoreServer();
+    await syncDevices(tablet, phone, tablet);
+
+    expect(await readRows(tablet, 'entries')).toHaveLength(1);
+  });
+
+  test('does not override a later deletion that had seen the work', async () => {
+    await syncDevices(tablet);
+    await restoreServer();
+    await deletePermanently(tablet, 'tasks', taskId);
+    await syncDevices(tablet, phone);
+
+    expect(await readRows(phone, 'tasks')).toEqual([]);
+  });
 });
 
 test('a resend rewrites no record that the server has', async () => {

@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, isNotNull, notInArray, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, isNull, notInArray, sql } from 'drizzle-orm';
 import { getParentFields, TABLE_NAMES } from '../../../protocol/records/metadata';
 import { isInList } from '../../db/bulkSql';
 import type { Transaction } from '../../db/database';
@@ -69,12 +69,24 @@ async function dequeueDeletions(tx: Transaction): Promise<Set<string>> {
   return new Set(changes.map((change) => change.recordId));
 }
 
+/**
+ * A queued rescue may have been applied before the restore, and would then override a deletion that has seen
+ * it. The resend queues it again if it is still needed. Records from a backup file, whose generation is never
+ * 0, are rescued unconditionally.
+ */
+async function dequeueRescues(tx: Transaction): Promise<void> {
+  await tx.db
+    .delete(outbox)
+    .where(and(eq(outbox.operation, 'rescue'), eq(outbox.generation, 0), isNull(outbox.refusal)));
+}
+
 /** Offers a server that was restored from a backup every record, deletion and photo of this device. */
 export async function enqueueFullResend(tx: Transaction): Promise<void> {
   // The rest of an interrupted resend would delete parents before their children, which rescues them.
   await tx.db.delete(outbox).where(eq(outbox.operation, 'tombstone'));
   // So would a queued deletion, if the restore brought back a child that was deleted earlier.
   const unsentIds = await dequeueDeletions(tx);
+  await dequeueRescues(tx);
   for (const table of TABLE_NAMES) {
     const { id } = SYNCED_TABLES[table];
     await enqueueInPages(tx, async (afterId) => {
