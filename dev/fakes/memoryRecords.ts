@@ -1,14 +1,8 @@
-import { groupBy, mapValues } from 'es-toolkit';
 import { getParents } from '../../protocol/records/metadata';
 import { applyChanges } from '../../protocol/sync/applyChanges';
 import { formatCursor, parseCursor } from '../../protocol/sync/cursor';
 import type { PullResponse, PushRequest, PushResponse } from '../../protocol/sync/messages';
-import {
-  isLiveRecord,
-  toPulledRecord,
-  toTombstone,
-  type ServerRecord,
-} from '../../protocol/sync/serverRecord';
+import { createPage, type ServerRecord } from '../../protocol/sync/serverRecord';
 import type { RecordStore } from '../../protocol/sync/workingSet';
 import { createApiError } from './faults';
 
@@ -63,16 +57,7 @@ export function pullRecords(log: RecordLog, cursor: string | null): PullResponse
     .filter(({ version }) => version > startPosition)
     .slice(0, MAX_PAGE_RECORDS);
   const position = page.at(-1)?.version ?? startPosition;
-  const liveRecords = page.flatMap((record) => (isLiveRecord(record) ? record : []));
-  return {
-    records: mapValues(
-      groupBy(liveRecords, ({ table }) => table),
-      (records) => records.map(toPulledRecord),
-    ),
-    tombstones: page.filter((record) => !isLiveRecord(record)).map(toTombstone),
-    cursor: createCursor(log, position),
-    hasMore: position < log.headVersion,
-  };
+  return createPage(page, createCursor(log, position), position < log.headVersion);
 }
 
 export async function pushRecords(

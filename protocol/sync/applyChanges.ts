@@ -28,6 +28,11 @@ function resolveStampTimes(change: ValidChange, sentAt: number, now: number): Va
   return { ...change, stamps };
 }
 
+/** Such a change has no effect once its record or a tombstone exists, so its id need not be remembered. */
+function isUneditedPut({ operation, stamps }: ValidChange): boolean {
+  return operation === 'put' && Object.keys(stamps).length === 0;
+}
+
 function applyChange(workingSet: WorkingSet, change: ValidChange): ChangeResult {
   const current = workingSet.getRecord(change.recordId);
   if (current && current.table !== change.table) return createRefusal('invalid_change');
@@ -61,16 +66,17 @@ export async function applyChanges(
 ): Promise<PushOutcome> {
   const changesAndRefusals = request.changes.map(validateChange);
   const changes = changesAndRefusals.filter((item) => 'id' in item);
-  const seenChangeIds = new Set(await store.findAppliedChangeIds(changes.map((change) => change.id)));
+  const changeIds = changes.filter((change) => !isUneditedPut(change)).map((change) => change.id);
+  const seenChangeIds = new Set(changeIds.length > 0 ? await store.findAppliedChangeIds(changeIds) : []);
   const workingSet = await loadWorkingSet(store, changes, now);
   const isKnownToSender = changes.every(
-    ({ operation, recordId, stamps }) =>
-      operation === 'put' && !workingSet.getRecord(recordId) && Object.keys(stamps).length === 0,
+    (change) => isUneditedPut(change) && !workingSet.getRecord(change.recordId),
   );
 
   const appliedChangeIds: string[] = [];
   const results = changesAndRefusals.map((item) => {
     if ('status' in item) return item;
+    if (isUneditedPut(item)) return applyChange(workingSet, item);
     if (seenChangeIds.has(item.id)) return APPLIED;
     const result = applyChange(workingSet, resolveStampTimes(item, request.sentAt, now));
     if (result.status === 'applied') {

@@ -1,5 +1,6 @@
+import { groupBy, mapValues } from 'es-toolkit';
 import type { TableName } from '../records/tables';
-import type { Change, PulledRecord, Stamps, Tombstone } from './messages';
+import type { Change, PulledRecord, PullResponse, Stamps, Tombstone } from './messages';
 import { isImpliedField } from './stamps';
 
 export interface ServerRecord {
@@ -29,4 +30,14 @@ export function toPulledRecord({ id, table, generation, stamps, fields }: LiveRe
 
 export function toTombstone({ id, table, generation, stamps }: ServerRecord): Tombstone {
   return { id, table, generation, stamps };
+}
+
+export function createPage(records: ServerRecord[], cursor: string, hasMore: boolean): PullResponse {
+  const liveRecordsByTable = groupBy(records.filter(isLiveRecord), (record) => record.table);
+  return {
+    records: mapValues(liveRecordsByTable, (liveRecords) => liveRecords.map(toPulledRecord)),
+    tombstones: records.filter((record) => !isLiveRecord(record)).map(toTombstone),
+    cursor,
+    hasMore,
+  };
 }

@@ -1,4 +1,4 @@
-import { getTableColumns, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { getTableColumns, getTableName, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Db } from './database';
 
@@ -43,8 +43,9 @@ export async function upsertRows(
   const conflictAction = assignments ? `UPDATE SET ${assignments}` : 'NOTHING';
 
   // Materializing parses each row once, not once per column. WHERE keeps ON CONFLICT from parsing as a join.
+  const insertion = `INSERT INTO "${getTableName(table)}" (${columnList})
+    SELECT ${selectList} FROM items WHERE true ON CONFLICT DO ${conflictAction}`;
   await db.run(sql`
     WITH items AS MATERIALIZED (SELECT jsonb(value) AS item FROM json_each(${JSON.stringify(values)}))
-    INSERT INTO ${table} (${sql.raw(columnList)}) SELECT ${sql.raw(selectList)} FROM items WHERE true
-    ON CONFLICT DO ${sql.raw(conflictAction)}`);
+    ${sql.raw(insertion)}`);
 }

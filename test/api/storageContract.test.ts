@@ -95,6 +95,45 @@ describe.each(BACKEND_NAMES)('StorageApi on the %s', (backendName) => {
     expect(page).toEqual(await pullChanges(cursor));
   });
 
+  test('the page of a sender that was up to date holds the merged records and tombstones', async () => {
+    const [project, task] = createPhotoChanges();
+    await pushChanges([project, task]);
+    const stamps = { name: { time: null, lineage: ['edit'] } };
+    const changes = [
+      { ...createChange('patch', 'projects', project.recordId, { name: 'Lathe' }), stamps },
+      createChange('delete', 'tasks', task.recordId),
+    ];
+    const request = { cursor: (await pullChanges()).cursor, sentAt: 0, changes, includePage: true };
+
+    const { cursor, page } = await backend.storage.pushChanges(backend.account.accessToken, request);
+
+    expect(page).toMatchObject({
+      records: { projects: [{ name: 'Lathe' }] },
+      tombstones: [{ table: 'tasks' }],
+    });
+    expect(page).toEqual(await pullChanges(cursor));
+  });
+
+  test('a creation that is repeated after a deletion does not bring the record back', async () => {
+    const change = createProjectChange();
+    await pushChanges([change, createChange('delete', 'projects', change.recordId)]);
+
+    const { results } = await pushChanges([change]);
+
+    expect(results).toEqual([{ status: 'applied' }]);
+    expect((await pullChanges()).records).toEqual({});
+  });
+
+  test('a creation that is repeated after an edit does not undo it', async () => {
+    const change = createProjectChange();
+    const patch = createChange('patch', 'projects', change.recordId, { name: 'Lathe' });
+    await pushChanges([change, { ...patch, stamps: { name: { time: null, lineage: ['edit'] } } }]);
+
+    await pushChanges([change]);
+
+    expect((await pullChanges()).records.projects).toMatchObject([{ name: 'Lathe' }]);
+  });
+
   test('a repeated push adds nothing to pull', async () => {
     const changes = createPhotoChanges();
     await pushChanges(changes);

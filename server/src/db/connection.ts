@@ -27,6 +27,8 @@ export function openDatabase(databaseUrl: string, poolSize: number, logger: Logg
   return drizzle({ client: pool, casing: COLUMN_CASING });
 }
 
+const transactionByClient = new WeakMap<PoolClient, Transaction>();
+
 /** Use this, not `db.transaction`: in Drizzle 0.45 that leaks its client when BEGIN fails. */
 export async function runInTransaction<Result>(
   db: Database,
@@ -34,7 +36,8 @@ export async function runInTransaction<Result>(
 ): Promise<Result> {
   const client = await db.$client.connect();
   try {
-    const tx = drizzle({ client, casing: COLUMN_CASING });
+    const tx = transactionByClient.get(client) ?? drizzle({ client, casing: COLUMN_CASING });
+    transactionByClient.set(client, tx);
     return await tx.transaction(() => work(tx));
   } finally {
     client.release();

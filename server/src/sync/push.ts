@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { applyChanges } from '../../../protocol/sync/applyChanges';
 import { formatCursor, parseCursor, type Cursor } from '../../../protocol/sync/cursor';
 import type { PushRequest, PushResponse } from '../../../protocol/sync/messages';
+import { createPage } from '../../../protocol/sync/serverRecord';
 import { users } from '../auth/schema';
 import type { ServerContext } from '../context';
 import { runInTransaction, type Transaction } from '../db/connection';
@@ -11,6 +12,9 @@ import { commitOutcome, type Head } from './commit';
 import { IS_CURSOR_IN_HISTORY, type AccountCursor } from './history';
 import { createRecordStore } from './recordStore';
 import { syncHeads } from './schema';
+
+/** More records could exceed the byte limit of a page. */
+const MAX_ECHOED_RECORD_COUNT = 25;
 
 // The user row is locked before the head row, as in account deletion, so the two cannot deadlock.
 const upsertHead = defineStatement<AccountCursor, { version: string; token: string; isInHistory: boolean }>(
@@ -30,6 +34,7 @@ async function lockHead(tx: Transaction, userId: string, cursor: Cursor): Promis
   return { version: Number(head.version), token: head.token };
 }
 
+/** The response has the requested page only if that takes no further query. */
 export function pushChanges(
   { db, clock }: ServerContext,
   userId: string,
@@ -43,11 +48,18 @@ export function pushChanges(
     const outcome = await applyChanges(createRecordStore(tx, userId), request, receivedAt);
     const head = await commitOutcome(tx, userId, outcome, previousHead);
 
-    const isUpToDate = cursor.position === previousHead.version && outcome.isKnownToSender;
-    const position = isUpToDate ? head.version : cursor.position;
+    const { results, writtenRecords, isKnownToSender } = outcome;
+    const createCursor = (position: number) =>
+      formatCursor({ position, commitVersion: head.version, commitToken: head.token });
+    if (cursor.position !== previousHead.version) return { results, cursor: createCursor(cursor.position) };
+
+    // The sender was up to date, so it lacks at most the records of this push.
+    const unknownRecords = isKnownToSender ? [] : writtenRecords;
+    const hasPage = request.includePage && unknownRecords.length <= MAX_ECHOED_RECORD_COUNT;
     return {
-      results: outcome.results,
-      cursor: formatCursor({ position, commitVersion: head.version, commitToken: head.token }),
+      results,
+      cursor: createCursor(isKnownToSender ? head.version : cursor.position),
+      page: hasPage ? createPage(unknownRecords, createCursor(head.version), false) : undefined,
     };
   });
 }

@@ -18,9 +18,10 @@ export function createSyncRouter(context: ServerContext): Router {
   router.post('/sync/changes', async (request, response) => {
     const pushRequest = parseInput(pushRequestSchema, request.body);
     const userId = getUserId(response);
-    const { results, cursor } = await pushChanges(context, userId, pushRequest);
-    if (!pushRequest.includePage) return void response.json({ results, cursor });
+    const pushResponse = await pushChanges(context, userId, pushRequest);
+    if (!pushRequest.includePage || pushResponse.page) return void response.json(pushResponse);
 
+    const { results, cursor } = pushResponse;
     const page = await pullChanges(context.db, userId, parseCursor(cursor));
     response.type('json').send(`{"results":${JSON.stringify(results)},"cursor":"${cursor}","page":${page}}`);
   });
