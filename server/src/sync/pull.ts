@@ -6,10 +6,20 @@ import { ApiError } from '../http/ApiError';
 import { IS_CURSOR_IN_HISTORY, type AccountCursor } from './history';
 import { syncHeads, syncRecords } from './schema';
 
-const SMALL_PAGE = { recordCount: 2500, byteCount: 1024 ** 2 };
-const LARGE_PAGE = { recordCount: 12_000, byteCount: 4 * 1024 ** 2 };
-/** Small pages show data sooner. But each page rewrites most of a device's indexes, which grow. */
-const LARGE_PAGE_POSITION = 20_000;
+const FIRST_PAGE_RECORD_COUNT = 1000;
+const MAX_PAGE_RECORD_COUNT = 12_000;
+const PAGE_BYTES_PER_RECORD = 400;
+
+interface PageLimits {
+  recordCount: number;
+  byteCount: number;
+}
+
+/** Small pages show data sooner. But each page rewrites most of a device's indexes, so pages grow with them. */
+function getPageLimits({ position }: Cursor): PageLimits {
+  const recordCount = Math.min(FIRST_PAGE_RECORD_COUNT + Math.floor(position / 2), MAX_PAGE_RECORD_COUNT);
+  return { recordCount, byteCount: recordCount * PAGE_BYTES_PER_RECORD };
+}
 
 /** One row per table in the page. An empty page gives one row without `items`. */
 type PageRow = {
@@ -27,7 +37,7 @@ type PageRow = {
  * One statement, so that the head and the page come from one snapshot. The subquery hides the limit from the
  * planner, which otherwise sorts the whole account for each page whenever it underestimates the account.
  */
-const selectPage = defineStatement<AccountCursor & typeof SMALL_PAGE, PageRow>(sql`
+const selectPage = defineStatement<AccountCursor & PageLimits, PageRow>(sql`
   with candidates as (
     select version, json, case when not is_deleted then table_name end as "table",
       sum(octet_length(json)) over (order by version rows unbounded preceding) - octet_length(json)
@@ -46,8 +56,7 @@ const selectPage = defineStatement<AccountCursor & typeof SMALL_PAGE, PageRow>(s
 
 /** Returns the JSON text of a `PullResponse`. */
 export async function pullChanges(db: Database, userId: string, cursor: Cursor): Promise<string> {
-  const pageLimits = cursor.position < LARGE_PAGE_POSITION ? SMALL_PAGE : LARGE_PAGE;
-  const rows = await selectPage(db, { userId, ...cursor, ...pageLimits });
+  const rows = await selectPage(db, { userId, ...cursor, ...getPageLimits(cursor) });
   const [firstRow] = rows;
   if (!firstRow?.isInHistory) throw new ApiError('history_changed');
 

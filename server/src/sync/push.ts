@@ -14,7 +14,7 @@ import { createRecordStore } from './recordStore';
 import { syncHeads } from './schema';
 
 /** More records could exceed the byte limit of a page. */
-const MAX_ECHOED_RECORD_COUNT = 25;
+const MAX_ECHOED_RECORD_COUNT = 12;
 
 // The user row is locked before the head row, as in account deletion, so the two cannot deadlock.
 const upsertHead = defineStatement<AccountCursor, { version: string; token: string; isInHistory: boolean }>(

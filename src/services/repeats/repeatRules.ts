@@ -1,6 +1,5 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Db, Transaction } from '../../db/database';
-import { definePreparedQuery } from '../../db/preparedQuery';
 import { selectRows } from '../../db/readRecords';
 import type { Task } from '../../db/rows';
 import { pendingDeletions, tombstones } from '../../db/schema/localTables';
@@ -45,17 +44,12 @@ async function createNextOccurrence(tx: Transaction, task: Task): Promise<void> 
   await updateRecord(tx, 'tasks', task, { hasRepeated: true });
 }
 
-const getMatchingTasksQuery = definePreparedQuery((db, condition: SQL) =>
-  db.select().from(tasks).where(condition),
-);
-
-function findTasks(db: Db, condition: SQL, scope: SQL | undefined): Promise<Task[]> {
-  return scope ? selectRows(db, 'tasks', and(scope, condition)) : getMatchingTasksQuery(db, condition).all();
-}
-
 /** Applies the repeat rules to the tasks that match `scope`, or to all. Idempotent. */
 export async function enforceRepeatRules(tx: Transaction, scope?: SQL): Promise<void> {
-  for (const task of await findTasks(tx.db, HAS_METER_MISMATCH, scope)) await alignDueMeter(tx, task);
-  for (const task of await findTasks(tx.db, NEEDS_NEXT_OCCURRENCE, scope))
+  for (const task of await selectRows(tx.db, 'tasks', and(scope, HAS_METER_MISMATCH))) {
+    await alignDueMeter(tx, task);
+  }
+  for (const task of await selectRows(tx.db, 'tasks', and(scope, NEEDS_NEXT_OCCURRENCE))) {
     await createNextOccurrence(tx, task);
+  }
 }

@@ -1,8 +1,7 @@
-import { count, eq, gt, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { differenceBy, uniqBy } from 'es-toolkit';
 import type { FieldValues } from '../../../protocol/records/tables';
 import type { Transaction } from '../../db/database';
-import { definePreparedQuery } from '../../db/preparedQuery';
 import { findRows, selectRows } from '../../db/readRecords';
 import { entryTags, tags } from '../../db/schema/syncedTables';
 import { insertRecords } from '../../db/writeRecords';
@@ -30,18 +29,16 @@ export async function mergeTagRows(tx: Transaction, sourceId: string, targetId: 
   await deleteRecords(tx, 'tags', [sourceId]);
 }
 
-const getDuplicateTagsQuery = definePreparedQuery((db) =>
-  db
-    .select({ ids: sql<string>`json_group_array(${tags.id})` })
-    .from(tags)
-    .groupBy(tags.foldedName)
-    .having(gt(count(), 1)),
-);
-
 /** Merges tags that got one name on different devices. Every device keeps the lowest id. */
 export async function enforceUniqueTagNames(tx: Transaction): Promise<void> {
-  for (const { ids } of await getDuplicateTagsQuery(tx.db).all()) {
-    const [keptId, ...mergedIds] = (JSON.parse(ids) as [string, ...string[]]).sort();
-    for (const id of mergedIds) await mergeTagRows(tx, id, keptId);
+  const allTags = await tx.db
+    .select({ id: tags.id, foldedName: tags.foldedName })
+    .from(tags)
+    .orderBy(tags.id);
+  const keptIdByName = new Map<string, string>();
+  for (const { id, foldedName } of allTags) {
+    const keptId = keptIdByName.get(foldedName);
+    if (keptId) await mergeTagRows(tx, id, keptId);
+    else keptIdByName.set(foldedName, id);
   }
 }

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/database';
-import { definePreparedQuery } from '../../db/preparedQuery';
+import { selectRows } from '../../db/readRecords';
 import type { Task } from '../../db/rows';
 import { tasks } from '../../db/schema/syncedTables';
 import { updateRecords } from '../../db/writeRecords';
@@ -14,15 +14,12 @@ export function getCompletionValues(task: Completion & Pick<Task, 'status'>, now
     : { progress: task.progress, completedAt: null };
 }
 
-const getInconsistentTasksQuery = definePreparedQuery((db) =>
-  db.select().from(tasks).where(sql`CASE ${tasks.status}
-    WHEN 'done' THEN ${tasks.progress} != 100 OR ${tasks.completedAt} IS NULL
-    ELSE ${tasks.completedAt} IS NOT NULL END`),
-);
-
 /** Corrects tasks whose status and progress were merged from different devices. */
 export async function enforceCompletionRules(tx: Transaction): Promise<void> {
-  const edits = (await getInconsistentTasksQuery(tx.db).all()).map((task) => ({
+  const isInconsistent = sql`CASE ${tasks.status}
+    WHEN 'done' THEN ${tasks.progress} != 100 OR ${tasks.completedAt} IS NULL
+    ELSE ${tasks.completedAt} IS NOT NULL END`;
+  const edits = (await selectRows(tx.db, 'tasks', isInconsistent)).map((task) => ({
     baseline: task,
     values: getCompletionValues(task, task.updatedAt),
     isAutomatic: true,

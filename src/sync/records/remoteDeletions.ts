@@ -4,20 +4,15 @@ import { TABLE_NAMES } from '../../../protocol/records/metadata';
 import type { Tombstone } from '../../../protocol/sync/messages';
 import { isInList, upsertRows } from '../../db/bulkSql';
 import type { Db, Transaction } from '../../db/database';
-import { definePreparedQuery } from '../../db/preparedQuery';
 import { findSubtrees, findWithAncestors, flattenRows } from '../../db/readRecords';
 import type { RowsByTable } from '../../db/rows';
 import { entryDrafts, outbox, retainedRecords, syncQueue, tombstones } from '../../db/schema/localTables';
 import { removeRows, storeTombstones } from '../../db/storeRows';
 import { deletePhotoFiles } from '../../services/photos/photoFiles';
 
-const getRefusedRecordsQuery = definePreparedQuery((db) =>
-  db.selectDistinct({ id: outbox.recordId }).from(outbox).where(isNotNull(outbox.refusal)),
-);
-const getRetainedRecordDeletion = definePreparedQuery((db) => db.delete(retainedRecords).returning());
-
 export async function findRefusedRecordIds(db: Db): Promise<string[]> {
-  return (await getRefusedRecordsQuery(db).all()).map((row) => row.id);
+  const rows = await db.selectDistinct({ id: outbox.recordId }).from(outbox).where(isNotNull(outbox.refusal));
+  return rows.map((row) => row.id);
 }
 
 export async function findIdsWithAncestors(db: Db, recordIds: string[]): Promise<Set<string>> {
@@ -63,7 +58,7 @@ export async function applyTombstones(
 
 /** Removes the retained records that nothing needs any more. The outbox must have no pending change. */
 export async function releaseRetainedRecords(tx: Transaction, openRecordIds: string[]): Promise<void> {
-  const ids = (await getRetainedRecordDeletion(tx.db).all()).map((record) => record.id);
+  const ids = (await tx.db.delete(retainedRecords).returning()).map((record) => record.id);
   if (ids.length === 0) return;
   const retainedTombstones = await tx.db.select().from(tombstones).where(isInList(tombstones.id, ids));
   await applyTombstones(tx, retainedTombstones, openRecordIds);
