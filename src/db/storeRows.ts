@@ -5,7 +5,7 @@ import type { PulledRecord, Tombstone } from '../../protocol/sync/messages';
 import { getCharacterMask } from '../utils/characterMask';
 import { foldCase, foldSearchText } from '../utils/foldText';
 import { isInList, upsertRows } from './bulkSql';
-import type { Db, Transaction } from './database';
+import type { Transaction } from './database';
 import { definePreparedQuery } from './preparedQuery';
 import { SYNCED_TABLES, type Row, type RowsByTable } from './rows';
 import { tombstones } from './schema/localTables';
@@ -54,14 +54,6 @@ export async function removeRows(tx: Transaction, rowsByTable: RowsByTable): Pro
 
 export function storeTombstones(tx: Transaction, rows: Tombstone[]): Promise<void> {
   return upsertRows(tx.db, tombstones, rows, ['generation', 'stamps']);
-}
-
-const getAnyTombstoneQuery = definePreparedQuery((db) =>
-  db.select({ id: tombstones.id }).from(tombstones).limit(1),
-);
-
-export async function hasTombstones(db: Db): Promise<boolean> {
-  return Boolean(await getAnyTombstoneQuery(db).get());
 }
 
 const getTombstoneDeletion = definePreparedQuery((db) =>

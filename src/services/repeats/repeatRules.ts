@@ -11,8 +11,8 @@ import { addMeterValues, getNextDueFields } from './nextDue';
 import { getNextOccurrenceId } from './occurrenceIds';
 import { createTaskCopy } from './taskCopies';
 
-const HAS_METER_MISMATCH = sql`(${tasks.dueMeter} IS NULL) != (${tasks.repeat} ->> 'meterInterval' IS NULL)`;
-const NEEDS_NEXT_OCCURRENCE = sql`${tasks.status} = 'done' AND ${tasks.repeat} IS NOT NULL AND NOT ${tasks.hasRepeated}`;
+export const HAS_METER_MISMATCH = sql`(${tasks.dueMeter} IS NULL) != (${tasks.repeat} ->> 'meterInterval' IS NULL)`;
+export const NEEDS_NEXT_OCCURRENCE = sql`${tasks.status} = 'done' AND ${tasks.repeat} IS NOT NULL AND NOT ${tasks.hasRepeated}`;
 
 /** A task has `dueMeter` exactly when it repeats by meter, from the project's first reading on. */
 async function alignDueMeter(tx: Transaction, task: Task): Promise<void> {

@@ -14,12 +14,13 @@ export function getCompletionValues(task: Completion & Pick<Task, 'status'>, now
     : { progress: task.progress, completedAt: null };
 }
 
+export const HAS_INCONSISTENT_COMPLETION = sql`CASE ${tasks.status}
+  WHEN 'done' THEN ${tasks.progress} != 100 OR ${tasks.completedAt} IS NULL
+  ELSE ${tasks.completedAt} IS NOT NULL END`;
+
 /** Corrects tasks whose status and progress were merged from different devices. */
 export async function enforceCompletionRules(tx: Transaction): Promise<void> {
-  const isInconsistent = sql`CASE ${tasks.status}
-    WHEN 'done' THEN ${tasks.progress} != 100 OR ${tasks.completedAt} IS NULL
-    ELSE ${tasks.completedAt} IS NOT NULL END`;
-  const edits = (await selectRows(tx.db, 'tasks', isInconsistent)).map((task) => ({
+  const edits = (await selectRows(tx.db, 'tasks', HAS_INCONSISTENT_COMPLETION)).map((task) => ({
     baseline: task,
     values: getCompletionValues(task, task.updatedAt),
     isAutomatic: true,

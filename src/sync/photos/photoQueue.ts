@@ -9,7 +9,7 @@ import { updateRecord } from '../../db/writeRecords';
 import { hasErrorCode } from '../../services/api/errors';
 import { enqueueUploads } from '../../services/photos/enqueuePhotos';
 import { getPhotoPath } from '../../services/photos/photoFiles';
-import { hasPendingChanges } from '../records/syncRecords';
+import { hasPendingChanges } from '../records/localState';
 import type { SyncContext } from '../syncContext';
 import { getRemainingDelayMs, recordFailure, setUploadState, type QueueItem } from './queueItems';
 

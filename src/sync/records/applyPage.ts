@@ -5,13 +5,12 @@ import type { TableName } from '../../../protocol/records/tables';
 import type { PulledRecord, PullResponse } from '../../../protocol/sync/messages';
 import { isInList } from '../../db/bulkSql';
 import type { Db, Transaction } from '../../db/database';
-import { definePreparedQuery } from '../../db/preparedQuery';
 import { findRows } from '../../db/readRecords';
 import { outbox } from '../../db/schema/localTables';
-import { hasTombstones, removeTombstones, storeRows } from '../../db/storeRows';
-import { findPendingDeletion } from '../../services/deletion/undoableDeletion';
+import { removeTombstones, storeRows } from '../../db/storeRows';
 import { enforceRules } from '../../services/enforceRules';
 import { enforceUniqueStepNumbers } from '../../services/entries/stepNumbers';
+import { readLocalState } from './localState';
 import {
   applyTombstones,
   findIdsWithAncestors,
@@ -25,17 +24,14 @@ function getRecordIds(page: PullResponse): string[] {
   return Object.values(page.records).flatMap((records) => records.map((record) => record.id));
 }
 
-const getPendingRecordsQuery = definePreparedQuery((db) =>
-  db.select({ id: outbox.recordId }).from(outbox).where(isNull(outbox.refusal)),
-);
-
 async function findPendingRecordIds(db: Db): Promise<string[]> {
-  return (await getPendingRecordsQuery(db).all()).map((row) => row.id);
+  const rows = await db.select({ id: outbox.recordId }).from(outbox).where(isNull(outbox.refusal));
+  return rows.map((row) => row.id);
 }
 
 /** Whether the page would overwrite a record with a pending change, or delete one of its ancestors. */
-async function affectsPendingRecords(db: Db, page: PullResponse, pendingIds: string[]): Promise<boolean> {
-  if (pendingIds.length === 0) return false;
+async function affectsPendingRecords(db: Db, page: PullResponse): Promise<boolean> {
+  const pendingIds = await findPendingRecordIds(db);
   const changedIds = new Set(pendingIds);
   const ancestorIds = await findIdsWithAncestors(db, pendingIds);
   return (
@@ -79,7 +75,6 @@ async function storeRecords(tx: Transaction, page: PullResponse, refusedIds: Set
     await storeRows(tx, table, records);
   }
   await enqueueCascadingChildren(tx, rescuedIds);
-  if (await hasTombstones(tx.db)) await removeTombstones(tx, getRecordIds(page));
   await enforceUniqueStepNumbers(tx, uniq(page.records.entries?.map((entry) => String(entry.taskId)) ?? []));
 }
 
@@ -92,21 +87,22 @@ export async function applyPage(
   page: PullResponse,
   openRecordIds: string[],
 ): Promise<boolean> {
-  const pendingIds = await findPendingRecordIds(tx.db);
-  if ((await findPendingDeletion(tx.db)) || (await affectsPendingRecords(tx.db, page, pendingIds)))
-    return false;
+  const state = await readLocalState(tx.db);
+  if (state.hasPendingDeletion) return false;
+  if (state.hasPendingChanges && (await affectsPendingRecords(tx.db, page))) return false;
 
   const hasRecords = Object.keys(page.records).length > 0;
-  const refusedIds = new Set(hasRecords ? await findRefusedRecordIds(tx.db) : []);
+  const refusedIds = new Set(hasRecords && state.hasRefusedChanges ? await findRefusedRecordIds(tx.db) : []);
   if (refusedIds.size > 0 && (await retryOrphanedChanges(tx, page))) return false;
 
   await applyTombstones(tx, page.tombstones, openRecordIds);
   if (hasRecords) await storeRecords(tx, page, refusedIds);
+  if (hasRecords && state.hasTombstones) await removeTombstones(tx, getRecordIds(page));
   await writeCursor(tx, page.cursor);
   if (page.hasMore) return true;
 
   // The rules need a complete copy, which only the last page gives.
-  if (pendingIds.length === 0) await releaseRetainedRecords(tx, openRecordIds);
+  if (state.hasRetainedRecords && !state.hasPendingChanges) await releaseRetainedRecords(tx, openRecordIds);
   if (hasRecords || page.tombstones.length > 0) await enforceRules(tx);
   await writeSyncTime(tx);
   return true;

@@ -1,42 +1,31 @@
-import { isNull } from 'drizzle-orm';
 import { noop } from 'es-toolkit';
 import { parseCursor } from '../../../protocol/sync/cursor';
 import type { PullResponse } from '../../../protocol/sync/messages';
-import type { Db } from '../../db/database';
-import { definePreparedQuery } from '../../db/preparedQuery';
-import { outbox } from '../../db/schema/localTables';
 import { hasErrorCode } from '../../services/api/errors';
-import { findPendingDeletion, getPendingDeletion } from '../../services/deletion/undoableDeletion';
+import { findPendingDeletion } from '../../services/deletion/undoableDeletion';
 import { listOpenRecordIds } from '../../services/openForms';
 import type { SyncContext } from '../syncContext';
 import { applyPage } from './applyPage';
+import { readLocalState } from './localState';
 import { pushBatch, type Prefetched } from './push';
 import { enqueueFullResend } from './resend';
-import { readCursor, rewindCursorIfNeeded } from './syncCursor';
+import { rewindCursorIfNeeded } from './syncCursor';
 
 /** Receives the pulled fraction, from 0 to 1, after each page that is not the last. */
 type ProgressListener = (fraction: number) => void;
 
-const getPendingChangeQuery = definePreparedQuery((db) =>
-  db.select({ sequence: outbox.sequence }).from(outbox).where(isNull(outbox.refusal)).limit(1),
-);
-
-export async function hasPendingChanges(db: Db): Promise<boolean> {
-  return Boolean(await getPendingChangeQuery(db).get());
+function fetchPage({ storage, authorize }: SyncContext, cursor: string | null): Promise<PullResponse> {
+  return authorize((accessToken) => storage.pullChanges(accessToken, cursor));
 }
 
-/** Returns false if a local write interrupted the pull. */
-async function pullPages(
-  { account, storage, authorize }: SyncContext,
-  onProgress: ProgressListener,
-  firstPage?: PullResponse,
-) {
-  const fetchPage = (cursor: string | null) => authorize((token) => storage.pullChanges(token, cursor));
-  let page = firstPage ?? (await fetchPage(await account.database.read(readCursor)));
+/** Stores `firstPage` and the pages that follow it. Returns false if a local write interrupted the pull. */
+async function pullPages(context: SyncContext, firstPage: PullResponse, onProgress: ProgressListener) {
+  const { account } = context;
+  let page = firstPage;
 
   for (;;) {
     // The next page downloads while this one is stored. If it is never awaited, its error is irrelevant.
-    const nextPage = page.hasMore ? fetchPage(page.cursor) : null;
+    const nextPage = page.hasMore ? fetchPage(context, page.cursor) : null;
     nextPage?.catch(noop);
     const isApplied = await account.database.write(
       (tx) => applyPage(tx, page, listOpenRecordIds(account)),
@@ -52,13 +41,21 @@ async function pullPages(
 
 async function exchangeChanges(context: SyncContext, onProgress: ProgressListener): Promise<void> {
   let prefetched: Prefetched | null = null;
-  // An undo puts back the rows as they were, so nothing may be pulled until its period has ended.
-  while (!(await getPendingDeletion(context.account))) {
-    const { nextBatch, page }: Prefetched = prefetched ?? {};
-    prefetched = await pushBatch(context, nextBatch);
-    if (prefetched) continue;
-    const isComplete = await pullPages(context, onProgress, page);
-    if (isComplete && !(await context.account.database.read(hasPendingChanges))) return;
+  let isPulled = false;
+
+  for (;;) {
+    const { cursor, hasPendingChanges, hasPendingDeletion } =
+      await context.account.database.read(readLocalState);
+    // An undo puts back the rows as they were, so nothing may be pulled until its period has ended.
+    if (hasPendingDeletion || (isPulled && !hasPendingChanges)) return;
+
+    if (hasPendingChanges) {
+      prefetched = await pushBatch(context, prefetched?.nextBatch);
+      isPulled = false;
+    } else {
+      isPulled = await pullPages(context, prefetched?.page ?? (await fetchPage(context, cursor)), onProgress);
+      prefetched = null;
+    }
   }
 }
 
