@@ -1,12 +1,6 @@
 import { Children, useContext, type ComponentPropsWithRef, type ReactNode } from 'react';
-import { Text } from 'react-native';
-import {
-  getForegroundColor,
-  TypesettingContext,
-  usePalette,
-  type ForegroundColor,
-  type TextVariant,
-} from '../theme';
+import { StyleSheet, Text } from 'react-native';
+import { TypesettingContext, useForegroundStyle, type ForegroundColor, type TextVariant } from '../theme';
 
 // Large variants scale less, as the platforms' own titles do.
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, title: 1.4, heading: 1.6 };
@@ -29,17 +23,13 @@ export function AppText({
   children,
   ...textProps
 }: AppTextProps) {
-  const palette = usePalette();
+  const colorStyle = useForegroundStyle(color);
   const { textStyles, upperCaseLocale } = useContext(TypesettingContext);
   const isUpperCase = textStyles[variant].textTransform === 'uppercase';
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
-      style={[
-        textStyles[variant],
-        { color: getForegroundColor(palette, color), textAlign: align, flexShrink: 1, minWidth: 0 },
-        style,
-      ]}
+      style={[styles.text, textStyles[variant], colorStyle, align && styles[align], style]}
       {...textProps}
     >
       {isUpperCase && upperCaseLocale ? convertToUpperCase(children, upperCaseLocale) : children}
@@ -52,3 +42,9 @@ function convertToUpperCase(children: ReactNode, locale: string): ReactNode {
     typeof child === 'string' ? child.toLocaleUpperCase(locale) : child,
   );
 }
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, minWidth: 0 },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

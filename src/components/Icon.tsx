@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { StyleProp, TextStyle } from 'react-native';
-import { getForegroundColor, usePalette, type ForegroundColor } from '../theme';
+import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
+import { useForegroundStyle, type ForegroundColor } from '../theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -13,8 +13,20 @@ interface IconProps {
 
 /** Hidden from screen readers: the enclosing control or adjacent text carries the name. */
 export function Icon({ name, size = 20, color = 'default', style }: IconProps) {
-  const palette = usePalette();
+  const colorStyle = useForegroundStyle(color);
+  // `UiProvider` has loaded the font. `<Ionicons>` would check that again, in two more components per icon.
   return (
-    <Ionicons aria-hidden name={name} size={size} color={getForegroundColor(palette, color)} style={style} />
+    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, colorStyle, { fontSize: size }, style]}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  glyph: {
+    fontFamily: Ionicons.getFontFamily(),
+    fontWeight: 'normal',
+    fontStyle: 'normal',
+    userSelect: 'none',
+  },
+});

@@ -3,6 +3,7 @@ export * from './palettes';
 export * from './toneColors';
 export * from './typesetting';
 export * from './typography';
+export * from './useForegroundStyle';
 export * from './useNavigationTheme';
 export * from './usePalette';
 export * from './useStyles';

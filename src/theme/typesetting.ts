@@ -1,6 +1,6 @@
 import { mapValues } from 'es-toolkit';
 import { createContext } from 'react';
-import type { TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { FALLBACK_LANGUAGE, type Language } from '../../protocol/languages';
 import { fontFamilies, typography, type TextVariant } from './typography';
 
@@ -25,7 +25,9 @@ const extendedLatinTypography = mapValues(typography, (style): TextStyle => {
 
 export function getTypesetting(language: Language, deviceLanguageCode?: string | null): Typesetting {
   return {
-    textStyles: EXTENDED_LATIN_LANGUAGES.includes(language) ? extendedLatinTypography : typography,
+    textStyles: StyleSheet.create(
+      EXTENDED_LATIN_LANGUAGES.includes(language) ? extendedLatinTypography : typography,
+    ),
     // Turkish upper-cases i to İ. `textTransform` uses no locale on iOS and the device's on Android.
     upperCaseLocale: language === 'tr' || deviceLanguageCode === 'tr' ? language : null,
   };
