@@ -25,6 +25,11 @@ function getHandleColumnWidth(windowWidth: number): number {
   return gutterWidth + spacing.page + sizes.border + sizes.touchTarget;
 }
 
+/** Must be referentially stable: a new `keyExtractor` renders every cell again. */
+function getItemId(item: { id: string }): string {
+  return item.id;
+}
+
 export function ReorderableList<Item extends { id: string }>({
   renderItem,
   isReorderable = true,
@@ -40,7 +45,7 @@ export function ReorderableList<Item extends { id: string }>({
       {...listProps}
       // Cells hold their own spacing: a last cell without a separator would drop at the wrong offset.
       ItemSeparatorComponent={null}
-      keyExtractor={(item) => item.id}
+      keyExtractor={getItemId}
       renderItem={(parameters) => <View style={styles.cell}>{renderItem(parameters)}</View>}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       // Elsewhere the list's pan gesture would block scrolling, refreshing and swiping back.

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsScreenFocused } from '../hooks/ui/useIsScreenFocused';
+import { createBarHeightStore } from '../stores/barHeightStore';
 import { contentColumn, spacing, useStyles, type Palette } from '../theme';
 import { ConfirmationSheet } from './ConfirmationSheet';
 import { DoubleTapBlocker } from './DoubleTapBlocker';
@@ -34,8 +35,7 @@ export function Screen({
 }: ScreenLayoutProps) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
-  const [floatingHeight, setFloatingHeight] = useState(0);
+  const [barHeights] = useState(createBarHeightStore);
 
   const safeAreaPadding = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   // The keyboard covers the home bar, so the bottom inset does not apply while it is open.
@@ -51,8 +51,9 @@ export function Screen({
           <View style={styles.layer}>
             <ScreenBody
               {...bodyProps}
-              footerHeight={footer ? footerHeight - insets.bottom : 0}
-              bottomPadding={floatingOffset + floatingHeight + spacing.md}
+              barHeights={barHeights}
+              hasFooter={Boolean(footer)}
+              floatingOffset={floatingOffset}
             />
             <KeyboardStickyView
               offset={keyboardOffset}
@@ -67,7 +68,9 @@ export function Screen({
                   gap="md"
                   justify="flex-end"
                   style={styles.floating}
-                  onLayout={(event) => setFloatingHeight(event.nativeEvent.layout.height)}
+                  onLayout={(event) =>
+                    barHeights.setState({ floatingHeight: event.nativeEvent.layout.height })
+                  }
                 >
                   {floating}
                 </Row>
@@ -78,7 +81,7 @@ export function Screen({
             <KeyboardStickyView offset={keyboardOffset} style={!background && styles.opaque}>
               <View
                 style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}
-                onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+                onLayout={(event) => barHeights.setState({ footerHeight: event.nativeEvent.layout.height })}
               >
                 {footer}
                 <DoubleTapBlocker />

@@ -1,17 +1,22 @@
 import type { ComponentProps, ComponentType, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import type { BarHeightStore } from '../stores/barHeightStore';
 import { contentColumn, spacing } from '../theme';
 import { AppText, LONG_TITLE_LENGTH } from './AppText';
 import { Row } from './Row';
 
 // Keeps a focused field's padding and error message visible above the footer.
 const FOCUSED_FIELD_MARGIN = 56;
-// A list mounts the rows of the visible viewport, and of two viewports above and below.
-const RENDERED_VIEWPORT_COUNT = 5;
+// A list mounts the rows of the visible viewport, and of one viewport above and below.
+const RENDERED_VIEWPORT_COUNT = 3;
 
 export interface ScreenListProps {
   ListHeaderComponent: ReactElement;
+  /** Lets the last row scroll clear of the floating row. A list's own footer must end with it. */
+  ListFooterComponent: ReactElement;
   ItemSeparatorComponent: ComponentType;
   contentContainerStyle: StyleProp<ViewStyle>;
   keyboardShouldPersistTaps: 'handled';
@@ -31,9 +36,11 @@ export interface ScreenBodyProps {
   scrollViewProps?: Pick<ComponentProps<typeof KeyboardAwareScrollView>, 'ref' | 'onContentSizeChange'>;
 }
 
-interface MeasuredBodyProps extends ScreenBodyProps {
-  footerHeight: number;
-  bottomPadding: number;
+interface BarLayout {
+  barHeights: BarHeightStore;
+  hasFooter: boolean;
+  /** From the bottom of the body to the floating row. */
+  floatingOffset: number;
 }
 
 export function ScreenBody({
@@ -43,10 +50,8 @@ export function ScreenBody({
   renderList,
   isFullBleed,
   scrollViewProps,
-  footerHeight,
-  bottomPadding,
-}: MeasuredBodyProps) {
-  const containerStyle = [styles.container, { paddingBottom: bottomPadding }];
+  ...barLayout
+}: ScreenBodyProps & BarLayout) {
   const content = (
     <>
       {!!title && (
@@ -65,22 +70,45 @@ export function ScreenBody({
   if (renderList) {
     return renderList({
       ListHeaderComponent: <View style={styles.listHeader}>{content}</View>,
+      ListFooterComponent: <BottomSpacer {...barLayout} />,
       ItemSeparatorComponent: ItemSeparator,
-      contentContainerStyle: containerStyle,
+      contentContainerStyle: styles.container,
       keyboardShouldPersistTaps: 'handled',
       keyboardDismissMode: 'on-drag',
       windowSize: RENDERED_VIEWPORT_COUNT,
     });
   }
   return (
+    <ScrollingBody {...barLayout} scrollViewProps={scrollViewProps}>
+      {content}
+    </ScrollingBody>
+  );
+}
+
+function useBottomPadding({ barHeights, floatingOffset }: BarLayout): number {
+  return floatingOffset + useStore(barHeights, (heights) => heights.floatingHeight) + spacing.md;
+}
+
+function BottomSpacer(barLayout: BarLayout) {
+  const height = useBottomPadding(barLayout);
+  return <View style={{ height }} />;
+}
+
+type ScrollingBodyProps = BarLayout & Pick<ScreenBodyProps, 'scrollViewProps' | 'children'>;
+
+function ScrollingBody({ scrollViewProps, children, ...barLayout }: ScrollingBodyProps) {
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding(barLayout);
+  const footerHeight = useStore(barLayout.barHeights, (heights) => heights.footerHeight);
+  return (
     <KeyboardAwareScrollView
       {...scrollViewProps}
-      bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+      bottomOffset={(barLayout.hasFooter ? footerHeight - insets.bottom : 0) + FOCUSED_FIELD_MARGIN}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
-      contentContainerStyle={[containerStyle, styles.stack]}
+      contentContainerStyle={[styles.container, styles.stack, { paddingBottom }]}
     >
-      {content}
+      {children}
     </KeyboardAwareScrollView>
   );
 }

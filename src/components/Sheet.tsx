@@ -17,6 +17,15 @@ export interface SheetProps extends SheetContentProps {
  * a text input in a component inside the sheet, or use `FormTextField`.
  */
 export function Sheet(props: SheetProps) {
+  // The sheet stays mounted until its exit animation ends.
+  const [isMounted, setIsMounted] = useState(props.isOpen);
+  const unmountSheet = useCallback(() => setIsMounted(false), []);
+  if (props.isOpen && !isMounted) setIsMounted(true);
+
+  return isMounted ? <MountedSheet {...props} onExited={unmountSheet} /> : null;
+}
+
+function MountedSheet(props: SheetProps & { onExited: () => void }) {
   const { isOpen, onClose } = props;
   // The portal host lists sheets without keys, so a closing sheet would remount the one opened after it.
   const overlayKey = useId();
@@ -28,15 +37,9 @@ export function Sheet(props: SheetProps) {
     if (isOpen) Keyboard.dismiss();
   }, [isOpen]);
 
-  // The overlay stays mounted until its exit animation ends.
-  const [isMounted, setIsMounted] = useState(isOpen);
-  const unmountOverlay = useCallback(() => setIsMounted(false), []);
-  if (isOpen && !isMounted) setIsMounted(true);
-
-  if (!isMounted) return null;
   return (
     <Portal>
-      <SheetOverlay key={overlayKey} {...props} isTopSheet={isTopSheet} onExited={unmountOverlay} />
+      <SheetOverlay key={overlayKey} {...props} isTopSheet={isTopSheet} />
     </Portal>
   );
 }

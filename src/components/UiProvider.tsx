@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useToastLifecycle } from '../hooks/ui/useToastLifecycle';
 import { fontAssets } from '../theme/fontAssets';
 import { AppearanceProvider } from './AppearanceProvider';
+import { DateFormattersProvider } from './DateFormattersProvider';
 import { LanguageProvider } from './LanguageProvider';
 
 /** Requires `ServicesContext`. Mounts `children` once the fonts, language and appearance are loaded. */
@@ -20,7 +21,9 @@ export function UiProvider({ children }: PropsWithChildren) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <LanguageProvider>
-            <AppearanceProvider>{isReady && children}</AppearanceProvider>
+            <DateFormattersProvider>
+              <AppearanceProvider>{isReady && children}</AppearanceProvider>
+            </DateFormattersProvider>
           </LanguageProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

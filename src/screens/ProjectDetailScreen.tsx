@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
 import { FloatingAddButton } from '../components/FloatingAddButton';
 import { IconButton } from '../components/IconButton';
 import { LoadingState } from '../components/LoadingState';
+import { MenuButton } from '../components/MenuButton';
 import { NoResultsState } from '../components/NoResultsState';
 import { ProjectMenu } from '../components/projects/ProjectMenu';
 import { ProjectOverview } from '../components/projects/ProjectOverview';
@@ -28,7 +28,6 @@ export function ProjectDetailScreen({ navigation, route }: ScreenProps<'ProjectD
     findProjectDetail(account, projectId),
   );
   const { query, today, tags, filters, sort, setFilters, setSort } = useTaskList(projectId);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const openNewTask = () => navigation.navigate('TaskForm', { projectId });
 
   function renderEmptyState(taskCount: number) {
@@ -62,10 +61,8 @@ export function ProjectDetailScreen({ navigation, route }: ScreenProps<'ProjectD
                 label={t('labels.selection.title')}
                 onPress={() => navigation.navigate('LabelSelection', { projectId })}
               />
-              <IconButton
-                icon="ellipsis-horizontal"
-                label={t('common.moreActions')}
-                onPress={() => setIsMenuOpen(true)}
+              <MenuButton
+                renderMenu={(sheetProps) => <ProjectMenu project={detail.project} {...sheetProps} />}
               />
             </>
           }
@@ -99,7 +96,6 @@ export function ProjectDetailScreen({ navigation, route }: ScreenProps<'ProjectD
               />
             </>
           )}
-          <ProjectMenu project={detail.project} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
         </Screen>
       )}
     </RecordLoader>

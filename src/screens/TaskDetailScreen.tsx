@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FloatingScanButton } from '../components/bags/FloatingScanButton';
 import { Button } from '../components/Button';
 import { ButtonRow, useIsNarrowWindow } from '../components/ButtonRow';
 import { ExpandableText } from '../components/ExpandableText';
 import { IconButton } from '../components/IconButton';
+import { MenuButton } from '../components/MenuButton';
 import { RecordLoader } from '../components/RecordLoader';
 import { TaskLinks } from '../components/repeats/TaskLinks';
 import { Screen } from '../components/Screen';
@@ -27,7 +27,6 @@ export function TaskDetailScreen({ navigation, route }: ScreenProps<'TaskDetail'
   const timeline = useTimeline(taskId);
   const canReassemble = Boolean(timeline.query.data?.entries.length);
   const isNarrow = useIsNarrowWindow();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const openEntryEditor = () => navigation.navigate('EntryEditor', { taskId });
 
   return (
@@ -43,11 +42,7 @@ export function TaskDetailScreen({ navigation, route }: ScreenProps<'TaskDetail'
                 label={t('common.edit')}
                 onPress={() => navigation.navigate('TaskForm', { projectId: detail.project.id, taskId })}
               />
-              <IconButton
-                icon="ellipsis-horizontal"
-                label={t('common.moreActions')}
-                onPress={() => setIsMenuOpen(true)}
-              />
+              <MenuButton renderMenu={(sheetProps) => <TaskMenu detail={detail} {...sheetProps} />} />
             </>
           }
           footer={
@@ -80,7 +75,6 @@ export function TaskDetailScreen({ navigation, route }: ScreenProps<'TaskDetail'
           <TimeCard detail={detail} />
           <TaskLinks task={detail.task} />
           <SectionTitle title={t('tasks.timeline')} />
-          <TaskMenu detail={detail} isOpen={isMenuOpen} onClose={() => setIsMenuOpen(false)} />
         </Screen>
       )}
     </RecordLoader>

@@ -9,8 +9,20 @@ interface DurationTextProps extends ComponentProps<typeof AppText> {
   formatText?: (durationMs: number) => string;
 }
 
+export function DurationText(props: DurationTextProps) {
+  return props.time.runningSince === null ? <FixedDuration {...props} /> : <TickingDuration {...props} />;
+}
+
+function FixedDuration({ time, formatText = formatDuration, ...textProps }: DurationTextProps) {
+  return (
+    <AppText variant="mono" {...textProps}>
+      {formatText(time.closedMs)}
+    </AppText>
+  );
+}
+
 /** The only component that renders again while a timer ticks. */
-export function DurationText({ time, formatText = formatDuration, ...textProps }: DurationTextProps) {
+function TickingDuration({ time, formatText = formatDuration, ...textProps }: DurationTextProps) {
   const text = useDurationText(time, formatText);
   return (
     <AppText variant="mono" {...textProps}>

@@ -71,7 +71,12 @@ export function TimelineList({
         </>
       }
       ListEmptyComponent={renderEmptyState()}
-      ListFooterComponent={draft && <DraftRow draft={draft} onOpen={onOpenDraft} />}
+      ListFooterComponent={
+        <>
+          {draft && <DraftRow draft={draft} onOpen={onOpenDraft} />}
+          {listProps.ListFooterComponent}
+        </>
+      }
       initialNumToRender={INITIAL_ROW_COUNT}
       onEndReached={hasLaterEntries ? showAllEntries : undefined}
     />

@@ -1,13 +1,10 @@
-import { useCalendars } from 'expo-localization';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { createDateFormatters, type DateFormatters } from '../../i18n/dateFormatters';
-import { useServices } from '../useServices';
+import { createContext, useContext } from 'react';
+import type { DateFormatters } from '../../i18n/dateFormatters';
+
+export const DateFormattersContext = createContext<DateFormatters | null>(null);
 
 export function useDateFormatters(): DateFormatters {
-  const { t } = useTranslation();
-  const { clock } = useServices();
-  const [calendar] = useCalendars();
-  const uses24HourClock = calendar.uses24hourClock ?? true;
-  return useMemo(() => createDateFormatters({ t, clock, uses24HourClock }), [t, clock, uses24HourClock]);
+  const formatters = useContext(DateFormattersContext);
+  if (!formatters) throw new Error('useDateFormatters requires a DateFormattersProvider');
+  return formatters;
 }

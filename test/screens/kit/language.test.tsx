@@ -6,7 +6,7 @@ import { i18n } from '../../../src/i18n';
 import { createMemoryKeyValueStore } from '../../support/memoryKeyValueStore';
 import { pressButton, renderWithUi } from './renderWithUi';
 
-jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
+jest.mock('expo-localization', () => ({ useLocales: jest.fn(), useCalendars: () => [{}] }));
 jest.mock('../../../src/i18n/locales', () => ({
   TRANSLATION_LOADERS: { en: jest.fn(), tr: () => ({ settings: { language: { title: 'Dil' } } }) },
 }));
