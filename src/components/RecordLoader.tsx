@@ -2,14 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isAwaitingFirstRead } from '../hooks/data/useAccountQuery';
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
-import { LoadingState } from './LoadingState';
+import { LoadingScreen } from './LoadingScreen';
 import { Screen } from './Screen';
 
 interface RecordLoaderProps<Data> {
   /** Resolves to `null` if the record does not exist. */
   query: UseQueryResult<Data | null>;
+  /** The screen also waits for these, so that it mounts once. It shows their errors itself. */
+  relatedQueries?: UseQueryResult[];
   /** The locale file whose `missing` strings describe a deleted record. */
   subject: 'projects' | 'tasks' | 'time' | 'entries';
   /** Shows the previous record while the next one loads, for a screen that pages through records. */
@@ -20,18 +23,22 @@ interface RecordLoaderProps<Data> {
 /** Renders a record's screen, or a loading, error or deleted screen with a way back. */
 export function RecordLoader<Data>({
   query,
+  relatedQueries = [],
   subject,
   keepsPreviousRecord,
   children,
 }: RecordLoaderProps<Data>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (query.data && (keepsPreviousRecord || !query.isPlaceholderData)) return children(query.data);
+  const loadingScreen = <LoadingScreen onBack={navigation.goBack} />;
+  if (query.data && (keepsPreviousRecord || !query.isPlaceholderData)) {
+    return relatedQueries.some(isAwaitingFirstRead) ? loadingScreen : children(query.data);
+  }
+  // A cached `null` may predate an undo.
+  if (!query.isError && !query.isFetchedAfterMount) return loadingScreen;
 
   function renderState(): ReactNode {
     if (query.isError) return <ErrorState onRetry={query.refetch} />;
-    // A cached `null` may predate an undo.
-    if (!query.isFetchedAfterMount) return <LoadingState />;
     return (
       <EmptyState
         icon="trash-outline"

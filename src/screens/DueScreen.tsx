@@ -4,6 +4,7 @@ import { DueTaskRow } from '../components/due/DueTaskRow';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
 import { ListSectionHeader } from '../components/ListSectionHeader';
+import { LoadingScreen } from '../components/LoadingScreen';
 import { LoadingState } from '../components/LoadingState';
 import { NoResultsState } from '../components/NoResultsState';
 import { Screen } from '../components/Screen';
@@ -11,12 +12,16 @@ import { SyncRefreshControl } from '../components/sync/SyncRefreshControl';
 import { TaskFilterBar } from '../components/tasks/TaskFilterBar';
 import { TaskStatusSheet } from '../components/tasks/TaskStatusSheet';
 import { RunningTimerBar } from '../components/time/RunningTimerBar';
+import { isAwaitingFirstRead } from '../hooks/data/useAccountQuery';
 import { useDueList } from '../hooks/tasks/useDueList';
 import { useItemSheet } from '../hooks/ui/useItemSheet';
 import { OPEN_STATUSES, type DueSection } from '../services/tasks/dueList';
 import { EMPTY_TASK_FILTERS, hasTaskFilters } from '../services/tasks/taskFilters';
 import type { TaskSummary } from '../services/tasks/taskList';
 import type { ScreenProps } from '../types/navigation';
+
+// A section header and the rows that fit below it.
+const INITIAL_CELL_COUNT = 6;
 
 export function DueScreen({ navigation }: ScreenProps<'Due'>) {
   const { t } = useTranslation();
@@ -39,6 +44,7 @@ export function DueScreen({ navigation }: ScreenProps<'Due'>) {
     );
   }
 
+  if (isAwaitingFirstRead(query)) return <LoadingScreen title={t('due.title')} onBack={navigation.goBack} />;
   return (
     <Screen
       title={t('due.title')}
@@ -58,6 +64,7 @@ export function DueScreen({ navigation }: ScreenProps<'Due'>) {
             />
           )}
           renderSectionFooter={() => <listProps.ItemSeparatorComponent />}
+          initialNumToRender={INITIAL_CELL_COUNT}
           stickySectionHeadersEnabled={false}
           refreshControl={<SyncRefreshControl />}
           ListEmptyComponent={renderEmptyState()}

@@ -10,9 +10,10 @@ import { SelectableEntryCard } from '../components/labels/SelectableEntryCard';
 import { SelectionBar } from '../components/labels/SelectionBar';
 import { TaskSelectionHeader } from '../components/labels/TaskSelectionHeader';
 import { ListGroup } from '../components/ListGroup';
+import { LoadingScreen } from '../components/LoadingScreen';
 import { LoadingState } from '../components/LoadingState';
 import { Screen } from '../components/Screen';
-import { useAccountQuery } from '../hooks/data/useAccountQuery';
+import { isAwaitingFirstRead, useAccountQuery } from '../hooks/data/useAccountQuery';
 import { SELECTION_PRESETS, useEntrySelection } from '../hooks/labels/useEntrySelection';
 import { listPrintableEntries, type PrintableEntry } from '../services/labels/entryLabels';
 import type { ScreenProps } from '../types/navigation';
@@ -51,6 +52,8 @@ export function LabelSelectionScreen({ navigation, route }: ScreenProps<'LabelSe
     );
   }
 
+  if (isAwaitingFirstRead(query))
+    return <LoadingScreen title={t('labels.selection.title')} onBack={navigation.goBack} />;
   return (
     <Screen
       title={t('labels.selection.title')}

@@ -16,6 +16,7 @@ import { TaskFilterBar } from '../components/tasks/TaskFilterBar';
 import { TaskList } from '../components/tasks/TaskList';
 import { RunningTimerBar } from '../components/time/RunningTimerBar';
 import { useAccountQuery } from '../hooks/data/useAccountQuery';
+import { useTextConflicts } from '../hooks/sync/useTextConflicts';
 import { useTaskList } from '../hooks/tasks/useTaskList';
 import { EMPTY_TASK_FILTERS, hasTaskFilters, TASK_SORTS } from '../services/tasks/taskFilters';
 import { findProjectDetail } from '../services/tasks/taskList';
@@ -28,6 +29,7 @@ export function ProjectDetailScreen({ navigation, route }: ScreenProps<'ProjectD
     findProjectDetail(account, projectId),
   );
   const { query, today, tags, filters, sort, setFilters, setSort } = useTaskList(projectId);
+  const conflictsQuery = useTextConflicts(projectId);
   const openNewTask = () => navigation.navigate('TaskForm', { projectId });
 
   function renderEmptyState(taskCount: number) {
@@ -49,7 +51,7 @@ export function ProjectDetailScreen({ navigation, route }: ScreenProps<'ProjectD
   }
 
   return (
-    <RecordLoader query={detailQuery} subject="projects">
+    <RecordLoader query={detailQuery} relatedQueries={[query, conflictsQuery]} subject="projects">
       {(detail) => (
         <Screen
           title={detail.project.name}

@@ -5,11 +5,12 @@ import { AppText } from '../components/AppText';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
 import { Icon } from '../components/Icon';
+import { LoadingScreen } from '../components/LoadingScreen';
 import { LoadingState } from '../components/LoadingState';
 import { ProjectPartRow } from '../components/parts/ProjectPartRow';
 import { Row } from '../components/Row';
 import { Screen } from '../components/Screen';
-import { useAccountQuery } from '../hooks/data/useAccountQuery';
+import { isAwaitingFirstRead, useAccountQuery } from '../hooks/data/useAccountQuery';
 import { listProjectParts } from '../services/parts/partQueries';
 import { spacing } from '../theme';
 import type { ScreenProps } from '../types/navigation';
@@ -35,6 +36,8 @@ export function ProjectPartsScreen({ navigation, route }: ScreenProps<'ProjectPa
     );
   }
 
+  if (isAwaitingFirstRead(query))
+    return <LoadingScreen title={t('parts.list.title')} onBack={navigation.goBack} />;
   return (
     <Screen
       title={t('parts.list.title')}

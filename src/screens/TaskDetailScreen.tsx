@@ -15,22 +15,23 @@ import { TaskBadges } from '../components/tasks/TaskBadges';
 import { TaskMenu } from '../components/tasks/TaskMenu';
 import { TimeCard } from '../components/time/TimeCard';
 import { TimelineList } from '../components/timeline/TimelineList';
-import { useAccountQuery } from '../hooks/data/useAccountQuery';
 import { useTimeline } from '../hooks/entries/useTimeline';
-import { findTaskDetail } from '../services/tasks/tasks';
+import { useTextConflicts } from '../hooks/sync/useTextConflicts';
+import { useTaskDetail } from '../hooks/tasks/useTaskDetail';
 import type { ScreenProps } from '../types/navigation';
 
 export function TaskDetailScreen({ navigation, route }: ScreenProps<'TaskDetail'>) {
   const { taskId } = route.params;
   const { t } = useTranslation();
-  const query = useAccountQuery(['taskDetail', taskId], (account) => findTaskDetail(account, taskId));
+  const query = useTaskDetail(taskId);
   const timeline = useTimeline(taskId);
+  const conflictsQuery = useTextConflicts(taskId);
   const canReassemble = Boolean(timeline.query.data?.entries.length);
   const isNarrow = useIsNarrowWindow();
   const openEntryEditor = () => navigation.navigate('EntryEditor', { taskId });
 
   return (
-    <RecordLoader query={query} subject="tasks">
+    <RecordLoader query={query} relatedQueries={[timeline.query, conflictsQuery]} subject="tasks">
       {(detail) => (
         <Screen
           title={detail.task.title}
@@ -73,7 +74,7 @@ export function TaskDetailScreen({ navigation, route }: ScreenProps<'TaskDetail'
           {!!detail.task.notes && <ExpandableText text={detail.task.notes} />}
           <TextConflictNotice recordId={taskId} />
           <TimeCard detail={detail} />
-          <TaskLinks task={detail.task} />
+          <TaskLinks task={detail.task} links={detail.links} />
           <SectionTitle title={t('tasks.timeline')} />
         </Screen>
       )}

@@ -3,10 +3,12 @@ import { Button } from '../components/Button';
 import { Chip } from '../components/Chip';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
+import { LoadingScreen } from '../components/LoadingScreen';
 import { LoadingState } from '../components/LoadingState';
 import { Screen } from '../components/Screen';
 import { PeriodPicker } from '../components/timeOverview/PeriodPicker';
 import { PeriodSummary } from '../components/timeOverview/PeriodSummary';
+import { isAwaitingFirstRead } from '../hooks/data/useAccountQuery';
 import { useAccountMutation } from '../hooks/data/useAccountMutation';
 import { useServices } from '../hooks/useServices';
 import { usePeriodSelection, useTimeOverview } from '../hooks/time/useTimeOverview';
@@ -20,14 +22,15 @@ export function TimeOverviewScreen({ navigation }: ScreenProps<'TimeOverview'>) 
   const services = useServices();
   const today = useToday();
   const selection = usePeriodSelection(today);
-  const { data: overview, isError, refetch } = useTimeOverview(selection.period);
+  const query = useTimeOverview(selection.period);
+  const overview = query.data;
   const { mutate: shareTimesheet, isPending: isSharing } = useAccountMutation(async (account) => {
     const { fileName, rows } = await createTimesheet(account, selection.period);
     await shareCsv(services, fileName, rows);
   });
 
   function renderOverview() {
-    if (isError) return <ErrorState onRetry={refetch} />;
+    if (query.isError) return <ErrorState onRetry={query.refetch} />;
     if (!overview) return <LoadingState />;
     if (overview.durationMs > 0) return <PeriodSummary overview={overview} today={today} />;
     return (
@@ -39,6 +42,8 @@ export function TimeOverviewScreen({ navigation }: ScreenProps<'TimeOverview'>) 
     );
   }
 
+  if (isAwaitingFirstRead(query))
+    return <LoadingScreen title={t('timeOverview.title')} onBack={navigation.goBack} />;
   return (
     <Screen
       title={t('timeOverview.title')}

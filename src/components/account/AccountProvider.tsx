@@ -4,8 +4,7 @@ import type { User } from '../../../protocol/auth';
 import { OpenAccountContext } from '../../hooks/useAccount';
 import { useAccountLifecycle } from '../../hooks/account/useAccountLifecycle';
 import { SyncEngineContext } from '../../hooks/sync/useSyncEngine';
-import { LoadingState } from '../LoadingState';
-import { Screen } from '../Screen';
+import { LoadingScreen } from '../LoadingScreen';
 import { OpenFailure } from './OpenFailure';
 
 /** Mounts `children` once the user's database is open. */
@@ -14,13 +13,7 @@ export function AccountProvider({ user, children }: PropsWithChildren<{ user: Us
 
   if (lifecycle.status === 'failed')
     return <OpenFailure error={lifecycle.error} onRetry={lifecycle.retryOpening} />;
-  if (lifecycle.status === 'opening') {
-    return (
-      <Screen>
-        <LoadingState />
-      </Screen>
-    );
-  }
+  if (lifecycle.status === 'opening') return <LoadingScreen />;
 
   const { account, queryClient, syncEngine } = lifecycle.runtime;
   return (

@@ -7,7 +7,7 @@ import { usePrintSettings } from '../../hooks/labels/usePrintSettings';
 import { layOutLabel, type LabelContent } from '../../services/labels/labelLayout';
 import { LABEL_SIZE_NAMES, LABEL_SIZES } from '../../services/labels/labelStock';
 import { MAX_COPY_COUNT } from '../../services/labels/printSettings';
-import { LoadingState } from '../LoadingState';
+import { LoadingScreen } from '../LoadingScreen';
 import { Screen } from '../Screen';
 import { SectionTitle } from '../SectionTitle';
 import { SegmentedSwitch } from '../SegmentedSwitch';
@@ -50,13 +50,7 @@ export function LabelPrintFlow({
 
   const previewIndex = Math.min(requestedIndex, labels.length - 1);
   const previewLabel = labels[previewIndex];
-  if (isLoading || !previewLabel) {
-    return (
-      <Screen title={title} onBack={onBack}>
-        <LoadingState />
-      </Screen>
-    );
-  }
+  if (isLoading || !previewLabel) return <LoadingScreen title={title} onBack={onBack} />;
   const layout = layOutLabel(previewLabel, setup.stock.label);
 
   return (

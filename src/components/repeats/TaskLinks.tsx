@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { Task } from '../../db/rows';
-import { useAccountQuery } from '../../hooks/data/useAccountQuery';
 import { useDateFormatters } from '../../hooks/time/useDateFormatters';
 import { useToday } from '../../hooks/time/useToday';
-import { findTaskLinks, type EarlierTask } from '../../services/repeats/taskLinks';
+import type { EarlierTask, TaskLinks as LinkedTasks } from '../../services/repeats/taskLinks';
 import type { TaskSummary } from '../../services/tasks/taskList';
 import type { RootNavigation } from '../../types/navigation';
 import { ListGroup } from '../ListGroup';
@@ -13,11 +12,10 @@ import { ListRow } from '../ListRow';
 import { useDueLabels } from '../tasks/useDueLabels';
 
 /** Links to the task that `task` repeats or copies, and to its next occurrence. */
-export function TaskLinks({ task }: { task: Task }) {
+export function TaskLinks({ task, links }: { task: Task; links: LinkedTasks }) {
   const { t } = useTranslation();
-  const { data: links } = useAccountQuery(['taskLinks', task.id], (account) => findTaskLinks(account, task));
-  if (!links || (task.earlierTaskId === null && !links.nextTask)) return null;
   const { earlierTask, nextTask } = links;
+  if (task.earlierTaskId === null && !nextTask) return null;
 
   return (
     <ListGroup>

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAccountQuery } from '../../hooks/data/useAccountQuery';
-import { listTextConflicts } from '../../sync/issues/textConflicts';
+import { useTextConflicts } from '../../hooks/sync/useTextConflicts';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
@@ -11,9 +10,7 @@ import { TextConflictActions } from './TextConflictActions';
 /** Shows each other version of the record's text. Renders nothing if there is none. */
 export function TextConflictNotice({ recordId }: { recordId: string }) {
   const { t } = useTranslation();
-  const { data: conflicts, isPlaceholderData } = useAccountQuery(['textConflicts', recordId], (account) =>
-    listTextConflicts(account, recordId),
-  );
+  const { data: conflicts, isPlaceholderData } = useTextConflicts(recordId);
   if (!conflicts || isPlaceholderData) return null;
 
   return conflicts.map((conflict) => (

@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { keepPreviousData, useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useQuery,
+  useQueryClient,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useEffect, useId } from 'react';
 import type { AccountContext } from '../../services/accountContext';
 import { refetchMissedWrites } from './accountQueryClient';
@@ -27,6 +33,11 @@ export function useAccountQuery<Data>(queryKey: QueryKey, readData: ReadData<Dat
     enabled: () => navigation.isFocused(),
     placeholderData: keepPreviousData,
   });
+}
+
+/** Is true until the first result or error. Unlike `isPending`, it stays false during a retry. */
+export function isAwaitingFirstRead(query: UseQueryResult): boolean {
+  return query.isPending && query.errorUpdateCount === 0;
 }
 
 /** Reads once per mount. A form uses it for its baseline, which sync must not replace. */
