@@ -3,26 +3,28 @@ import { Chip } from '../components/Chip';
 import { DueButton } from '../components/due/DueButton';
 import { FloatingAddButton } from '../components/FloatingAddButton';
 import { IconButton } from '../components/IconButton';
+import { LoadingScreen } from '../components/LoadingScreen';
 import { ProjectFilterBar } from '../components/projects/ProjectFilterBar';
 import { ProjectListEmptyState } from '../components/projects/ProjectListEmptyState';
 import { ProjectMenu } from '../components/projects/ProjectMenu';
 import { Screen } from '../components/Screen';
 import { ProjectSearchList } from '../components/search/ProjectSearchList';
+import { SettingsButton } from '../components/settings/SettingsButton';
 import { SyncBanner } from '../components/sync/SyncBanner';
 import { RunningTimerBar } from '../components/time/RunningTimerBar';
+import { isAwaitingFirstRead } from '../hooks/data/useAccountQuery';
 import { useItemSheet } from '../hooks/ui/useItemSheet';
 import { useProjectList } from '../hooks/projects/useProjectList';
-import { useSettingsBadgeCount } from '../hooks/sync/useSyncSummary';
 import type { ProjectSummary } from '../services/projects/projectList';
 import type { ScreenProps } from '../types/navigation';
 
 export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>) {
   const { t } = useTranslation();
   const { query, options, updateOptions } = useProjectList();
-  const badgeCount = useSettingsBadgeCount();
   const menu = useItemSheet<ProjectSummary>();
   const openNewProject = () => navigation.navigate('ProjectForm', {});
 
+  if (isAwaitingFirstRead(query)) return <LoadingScreen />;
   return (
     <Screen
       title={t('projects.title')}
@@ -33,14 +35,7 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>) {
           onPress={() => navigation.navigate('TimeOverview')}
         />
       }
-      headerLeft={
-        <IconButton
-          icon="settings-outline"
-          label={t('projects.settings', { count: badgeCount })}
-          badgeCount={badgeCount}
-          onPress={() => navigation.navigate('Settings')}
-        />
-      }
+      headerLeft={<SettingsButton />}
       headerRight={
         <>
           <DueButton />

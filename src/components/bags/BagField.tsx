@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { EntryFormControl } from '../../hooks/entries/useEntryDraft';
@@ -7,7 +8,13 @@ import { Chip } from '../Chip';
 import { Field } from '../Field';
 import { Row } from '../Row';
 
-export function BagField({ control, onScan }: { control: EntryFormControl; onScan: () => void }) {
+export const BagField = memo(function BagField({
+  control,
+  onScan,
+}: {
+  control: EntryFormControl;
+  onScan: () => void;
+}) {
   const { t } = useTranslation();
   const title = t('bags.title');
   const { value: labels, onChange } = useFormField({ control, name: 'attachedLabels', label: title });
@@ -29,7 +36,7 @@ export function BagField({ control, onScan }: { control: EntryFormControl; onSca
       </Row>
     </Field>
   );
-}
+});
 
 // A chip's touch target already extends beyond its outline.
 const styles = StyleSheet.create({ chips: { rowGap: 0 } });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountQuery } from '../../hooks/data/useAccountQuery';
 import { useToday } from '../../hooks/time/useToday';
@@ -6,7 +7,7 @@ import { countOverdueTasks } from '../../services/tasks/dueList';
 import type { RootNavigation } from '../../types/navigation';
 import { IconButton } from '../IconButton';
 
-export function DueButton() {
+export const DueButton = memo(function DueButton() {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const today = useToday();
@@ -21,4 +22,4 @@ export function DueButton() {
       onPress={() => navigation.navigate('Due')}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,7 +18,7 @@ interface PartsSectionProps {
 }
 
 /** The entry editor's collapsed section. It opens by itself when one of its fields has an error. */
-export function PartsSection({ control, onExpand }: PartsSectionProps) {
+export const PartsSection = memo(function PartsSection({ control, onExpand }: PartsSectionProps) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'parts' });
   const label = t('parts.location.label');
@@ -61,4 +61,4 @@ export function PartsSection({ control, onExpand }: PartsSectionProps) {
       )}
     </>
   );
-}
+});

@@ -21,6 +21,9 @@ import { SyncRefreshControl } from '../sync/SyncRefreshControl';
 import { EntryMatchCard } from './EntryMatchCard';
 import { TaskMatchCard } from './TaskMatchCard';
 
+// About as many as fit below the search field. Each section's header and footer count as cells.
+const INITIAL_CELL_COUNTS = { projects: 6, results: 10 };
+
 interface ProjectSearchListProps extends ScreenListProps {
   data: ProjectList['query']['data'];
   ListEmptyComponent: ReactElement;
@@ -94,6 +97,7 @@ export function ProjectSearchList({
       renderItem={renderItem}
       renderSectionHeader={renderSectionHeader}
       renderSectionFooter={renderSectionFooter}
+      initialNumToRender={data?.results ? INITIAL_CELL_COUNTS.results : INITIAL_CELL_COUNTS.projects}
       stickySectionHeadersEnabled={false}
       refreshControl={<SyncRefreshControl />}
     />

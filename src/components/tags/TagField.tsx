@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../protocol/limits';
 import type { EntryFormControl } from '../../hooks/entries/useEntryDraft';
@@ -9,7 +10,13 @@ import { ChipRow } from '../ChipRow';
 import { Field } from '../Field';
 import { ChipInput } from './ChipInput';
 
-export function TagField({ control, knownTags }: { control: EntryFormControl; knownTags: TagWithUsage[] }) {
+export const TagField = memo(function TagField({
+  control,
+  knownTags,
+}: {
+  control: EntryFormControl;
+  knownTags: TagWithUsage[];
+}) {
   const { t } = useTranslation();
   const label = t('tags.title');
   const { value: tags, onChange: setTags } = useFormField({ control, name: 'tags', label });
@@ -83,4 +90,4 @@ export function TagField({ control, knownTags }: { control: EntryFormControl; kn
       )}
     </Field>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { unionBy } from 'es-toolkit';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatShortCode } from '../../services/labels/shortCodes';
 import { showToast } from '../../stores/toastStore';
@@ -24,5 +24,8 @@ export function useBagScanning(form: ReturnType<typeof useEntryDraft>['form']): 
     showToast({ message: t('bags.added', { code: formatShortCode(scannedLabel.shortCode) }) });
   }, [form, navigation, scannedLabel, t]);
 
-  return () => navigation.navigate('BagScanner', { taskId, entryId });
+  return useCallback(
+    () => navigation.navigate('BagScanner', { taskId, entryId }),
+    [navigation, taskId, entryId],
+  );
 }

@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { z } from 'zod';
 import { getDraftOwnerId } from '../../services/entries/draftRows';
 import { hasDraftChanges } from '../../services/entries/drafts';
 import { createDraftWriter } from '../../services/entries/draftWriter';
@@ -16,7 +17,8 @@ export type EntryFormControl = EntryForm['control'];
 export function useEntryDraft(initialDraft: EntryDraft, knownTags: DraftTag[]) {
   const account = useAccount();
   useRetainedRecord(getDraftOwnerId(initialDraft));
-  const schema = createEntryFormSchema(initialDraft.baseline, knownTags);
+  // Building the schema is slow, and most renders validate nothing.
+  const schema = z.lazy(() => createEntryFormSchema(initialDraft.baseline, knownTags));
   const form = useValidatedForm(schema, getEntryFormValues(initialDraft));
   const [writer] = useState(() => createDraftWriter(account, initialDraft));
   const [hasChanges, setHasChanges] = useState(() => hasDraftChanges(initialDraft));

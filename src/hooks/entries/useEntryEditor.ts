@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { listTags } from '../../services/tags/tags';
+import { listTags, type TagWithUsage } from '../../services/tags/tags';
 import { setAddedEntryId } from '../../stores/addedEntryStore';
 import type { EntryContent, EntryDraft } from '../../types/drafts';
 import { useAccountSnapshot } from '../data/useAccountQuery';
@@ -7,6 +7,8 @@ import { useBagScanning } from '../bags/useBagScanning';
 import { useEntryDraft } from './useEntryDraft';
 import { useErrorMessage } from '../useErrorHandlers';
 import { usePhotoImport } from '../photos/usePhotoImport';
+
+const NO_TAGS: TagWithUsage[] = [];
 
 export type SaveAction = 'save' | 'saveAndNext';
 
@@ -20,7 +22,7 @@ export interface EntryEditorOptions {
 export function useEntryEditor({ initialDraft, initialPhotoUris = [], onSaved }: EntryEditorOptions) {
   const describeError = useErrorMessage();
   // A live query would count every tag's links again after each autosave.
-  const knownTags = useAccountSnapshot(listTags).data ?? [];
+  const knownTags = useAccountSnapshot(listTags).data ?? NO_TAGS;
   const { form, writer, hasChanges, storeResult, storeDraft } = useEntryDraft(initialDraft, knownTags);
   const photoImport = usePhotoImport({ target: initialDraft, form, storeDraft });
   const scanBag = useBagScanning(form);

@@ -7,6 +7,9 @@ import type { RootNavigation, RootStackParamList } from '../../types/navigation'
 import { useLabelResolver } from './useLabelResolver';
 import type { ScanOutcome } from '../scanner/useScanHandler';
 
+// Clearing with a new array would render the scanner again just as the entry opens.
+const NO_MATCHES: EntryWithParents[] = [];
+
 interface OpenLabelOptions {
   /** The task in which a blank label starts an entry. Without it the user is asked. */
   taskId?: string;
@@ -19,11 +22,11 @@ export type LabelOpener = ReturnType<typeof useOpenLabel>;
 export function useOpenLabel({ taskId, onOpenEntry }: OpenLabelOptions) {
   const navigation = useNavigation<RootNavigation>();
   const resolveLabel = useLabelResolver({ expectsBlank: taskId !== undefined });
-  const [matches, setMatches] = useState<EntryWithParents[]>([]);
+  const [matches, setMatches] = useState(NO_MATCHES);
   const [blankLabel, setBlankLabel] = useState<PreprintedLabel | null>(null);
 
   function clearChoices(): void {
-    setMatches([]);
+    setMatches(NO_MATCHES);
     setBlankLabel(null);
   }
 

@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { debounce } from 'es-toolkit';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { parseScannedCode, type LabelCode } from '../../services/labels/labelCodes';
 import { createScanFilter } from '../../services/labels/scanFilter';
@@ -35,16 +35,18 @@ export function useScanHandler({ isPaused, onCode }: ScanHandlerOptions) {
   const { clock } = useServices();
   const showError = useErrorToast();
   const playSignals = useScanSignals();
-  const isActive = useIsFocused() && !isPaused;
+  const navigation = useNavigation();
   const [state, setState] = useState<ScanOutcome<ScanStatus>>({ status: 'ready' });
   const [filter] = useState(() => createScanFilter(clock));
   const [resetStateLater] = useState(() => debounce(() => setState({ status: 'ready' }), OUTCOME_DISPLAY_MS));
   const lastScanRef = useRef<{ text: string; outcome: ScanOutcome } | null>(null);
   const isBusyRef = useRef(false);
 
-  useEffect(() => {
-    if (isActive) filter.restartLastTimeout();
-  }, [isActive, filter]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!isPaused) filter.restartLastTimeout();
+    }, [isPaused, filter]),
+  );
   useEffect(() => resetStateLater.cancel, [resetStateLater]);
 
   function showOutcome(outcome: ScanOutcome<ScanStatus>): void {
@@ -74,7 +76,7 @@ export function useScanHandler({ isPaused, onCode }: ScanHandlerOptions) {
   });
 
   const handleScan = useLatestCallback((text: string) => {
-    if (!isActive || isBusyRef.current) return;
+    if (isPaused || !navigation.isFocused() || isBusyRef.current) return;
     if (filter.acceptScan(text)) void processScan(text);
     else if (lastScanRef.current?.text === text) showOutcome(lastScanRef.current.outcome);
   });

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -14,9 +14,9 @@ export function useSectionReveal() {
     pendingOffsetRef.current = null;
   }
 
-  function revealSection(offset: number): void {
+  const revealSection = useCallback((offset: number) => {
     pendingOffsetRef.current = offset;
-  }
+  }, []);
 
   return {
     revealSection,
