@@ -3,7 +3,7 @@ import { FlatList, type FlatListProps } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useScrollToAddedEntry } from '../../hooks/entries/useScrollToAddedEntry';
 import type { Timeline } from '../../hooks/entries/useTimeline';
-import type { TimelineEntry } from '../../services/entries/entryQueries';
+import { TIMELINE_PAGE_SIZE, type TimelineEntry } from '../../services/entries/entryQueries';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { ErrorState } from '../ErrorState';
@@ -31,7 +31,7 @@ export function TimelineList({
   const { entries = [], draft = null, hasEarlierEntries, hasLaterEntries } = query.data ?? {};
   const openEntry = useLatestCallback(onOpenEntry);
   const lastEntryId = entries.at(-1)?.id;
-  const scrollProps = useScrollToAddedEntry(lastEntryId);
+  const { isScrolling, scrollProps } = useScrollToAddedEntry(lastEntryId);
 
   function renderEmptyState() {
     if (query.isError) return <ErrorState onRetry={query.refetch} />;
@@ -77,7 +77,8 @@ export function TimelineList({
           {listProps.ListFooterComponent}
         </>
       }
-      initialNumToRender={INITIAL_ROW_COUNT}
+      // Reaching the added step takes the height of every row, and one batch is faster than several.
+      initialNumToRender={isScrolling ? TIMELINE_PAGE_SIZE : INITIAL_ROW_COUNT}
       onEndReached={hasLaterEntries ? showAllEntries : undefined}
     />
   );

@@ -23,7 +23,7 @@ export function useScrollToAddedEntry(lastEntryId: string | undefined) {
     if (shouldScroll) listRef.current?.scrollToOffset({ offset: contentHeightRef.current, animated: false });
   }, [shouldScroll]);
 
-  return {
+  const scrollProps = {
     ref: listRef,
     // `scrollToEnd` estimates unmeasured rows and stops short, so this follows the content as it grows.
     onContentSizeChange(_width: number, height: number): void {
@@ -34,4 +34,5 @@ export function useScrollToAddedEntry(lastEntryId: string | undefined) {
     onViewableItemsChanged: stopScrollingIfVisible,
     viewabilityConfig: VIEWABILITY_CONFIG,
   };
+  return { isScrolling: shouldScroll, scrollProps };
 }
