@@ -1,27 +1,8 @@
 import { loadDemoJobs } from '../../../dev/demo/loadDemoJobs';
 import { editEntry, readRows } from '../../support/sampleRecords';
-import { createManualClock, openTestAccount } from '../../support/testAccount';
-import { createSyncContext, syncDevices, type TestDevice } from '../../sync/syncFixture';
+import { runOnOtherDevice } from '../support/otherDevice';
 import { fillField, pressControl } from './actions';
-import type { TourAction, TourContext } from './tour';
-
-/** Runs `callback` on another device of the account, and syncs that device before and after it. */
-async function runOnOtherDevice<Result>(
-  { site, account }: TourContext,
-  callback: (device: TestDevice) => Promise<Result>,
-): Promise<Result> {
-  const localAccount = await openTestAccount(account.user, createManualClock(new Date().toISOString()));
-  const syncContext = createSyncContext(localAccount, site.server.url, account.accessToken);
-  const device = { ...localAccount, syncContext };
-  try {
-    await syncDevices(device);
-    const result = await callback(device);
-    await syncDevices(device);
-    return result;
-  } finally {
-    await device.dispose();
-  }
-}
+import type { TourAction } from './tour';
 
 export const seedDemoJobs: TourAction = (context) =>
   runOnOtherDevice(context, async (account) => {
