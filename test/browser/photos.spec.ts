@@ -160,13 +160,9 @@ test.describe('the full-screen viewer', () => {
   });
 
   test('zooms on a double tap', async ({ page }) => {
+    await page.mouse.dblclick(195, 420, { delay: 50 });
     const image = page.locator('img:visible').first();
-    const readImageWidth = async () => (await image.boundingBox())?.width;
-    // In a browser, the gallery can miss a double tap that comes right after it has mounted.
-    await expect(async () => {
-      await page.mouse.dblclick(195, 420, { delay: 50 });
-      await expect.poll(readImageWidth, { timeout: 3000 }).toBeGreaterThan(780);
-    }).toPass({ timeout: 30_000 });
+    await expect.poll(async () => (await image.boundingBox())?.width).toBeGreaterThan(780);
   });
 
   test('moves to the next photo with its button', async ({ page }) => {
