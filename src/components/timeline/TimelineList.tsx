@@ -22,20 +22,21 @@ interface TimelineListProps extends ScreenListProps, Pick<FlatListProps<Timeline
 }
 
 export function TimelineList({
-  timeline: { query, showAllEntries },
+  timeline: { query, isSwitchingToLastPage, showAllEntries },
   onOpenEntry,
   onOpenDraft,
   ...listProps
 }: TimelineListProps) {
   const { t } = useTranslation();
-  const { entries = [], draft = null, hasEarlierEntries, hasLaterEntries } = query.data ?? {};
+  const page = isSwitchingToLastPage ? undefined : query.data;
+  const { entries = [], draft = null, hasEarlierEntries, hasLaterEntries } = page ?? {};
   const openEntry = useLatestCallback(onOpenEntry);
   const lastEntryId = entries.at(-1)?.id;
   const { isScrolling, scrollProps } = useScrollToAddedEntry(lastEntryId);
 
   function renderEmptyState() {
     if (query.isError) return <ErrorState onRetry={query.refetch} />;
-    if (query.isPending) return <LoadingState />;
+    if (!page) return <LoadingState />;
     if (draft) return null;
     return (
       <EmptyState

@@ -26,5 +26,7 @@ export function useTimeline(taskId: string) {
       draft: hasLaterEntries ? null : await findStoredDraft(account, { taskId, entryId: null }),
     };
   });
-  return { query, showAllEntries: () => setRange('all') };
+  // The first steps of a long timeline would mount only to be replaced by its last ones.
+  const isSwitchingToLastPage = range === 'last' && query.isPlaceholderData && query.data.hasLaterEntries;
+  return { query, isSwitchingToLastPage, showAllEntries: () => setRange('all') };
 }
