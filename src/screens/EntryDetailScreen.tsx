@@ -7,8 +7,8 @@ import { EntryFooter } from '../components/entries/EntryFooter';
 import { EntryPhotos } from '../components/entries/EntryPhotos';
 import { EntryTimes } from '../components/entries/EntryTimes';
 import { ShortCodeChip } from '../components/entries/ShortCodeChip';
+import { StoredDraftNotice } from '../components/entries/StoredDraftNotice';
 import { IconButton } from '../components/IconButton';
-import { Notice } from '../components/Notice';
 import { PartList } from '../components/parts/PartList';
 import { RefitStatus } from '../components/reassembly/RefitStatus';
 import { RecordLoader } from '../components/RecordLoader';
@@ -16,10 +16,8 @@ import { Row } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { TextConflictNotice } from '../components/sync/TextConflictNotice';
 import { TagBadges } from '../components/tags/TagBadges';
-import { useAccountQuery } from '../hooks/data/useAccountQuery';
 import { useDeleteWithUndo } from '../hooks/data/useDeleteWithUndo';
 import { useEntryDetail } from '../hooks/entries/useEntryDetail';
-import { findStoredDraft } from '../services/entries/drafts';
 import type { EntryDetail } from '../services/entries/entryQueries';
 import { formatStepNumber } from '../services/entries/stepNumbers';
 import { requestConfirmation } from '../stores/confirmationStore';
@@ -40,7 +38,6 @@ function LoadedEntry({ navigation, entry, task, project, previousEntry, nextEntr
   const { t } = useTranslation();
   const deleteRecord = useDeleteWithUndo();
   const target = { taskId: task.id, entryId: entry.id };
-  const draft = useAccountQuery(['storedDraft', target], (account) => findStoredDraft(account, target));
   const number = formatStepNumber(entry);
 
   function openEditor(): void {
@@ -86,13 +83,7 @@ function LoadedEntry({ navigation, entry, task, project, previousEntry, nextEntr
         <ShortCodeChip shortCode={entry.shortCode} />
       </Row>
       <RefitStatus entryId={entry.id} />
-      {draft.data && (
-        <Notice
-          tone="primary"
-          message={t('entries.detail.unsavedChanges')}
-          action={{ label: t('entries.detail.continueEditing'), onPress: openEditor }}
-        />
-      )}
+      <StoredDraftNotice target={target} onContinue={openEditor} />
       <EntryPhotos entry={entry} />
       {entry.note !== '' && <AppText selectable>{entry.note}</AppText>}
       <TextConflictNotice recordId={entry.id} />

@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePrintSettings } from '../../hooks/labels/usePrintSettings';
+import { useItemSheet } from '../../hooks/ui/useItemSheet';
 import { countSlots } from '../../services/labels/labelStock';
 import { countPages } from '../../services/labels/printSettings';
 import { ListGroup } from '../ListGroup';
@@ -14,8 +14,7 @@ import { StockSheet } from './StockSheet';
 export function PaperOptions({ labelCount }: { labelCount: number }) {
   const { t } = useTranslation();
   const { settings, setup, updateSettings, updateStockState } = usePrintSettings();
-  const [openSheet, setOpenSheet] = useState<'stock' | 'slot' | 'alignment' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const { item: sheetName, openSheet, sheetProps } = useItemSheet<'stock' | 'slot' | 'alignment'>();
   const { stock, firstSlotIndex, offset } = setup;
   const hasOffset = offset.x !== 0 || offset.y !== 0;
 
@@ -25,45 +24,48 @@ export function PaperOptions({ labelCount }: { labelCount: number }) {
         <ListRow
           label={t('labels.stock.title')}
           value={t(`labels.stock.names.${settings.stockId}`)}
-          onPress={() => setOpenSheet('stock')}
+          onPress={() => openSheet('stock')}
         />
         {stock.kind === 'sheet' && (
           <ListRow
             label={t('labels.slots.startAt')}
             value={t('labels.slots.position', { slot: firstSlotIndex + 1, slotCount: countSlots(stock) })}
-            onPress={() => setOpenSheet('slot')}
+            onPress={() => openSheet('slot')}
           />
         )}
         <ListRow
           label={t('labels.alignment.title')}
           value={hasOffset ? t('labels.alignment.summary', { ...offset }) : t('labels.alignment.none')}
-          onPress={() => setOpenSheet('alignment')}
+          onPress={() => openSheet('alignment')}
         />
       </ListGroup>
       {/* On iOS, expo-print preselects double-sided printing and has no option for it. */}
       {stock.kind !== 'roll' && countPages(setup, labelCount) > 1 && (
         <Notice message={t('labels.singleSided')} />
       )}
-      <StockSheet
-        isOpen={openSheet === 'stock'}
-        onClose={closeSheet}
-        value={settings.stockId}
-        sizeName={settings.sizeName}
-        onChange={(stockId) => updateSettings({ stockId })}
-      />
-      <SlotSheet
-        isOpen={openSheet === 'slot'}
-        onClose={closeSheet}
-        setup={setup}
-        labelCount={labelCount}
-        onChange={(slotIndex) => updateStockState({ firstSlotIndex: slotIndex })}
-      />
-      <AlignmentSheet
-        isOpen={openSheet === 'alignment'}
-        onClose={closeSheet}
-        setup={setup}
-        onChange={(newOffset) => updateStockState({ offset: newOffset })}
-      />
+      {sheetName === 'stock' && (
+        <StockSheet
+          {...sheetProps}
+          value={settings.stockId}
+          sizeName={settings.sizeName}
+          onChange={(stockId) => updateSettings({ stockId })}
+        />
+      )}
+      {sheetName === 'slot' && (
+        <SlotSheet
+          {...sheetProps}
+          setup={setup}
+          labelCount={labelCount}
+          onChange={(slotIndex) => updateStockState({ firstSlotIndex: slotIndex })}
+        />
+      )}
+      {sheetName === 'alignment' && (
+        <AlignmentSheet
+          {...sheetProps}
+          setup={setup}
+          onChange={(newOffset) => updateStockState({ offset: newOffset })}
+        />
+      )}
     </>
   );
 }

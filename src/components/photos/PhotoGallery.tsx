@@ -34,7 +34,8 @@ export function PhotoGallery({ photos, onOpenPhoto, renderFooter }: PhotoGallery
     <View style={styles.gallery}>
       <View
         style={[styles.frame, { aspectRatio }]}
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        // A covered screen can report a width of 0.
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width || width)}
       >
         <FlatList
           ref={pagerRef}
