@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../components/Chip';
 import { DueButton } from '../components/due/DueButton';
@@ -14,17 +15,36 @@ import { SyncBanner } from '../components/sync/SyncBanner';
 import { RunningTimerBar } from '../components/time/RunningTimerBar';
 import { isAwaitingFirstRead } from '../hooks/data/useAccountQuery';
 import { useItemSheet } from '../hooks/ui/useItemSheet';
-import { useProjectList } from '../hooks/projects/useProjectList';
+import {
+  useProjectList,
+  useUpdateProjectListOptions,
+  type ProjectListQuery,
+} from '../hooks/projects/useProjectList';
 import type { ProjectSummary } from '../services/projects/projectList';
 import type { ScreenProps } from '../types/navigation';
 
 export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>) {
+  const query = useProjectList();
+  if (isAwaitingFirstRead(query)) return <LoadingScreen />;
+  return (
+    <LoadedProjects
+      navigation={navigation}
+      data={query.data}
+      isError={query.isError}
+      refetch={query.refetch}
+    />
+  );
+}
+
+type LoadedProjectsProps = ProjectListQuery & Pick<ScreenProps<'Projects'>, 'navigation'>;
+
+/** Memoized, so that a keystroke renders only the filter bar until its results arrive. */
+const LoadedProjects = memo(function LoadedProjects({ navigation, ...query }: LoadedProjectsProps) {
   const { t } = useTranslation();
-  const { query, options, updateOptions } = useProjectList();
+  const updateOptions = useUpdateProjectListOptions();
   const menu = useItemSheet<ProjectSummary>();
   const openNewProject = () => navigation.navigate('ProjectForm', {});
 
-  if (isAwaitingFirstRead(query)) return <LoadingScreen />;
   return (
     <Screen
       title={t('projects.title')}
@@ -58,7 +78,7 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>) {
           {...listProps}
           data={query.data}
           onOpenMenu={menu.openSheet}
-          onToggleArchived={() => updateOptions({ archived: !options.archived })}
+          onToggleArchived={() => updateOptions({ archived: !query.data?.appliedOptions.archived })}
           ListEmptyComponent={
             <ProjectListEmptyState
               query={query}
@@ -70,8 +90,8 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>) {
       )}
     >
       <SyncBanner />
-      {!!query.data?.totalCount && <ProjectFilterBar options={options} onChange={updateOptions} />}
+      {!!query.data?.totalCount && <ProjectFilterBar />}
       {menu.item && <ProjectMenu project={menu.item} {...menu.sheetProps} />}
     </Screen>
   );
-}
+});

@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PROJECT_SORTS, type ProjectListOptions } from '../../services/projects/projectList';
+import { useUpdateProjectListOptions } from '../../hooks/projects/useProjectList';
+import { useAccount } from '../../hooks/useAccount';
+import { PROJECT_SORTS } from '../../services/projects/projectList';
+import { useProjectListOptions } from '../../stores/projectListStore';
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
 import { ChoiceSheet } from '../ChoiceSheet';
 import { SearchField } from '../SearchField';
 
-interface ProjectFilterBarProps {
-  options: ProjectListOptions;
-  onChange: (changes: Partial<ProjectListOptions>) => void;
-}
-
-export function ProjectFilterBar({ options, onChange }: ProjectFilterBarProps) {
+export function ProjectFilterBar() {
   const { t } = useTranslation();
+  const options = useProjectListOptions(useAccount().userId);
+  const updateOptions = useUpdateProjectListOptions();
   const [isSortOpen, setIsSortOpen] = useState(false);
 
   return (
@@ -21,21 +21,21 @@ export function ProjectFilterBar({ options, onChange }: ProjectFilterBarProps) {
         label={t('projects.search')}
         placeholder={t('search.placeholder')}
         value={options.search}
-        onChangeText={(search) => onChange({ search })}
+        onChangeText={(search) => updateOptions({ search })}
       />
       <ChipRow>
         <Chip
           role="radio"
           label={t('projects.active')}
           isSelected={!options.archived}
-          onPress={() => onChange({ archived: false })}
+          onPress={() => updateOptions({ archived: false })}
         />
         <Chip
           role="radio"
           tone="warning"
           label={t('projects.archived')}
           isSelected={options.archived}
-          onPress={() => onChange({ archived: true })}
+          onPress={() => updateOptions({ archived: true })}
         />
         <Chip
           tone="primary"
@@ -49,7 +49,7 @@ export function ProjectFilterBar({ options, onChange }: ProjectFilterBarProps) {
         onClose={() => setIsSortOpen(false)}
         options={PROJECT_SORTS.map((value) => ({ value, label: t(`projects.sort.options.${value}`) }))}
         value={options.sort}
-        onChange={(sort) => onChange({ sort })}
+        onChange={(sort) => updateOptions({ sort })}
       />
     </>
   );

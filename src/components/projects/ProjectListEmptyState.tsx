@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { ProjectList } from '../../hooks/projects/useProjectList';
+import type { ProjectListQuery } from '../../hooks/projects/useProjectList';
 import { useSyncSummary } from '../../hooks/sync/useSyncSummary';
 import { EmptyState } from '../EmptyState';
 import { ErrorState } from '../ErrorState';
@@ -8,7 +8,7 @@ import { NoResultsState } from '../NoResultsState';
 import { BlankLabelResult } from '../search/BlankLabelResult';
 
 interface ProjectListEmptyStateProps {
-  query: ProjectList['query'];
+  query: ProjectListQuery;
   onClearSearch: () => void;
   onCreate: () => void;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
-import type { ProjectList } from '../../hooks/projects/useProjectList';
+import type { ProjectListQuery } from '../../hooks/projects/useProjectList';
 import {
   useSearchSections,
   type SearchItem,
@@ -25,7 +25,7 @@ import { TaskMatchCard } from './TaskMatchCard';
 const INITIAL_CELL_COUNTS = { projects: 6, results: 10 };
 
 interface ProjectSearchListProps extends ScreenListProps {
-  data: ProjectList['query']['data'];
+  data: ProjectListQuery['data'];
   ListEmptyComponent: ReactElement;
   onOpenMenu: (project: ProjectSummary) => void;
   onToggleArchived: () => void;

@@ -4,22 +4,21 @@ import { updateProjectListOptions, useProjectListOptions } from '../../stores/pr
 import { useAccount } from '../useAccount';
 import { useAccountQuery } from '../data/useAccountQuery';
 
-export type ProjectList = ReturnType<typeof useProjectList>;
+export type ProjectListQuery = Pick<ReturnType<typeof useProjectList>, 'data' | 'isError' | 'refetch'>;
+
+export function useUpdateProjectListOptions() {
+  const { userId } = useAccount();
+  return (changes: Partial<ProjectListOptions>) => updateProjectListOptions(userId, changes);
+}
 
 export function useProjectList() {
   const { userId } = useAccount();
   const options = useProjectListOptions(userId);
-  const query = useAccountQuery(['projects', options], async (account) => ({
+  return useAccountQuery(['projects', options], async (account) => ({
     projects: await listProjects(account, options),
     results: await searchAccount(account, options),
     totalCount: await countProjects(account),
     // The previous result stays on screen while other options load.
     appliedOptions: options,
   }));
-
-  function updateOptions(changes: Partial<ProjectListOptions>): void {
-    updateProjectListOptions(userId, changes);
-  }
-
-  return { query, options, updateOptions };
 }

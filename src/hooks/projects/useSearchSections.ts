@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { ProjectSummary } from '../../services/projects/projectList';
 import type { EntryMatchGroup, TaskMatch } from '../../services/search/searchAccount';
 import type { EntryMatch } from '../../services/search/searchEntries';
-import type { ProjectList } from './useProjectList';
+import type { ProjectListQuery } from './useProjectList';
 
 const COLLAPSED_ITEM_COUNT = 3;
 const GROUPS = ['codes', 'projects', 'tasks', 'notes', 'parts', 'locations', 'tags'] as const;
@@ -14,7 +14,7 @@ export type SearchItem = { key: string } & (
 );
 
 type SearchGroup = SearchItem['group'];
-type ListData = ProjectList['query']['data'];
+type ListData = ProjectListQuery['data'];
 
 export interface SearchSection {
   key: SearchGroup;
