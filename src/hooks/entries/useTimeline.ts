@@ -1,6 +1,11 @@
 import { useEffect, useState } from 'react';
 import { findStoredDraft } from '../../services/entries/drafts';
-import { countEntries, listTimelineEntries, type TimelineRange } from '../../services/entries/entryQueries';
+import {
+  countEntries,
+  listTimelineEntries,
+  TIMELINE_PAGE_SIZE,
+  type TimelineRange,
+} from '../../services/entries/entryQueries';
 import { useAddedEntryStore } from '../../stores/addedEntryStore';
 import { useAccountQuery } from '../data/useAccountQuery';
 
@@ -16,7 +21,8 @@ export function useTimeline(taskId: string) {
 
   const query = useAccountQuery(['timeline', taskId, range], async (account) => {
     const entries = await listTimelineEntries(account, taskId, range);
-    const isPartial = entries.length < (await countEntries(account, taskId));
+    const isPartial =
+      entries.length === TIMELINE_PAGE_SIZE && entries.length < (await countEntries(account, taskId));
     const hasLaterEntries = isPartial && range === 'first';
     return {
       entries,
