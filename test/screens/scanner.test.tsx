@@ -5,7 +5,7 @@ import { AccessibilityInfo, AppState } from 'react-native';
 import { entries } from '../../src/db/schema/syncedTables';
 import { createLabelPayload } from '../../src/services/labels/labelCodes';
 import { cameraPermission, queryCamera, scanText } from '../support/cameraMock';
-import { openScreen, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 import { addEntry, addTask, readRow } from '../support/sampleRecords';
 import { createManualClock, MINUTE_MS } from '../support/testAccount';
 
@@ -24,7 +24,7 @@ async function openScanner() {
       return [await addEntry(account, taskId), await addEntry(account, taskId, { note: 'Sensor lead' })];
     },
   });
-  await openScreen('Scanner');
+  await pressButton('Scan');
   return { ...app, clock, payloads: app.seeded.map(createLabelPayload) };
 }
 
