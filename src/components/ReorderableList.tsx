@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import DraggableFlatList, { type RenderItem } from 'react-native-draggable-flatlist';
 import { RefreshControl } from 'react-native-gesture-handler';
+import { useDragWindowSize } from '../hooks/ui/useDragWindowSize';
 import { sizes, spacing } from '../theme';
 import type { ScreenListProps } from './ScreenBody';
 import { SyncRefreshControl } from './sync/SyncRefreshControl';
@@ -37,6 +38,7 @@ export function ReorderableList<Item extends { id: string }>({
   ...listProps
 }: ReorderableListProps<Item>) {
   const [isDragging, setIsDragging] = useState(false);
+  const { windowSize, trackScroll, startDrag, endDrag } = useDragWindowSize(listProps.windowSize);
   const { width: windowWidth } = useWindowDimensions();
   const handleColumn = { right: 0, width: isReorderable ? getHandleColumnWidth(windowWidth) : 0 };
 
@@ -51,9 +53,17 @@ export function ReorderableList<Item extends { id: string }>({
       // Elsewhere the list's pan gesture would block scrolling, refreshing and swiping back.
       dragHitSlop={isDragging ? undefined : handleColumn}
       refreshControl={<SyncRefreshControl component={RefreshControl} enabled={!isDragging} />}
-      onDragBegin={() => setIsDragging(true)}
+      windowSize={windowSize}
+      onScrollOffsetChange={trackScroll}
+      onDragBegin={() => {
+        setIsDragging(true);
+        startDrag();
+      }}
       onRelease={() => setIsDragging(false)}
-      onDragEnd={({ from, to }) => onMove(from, to)}
+      onDragEnd={({ from, to }) => {
+        endDrag();
+        onMove(from, to);
+      }}
       containerStyle={styles.container}
       style={styles.container}
     />

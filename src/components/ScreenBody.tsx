@@ -10,8 +10,8 @@ import { Row } from './Row';
 
 // Keeps a focused field's padding and error message visible above the footer.
 const FOCUSED_FIELD_MARGIN = 56;
-// A list mounts the rows of the visible viewport, and of one viewport above and below.
-const RENDERED_VIEWPORT_COUNT = 3;
+// A list mounts the rows of the visible viewport, and of two above and below. With one, a fast scroll stalls.
+const RENDERED_VIEWPORT_COUNT = 5;
 
 export interface ScreenListProps {
   ListHeaderComponent: ReactElement;

@@ -18,8 +18,8 @@ const ROW_COUNT = 1000;
 const DISTANT_ROW_NUMBER = 300;
 const STEP_NUMBERS_WITH_PHOTO = [1, DISTANT_ROW_NUMBER];
 const THUMBNAIL_WIDTH = 400;
-/** Three viewports of ten rows, and the first rows, which a list keeps for scrolling to the top. */
-const MAX_MOUNTED_ROW_COUNT = 40;
+/** Five viewports of ten rows, and the first rows, which a list keeps for scrolling to the top. */
+const MAX_MOUNTED_ROW_COUNT = 60;
 
 async function addLongTimeline(account: TestAccount) {
   const taskId = await addTask(account);
