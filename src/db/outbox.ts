@@ -7,7 +7,7 @@ import { upsertRows } from './bulkSql';
 import type { Transaction } from './database';
 import { outbox } from './schema/localTables';
 
-export type NewChange = Omit<Change, 'id' | 'createdAt'>;
+export type NewChange = Omit<Change, 'id' | 'createdAt'> & { isDerived?: boolean };
 
 export function createWholeChange(
   operation: 'put' | 'rescue',

@@ -2,6 +2,7 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { eq } from 'drizzle-orm';
 import { outbox } from '../../src/db/schema/localTables';
+import { insertRecords } from '../../src/db/writeRecords';
 import { NetworkError } from '../../src/services/api/errors';
 import { createPhotoDownloader } from '../../src/sync/photos/downloads';
 import { pushBatch } from '../../src/sync/records/push';
@@ -57,13 +58,18 @@ test('a restore between the batches of a deletion does not rescue the parent', a
   expect(await readRows(phone, 'projects')).toEqual([]);
 });
 
-describe('a rescue whose reply was lost before a restore', () => {
+describe.each([0, 1])('a rescue in generation %i whose reply was lost before a restore', (generation) => {
   let phone, tablet, taskId, restoreServer;
 
   beforeEach(async () => {
     phone = await fixture.addDevice();
     tablet = await fixture.addDevice();
     taskId = await addTask(phone);
+    if (generation === 1) {
+      const [task] = await readRows(phone, 'tasks');
+      await deletePermanently(phone, 'tasks', taskId);
+      await phone.database.write((tx) => insertRecords(tx, 'tasks', [task]));
+    }
     await syncDevices(phone, tablet);
     restoreServer = await backUpServer();
     await deletePermanently(tablet, 'tasks', taskId);

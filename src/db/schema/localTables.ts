@@ -31,6 +31,8 @@ export const outbox = sqliteTable(
     stamps: text({ mode: 'json' }).$type<Stamps>().notNull(),
     createdAt: integer().notNull(),
     refusal: text({ mode: 'json' }).$type<{ code: string; message: string; isRecordStored?: boolean }>(),
+    /** A rescue that was queued in response to the server's state, unlike one from a backup file. */
+    isDerived: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [index('refusedChanges').on(table.recordId).where(isNotNull(table.refusal))],
 );

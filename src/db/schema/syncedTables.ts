@@ -35,6 +35,7 @@ export const tasks = sqliteTable(
       .on(table.projectId, table.dueMeter, table.status)
       .where(isNotNull(table.dueMeter)),
     // These are nearly always empty. They spare the rules a scan of all tasks after each pull.
+    // Each condition must equal its rule's, which the query plan tests check.
     index('tasksWithInconsistentCompletion')
       .on(table.status)
       .where(

@@ -38,7 +38,10 @@ export async function enqueueCascadingChildren(tx: Transaction, parentIds: strin
 export async function enqueueRescue(tx: Transaction, recordIds: string[]): Promise<void> {
   const rows = flattenRows(await findWithAncestors(tx.db, recordIds));
   const ids = rows.map(({ row }) => row.id);
-  const changes = rows.map(({ table, row }) => createWholeChange('rescue', table, row));
+  const changes = rows.map(({ table, row }) => ({
+    ...createWholeChange('rescue', table, row),
+    isDerived: true,
+  }));
 
   await tx.db.delete(outbox).where(and(isNotNull(outbox.refusal), isInList(outbox.recordId, ids)));
   await removeTombstones(tx, ids);
@@ -71,13 +74,10 @@ async function dequeueDeletions(tx: Transaction): Promise<Set<string>> {
 
 /**
  * A queued rescue may have been applied before the restore, and would then override a deletion that has seen
- * it. The resend queues it again if it is still needed. Records from a backup file, whose generation is never
- * 0, are rescued unconditionally.
+ * it. The resend causes it again if it is still needed.
  */
 async function dequeueRescues(tx: Transaction): Promise<void> {
-  await tx.db
-    .delete(outbox)
-    .where(and(eq(outbox.operation, 'rescue'), eq(outbox.generation, 0), isNull(outbox.refusal)));
+  await tx.db.delete(outbox).where(and(eq(outbox.isDerived, true), isNull(outbox.refusal)));
 }
 
 /** Offers a server that was restored from a backup every record, deletion and photo of this device. */

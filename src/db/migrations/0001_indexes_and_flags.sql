@@ -17,4 +17,5 @@ CREATE INDEX `openTasksByDueDate` ON `tasks` (`projectId`,`dueDate`) WHERE "task
 CREATE INDEX `tasksByDueMeter` ON `tasks` (`projectId`,`dueMeter`,`status`) WHERE "tasks"."dueMeter" is not null;--> statement-breakpoint
 CREATE INDEX `tasksWithInconsistentCompletion` ON `tasks` (`status`) WHERE CASE "tasks"."status" WHEN 'done' THEN "tasks"."progress" != 100 OR "tasks"."completedAt" IS NULL ELSE "tasks"."completedAt" IS NOT NULL END;--> statement-breakpoint
 CREATE INDEX `tasksWithMeterMismatch` ON `tasks` (`status`) WHERE ("tasks"."dueMeter" IS NULL) != ("tasks"."repeat" ->> 'meterInterval' IS NULL);--> statement-breakpoint
-CREATE INDEX `tasksByProject` ON `tasks` (`projectId`,`status`,`dueDate`,`dueMeter`,`priority`,`sortIndex`,`updatedAt`,`id`);
+CREATE INDEX `tasksByProject` ON `tasks` (`projectId`,`status`,`dueDate`,`dueMeter`,`priority`,`sortIndex`,`updatedAt`,`id`);--> statement-breakpoint
+ALTER TABLE `outbox` ADD `isDerived` integer DEFAULT false NOT NULL;
