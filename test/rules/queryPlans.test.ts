@@ -1,4 +1,3 @@
-import { asyncNoop } from 'es-toolkit';
 import { openAccount } from '../../src/services/account';
 import { enforceRules } from '../../src/services/enforceRules';
 import { findEntryDetail, listTimelineEntries } from '../../src/services/entries/entryQueries';
@@ -17,7 +16,7 @@ import { findTaskDetail } from '../../src/services/tasks/tasks';
 import { getRunningTimer } from '../../src/services/time/timer';
 import { getPeriod } from '../../src/services/timeOverview/periods';
 import { getTimeOverview } from '../../src/services/timeOverview/timeOverview';
-import { visitMissingActivePhotos } from '../../src/sync/photos/missingPhotos';
+import { listMissingActivePhotos } from '../../src/sync/photos/missingPhotos';
 import { recoverAfterLaunch } from '../../src/sync/recoverAfterLaunch';
 import { getSyncSummary } from '../../src/sync/syncSummary';
 import type { SqliteConnection, SqlValue } from '../../src/types/storage';
@@ -65,7 +64,7 @@ describe.each<[string, number, () => Promise<unknown>]>([
   ['the sync summary', 1, () => getSyncSummary(account)],
   ['the running timer', 1, () => getRunningTimer(account)],
   ['the recovery after a launch', 2, () => recoverAfterLaunch(account)],
-  ['an idle prefetch', 2, () => visitMissingActivePhotos(account, asyncNoop)],
+  ['an idle prefetch', 2, () => listMissingActivePhotos(account)],
   ['enforcing the rules', 1, () => account.database.write(enforceRules)],
   ['the due list', 2, () => listDueSections(account, EMPTY_TASK_FILTERS, TODAY, 1)],
   ['the time overview', 1, () => getTimeOverview(account, getPeriod('week', TODAY, 1))],

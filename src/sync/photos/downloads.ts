@@ -5,7 +5,7 @@ import { attachments } from '../../db/schema/syncedTables';
 import { hasErrorCode } from '../../services/api/errors';
 import { createThumbnail, deletePhotoFiles, getPhotoPath } from '../../services/photos/photoFiles';
 import type { SyncContext } from '../syncContext';
-import { visitMissingActivePhotos } from './missingPhotos';
+import { listMissingActivePhotos } from './missingPhotos';
 
 const MAX_PARALLEL_DOWNLOADS = 3;
 
@@ -51,14 +51,14 @@ export function createPhotoDownloader(context: SyncContext) {
   }
 
   /** Downloads the photos of active projects, one at a time, so that they are available offline. */
-  function prefetchPhotos(): Promise<void> {
-    return visitMissingActivePhotos(context.account, async (id) => {
+  async function prefetchPhotos(): Promise<void> {
+    for (const id of await listMissingActivePhotos(context.account)) {
       try {
         await downloadPhoto(id);
       } catch (error) {
         if (!hasErrorCode(error, 'not_found')) throw error;
       }
-    });
+    }
   }
 
   return { downloadPhoto, prefetchPhotos };

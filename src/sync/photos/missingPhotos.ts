@@ -1,5 +1,5 @@
 import { and, desc, eq, isNotNull, isNull, lt, sql } from 'drizzle-orm';
-import { groupBy, partition } from 'es-toolkit';
+import { groupBy, orderBy, partition } from 'es-toolkit';
 import { isInList } from '../../db/bulkSql';
 import { definePreparedQuery } from '../../db/preparedQuery';
 import { attachments, entries, projects, tasks } from '../../db/schema/syncedTables';
@@ -13,7 +13,13 @@ const ROW_ID = sql<number>`attachments.rowid`;
 
 const getMissingPhotosQuery = definePreparedQuery((db) =>
   db
-    .select({ id: attachments.id, rowId: ROW_ID, projectId: projects.id, isArchived: projects.archived })
+    .select({
+      id: attachments.id,
+      rowId: ROW_ID,
+      projectId: projects.id,
+      isArchived: projects.archived,
+      createdAt: entries.createdAt,
+    })
     .from(attachments)
     .innerJoin(entries, eq(entries.id, attachments.entryId))
     .innerJoin(tasks, eq(tasks.id, entries.taskId))
@@ -49,20 +55,18 @@ async function unmarkActivePhotos({ database }: AccountContext): Promise<void> {
   );
 }
 
-/** Calls `visitPhoto` for each uploaded photo of an active project that this device lacks, last pulled first. */
-export async function visitMissingActivePhotos(
-  account: AccountContext,
-  visitPhoto: (attachmentId: string) => Promise<void>,
-): Promise<void> {
+/** Lists the ids of the uploaded photos of active projects that this device lacks, newest step first. */
+export async function listMissingActivePhotos(account: AccountContext): Promise<string[]> {
   await unmarkActivePhotos(account);
+  const missingPhotos: { id: string; createdAt: number }[] = [];
   let beforeRowId = Number.MAX_SAFE_INTEGER;
   for (;;) {
     const photos = await account.database.read((db) => getMissingPhotosQuery(db).all({ beforeRowId }));
     const lastPhoto = photos.at(-1);
-    if (!lastPhoto) return;
+    if (!lastPhoto) return orderBy(missingPhotos, ['createdAt'], ['desc']).map((photo) => photo.id);
     const [archivedPhotos, activePhotos] = partition(photos, (photo) => photo.isArchived);
     await markArchivedPhotos(account, archivedPhotos);
-    for (const { id } of activePhotos) await visitPhoto(id);
+    missingPhotos.push(...activePhotos);
     beforeRowId = lastPhoto.rowId;
   }
 }
