@@ -6,6 +6,7 @@ import { setProjectArchived } from '../../src/services/projects/projects';
 import { searchAccount } from '../../src/services/search/searchAccount';
 import { searchEntryNotes } from '../../src/services/search/searchEntries';
 import { insertLinks } from '../../src/services/tags/tagLinks';
+import { createTasks, DEFAULT_TASK_VALUES } from '../../src/services/tasks/tasks';
 import { addEntry, addProject, addTask, editEntry, readRow, readRows } from '../support/sampleRecords';
 import { openTestAccount, type TestAccount } from '../support/testAccount';
 
@@ -186,4 +187,14 @@ test('a pasted document is searched by its beginning', async () => {
 test('"tray a" does not find Tray B', async () => {
   await insertEntries([{ storageLocation: 'Tray A' }, { storageLocation: 'Tray B' }]);
   expect((await search('tray a')).locations).toMatchObject([{ matchedText: 'Tray A' }]);
+});
+
+test('tasks that were created together are found in their own order', async () => {
+  const titles = range(5).map((index) => `Check ${index}`);
+  await createTasks(
+    account,
+    projectId,
+    titles.map((title) => ({ ...DEFAULT_TASK_VALUES, title })),
+  );
+  expect((await search('check')).tasks.map((task) => task.title)).toEqual(titles);
 });

@@ -39,7 +39,7 @@ function searchTasks({ database }: AccountContext, words: string[]): Promise<Tas
       .from(tasks)
       .innerJoin(projects, eq(projects.id, tasks.projectId))
       .where(containsWords(tasks.searchText, words))
-      .orderBy(desc(tasks.createdAt))
+      .orderBy(desc(tasks.createdAt), tasks.sortIndex, tasks.id)
       .limit(SEARCH_RESULT_LIMIT),
   );
 }
