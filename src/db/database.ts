@@ -42,7 +42,7 @@ const PRAGMAS = [
   'journal_mode = WAL',
   'foreign_keys = ON',
   'temp_store = MEMORY',
-  // Random ids spread each pulled page over whole indexes. A cache and a log of 32 MB each absorb that.
+  // Random ids spread each pulled page over whole indexes. A large cache and log absorb that.
   'cache_size = -32000',
   'wal_autocheckpoint = 4000',
   'journal_size_limit = 4000000',

@@ -5,7 +5,7 @@ import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 // Each statement is a round trip to native code, and each value is converted there and again by Drizzle.
 // As JSON, several lists fit in one statement, and each is decoded by one call of JSON.parse.
 
-/** An expression must yield text, an integer or JSON. Pass a REAL through `encodeReal`. */
+/** An expression must yield text, an integer or JSON, and its `mapWith` is not applied. Pass a REAL through `encodeReal`. */
 interface JsonFields {
   [name: string]: SQLiteColumn | SQL | JsonFields;
 }

@@ -9,7 +9,7 @@ import { useEntryDetail } from '../hooks/entries/useEntryDetail';
 import { useSavedMarkup } from '../hooks/photos/useSavedMarkup';
 import { useUnsavedChangesGuard } from '../hooks/forms/useUnsavedChangesGuard';
 import { toDraftPhoto } from '../services/entries/drafts';
-import type { EntryPhoto } from '../services/entries/entryQueries';
+import type { EntryPhoto } from '../services/entries/timelineEntries';
 import { toDraftPart } from '../services/parts/draftParts';
 import type { ScreenProps } from '../types/navigation';
 

@@ -7,8 +7,9 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 export const COLUMN_CASING = 'snake_case';
 
 export type Database = NodePgDatabase & { $client: Pool };
+type Connection = NodePgDatabase & { $client: PoolClient };
 /** Bound to the one connection on which the transaction is open. */
-export type Transaction = NodePgDatabase & { $client: PoolClient };
+export type Transaction = Omit<Connection, 'transaction'>;
 
 export function openDatabase(databaseUrl: string, poolSize: number, logger: Logger): Database {
   const pool = new Pool({
@@ -27,7 +28,7 @@ export function openDatabase(databaseUrl: string, poolSize: number, logger: Logg
   return drizzle({ client: pool, casing: COLUMN_CASING });
 }
 
-const transactionByClient = new WeakMap<PoolClient, Transaction>();
+const connectionByClient = new WeakMap<PoolClient, Connection>();
 
 /** Use this, not `db.transaction`: in Drizzle 0.45 that leaks its client when BEGIN fails. */
 export async function runInTransaction<Result>(
@@ -36,9 +37,10 @@ export async function runInTransaction<Result>(
 ): Promise<Result> {
   const client = await db.$client.connect();
   try {
-    const tx = transactionByClient.get(client) ?? drizzle({ client, casing: COLUMN_CASING });
-    transactionByClient.set(client, tx);
-    return await tx.transaction(() => work(tx));
+    const connection = connectionByClient.get(client) ?? drizzle({ client, casing: COLUMN_CASING });
+    connectionByClient.set(client, connection);
+    // Drizzle's transaction object lacks the `$client` that `defineStatement` needs.
+    return await connection.transaction(() => work(connection));
   } finally {
     client.release();
   }

@@ -21,6 +21,7 @@ export function createSyncRouter(context: ServerContext): Router {
     const pushResponse = await pushChanges(context, userId, pushRequest);
     if (!pushRequest.includePage || pushResponse.page) return void response.json(pushResponse);
 
+    // The page is JSON text, which is embedded without being parsed.
     const { results, cursor } = pushResponse;
     const page = await pullChanges(context.db, userId, parseCursor(cursor));
     response.type('json').send(`{"results":${JSON.stringify(results)},"cursor":"${cursor}","page":${page}}`);

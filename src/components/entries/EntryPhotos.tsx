@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAccountMutation } from '../../hooks/data/useAccountMutation';
-import type { TimelineEntry } from '../../services/entries/entryQueries';
+import type { TimelineEntry } from '../../services/entries/timelineEntries';
 import { retryFailedPhotos } from '../../sync/photos/queueItems';
 import type { RootNavigation } from '../../types/navigation';
 import { Button } from '../Button';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { EntryPhoto } from '../../services/entries/entryQueries';
+import type { EntryPhoto } from '../../services/entries/timelineEntries';
 import { getUploadState } from '../../services/photos/uploadStates';
 import { radii, spacing, useStyles, type Palette } from '../../theme';
 import { Icon } from '../Icon';

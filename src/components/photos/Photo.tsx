@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Attachment } from '../../db/rows';
 import { usePhotoDownload } from '../../hooks/photos/usePhotoDownload';
 import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
-import type { EntryPhoto } from '../../services/entries/entryQueries';
+import type { EntryPhoto } from '../../services/entries/timelineEntries';
 import type { PhotoSize } from '../../services/photos/photoFiles';
 import { radii, useStyles, type Palette } from '../../theme';
 import type { MarkedPhoto } from '../../types/marks';

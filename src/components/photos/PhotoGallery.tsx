@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import type { EntryPhoto } from '../../services/entries/entryQueries';
+import type { EntryPhoto } from '../../services/entries/timelineEntries';
 import { getAspectRatio } from '../../services/marks/photoGeometry';
 import { radii, spacing } from '../../theme';
 import { Touchable } from '../Touchable';

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
-import type { EntryPhoto } from '../../services/entries/entryQueries';
+import type { EntryPhoto } from '../../services/entries/timelineEntries';
 import { getUploadState } from '../../services/photos/uploadStates';
 import { radii, sizes, spacing, useStyles, type Palette } from '../../theme';
 import { AppText } from '../AppText';

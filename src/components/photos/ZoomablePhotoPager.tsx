@@ -2,7 +2,7 @@ import { createContext, memo, useContext, useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fitContainer, Gallery, type GalleryRefType, type SwipeDirection } from 'react-native-zoom-toolkit';
 import useLatestCallback from 'use-latest-callback';
-import type { EntryPhoto } from '../../services/entries/entryQueries';
+import type { EntryPhoto } from '../../services/entries/timelineEntries';
 import { getAspectRatio } from '../../services/marks/photoGeometry';
 import { spacing } from '../../theme';
 import { Photo } from './Photo';

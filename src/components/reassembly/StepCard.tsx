@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { TimelineEntry } from '../../services/entries/entryQueries';
+import type { TimelineEntry } from '../../services/entries/timelineEntries';
 import { formatStepNumber } from '../../services/entries/stepNumbers';
 import type { ReassemblyStep } from '../../services/reassembly/steps';
 import { spacing } from '../../theme';

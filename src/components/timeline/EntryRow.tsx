@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDateFormatters } from '../../hooks/time/useDateFormatters';
-import type { TimelineEntry } from '../../services/entries/entryQueries';
+import type { TimelineEntry } from '../../services/entries/timelineEntries';
 import { formatStepNumber } from '../../services/entries/stepNumbers';
 import { getAttachedLabels } from '../../services/labels/bags';
 import { formatShortCode } from '../../services/labels/shortCodes';

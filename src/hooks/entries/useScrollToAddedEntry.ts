@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import type { FlatList, ViewToken } from 'react-native';
-import type { TimelineEntry } from '../../services/entries/entryQueries';
+import type { TimelineEntry } from '../../services/entries/timelineEntries';
 import { setAddedEntryId, useAddedEntryStore } from '../../stores/addedEntryStore';
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 90 };

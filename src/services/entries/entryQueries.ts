@@ -10,8 +10,6 @@ import type { AccountContext } from '../accountContext';
 import { sortInLoggingOrder } from './loggingOrder';
 import { findTimelineEntries, type TimelineEntry } from './timelineEntries';
 
-export type { EntryPhoto, TimelineEntry } from './timelineEntries';
-
 export const TIMELINE_PAGE_SIZE = 30;
 
 /** The first or last `TIMELINE_PAGE_SIZE` steps, or all of them. */

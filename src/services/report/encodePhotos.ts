@@ -2,7 +2,7 @@ import type { TemporaryFileStore } from '../../types/files';
 import type { AccountContext } from '../accountContext';
 import { NetworkError } from '../api/errors';
 import { reportProgress, type JobOptions } from '../backup/jobProgress';
-import type { EntryPhoto } from '../entries/entryQueries';
+import type { EntryPhoto } from '../entries/timelineEntries';
 import { isStorageFullError } from '../errorMessages';
 import { resolvePhotoUri } from '../photos/photoFiles';
 

@@ -1,6 +1,6 @@
 import { clamp, round } from 'es-toolkit';
 import { i18n } from '../../i18n';
-import type { EntryPhoto, TimelineEntry } from '../entries/entryQueries';
+import type { EntryPhoto, TimelineEntry } from '../entries/timelineEntries';
 import { formatStepNumber } from '../entries/stepNumbers';
 import { layOutMarks, MARK_COLORS } from '../marks/markShapes';
 import { getAspectRatio, getRotatedSize, placePhoto, type Size } from '../marks/photoGeometry';

@@ -2,7 +2,7 @@ import type { Part } from '../../db/rows';
 import { i18n } from '../../i18n';
 import { formatTorque } from '../../i18n/formatPart';
 import { lightPalette } from '../../theme/palettes';
-import type { TimelineEntry } from '../entries/entryQueries';
+import type { TimelineEntry } from '../entries/timelineEntries';
 import { formatStepNumber } from '../entries/stepNumbers';
 import { createLabelPayload } from '../labels/labelCodes';
 import { createQrMatrix, createQrPath } from '../labels/qrCodes';

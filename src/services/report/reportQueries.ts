@@ -22,7 +22,7 @@ export interface ReportData {
   tasks: ReportTask[];
 }
 
-function isInScope({ projectId, taskId }: ReportScope) {
+function isInReport({ projectId, taskId }: ReportScope) {
   return taskId ? eq(tasks.id, taskId) : eq(tasks.projectId, projectId);
 }
 
@@ -36,7 +36,7 @@ export async function getReportCounts(
       .from(tasks)
       .innerJoin(entries, eq(entries.taskId, tasks.id))
       .leftJoin(attachments, eq(attachments.entryId, entries.id))
-      .where(isInScope(scope)),
+      .where(isInReport(scope)),
   );
   return counts ?? { stepCount: 0, photoCount: 0 };
 }
@@ -47,7 +47,11 @@ export function loadReportData({ database, clock }: AccountContext, scope: Repor
     const createdAt = clock.now();
     const project = await getRow(db, 'projects', scope.projectId);
     const task = scope.taskId ? await getRow(db, 'tasks', scope.taskId) : null;
-    const taskRows = await db.select().from(tasks).where(isInScope(scope)).orderBy(tasks.sortIndex, tasks.id);
+    const taskRows = await db
+      .select()
+      .from(tasks)
+      .where(isInReport(scope))
+      .orderBy(tasks.sortIndex, tasks.id);
     const taskIds = taskRows.map((row) => row.id);
     const entryRows = await db
       .select({ id: entries.id })
