@@ -9,6 +9,9 @@ import {
 import { useAddedEntryStore } from '../../stores/addedEntryStore';
 import { useAccountQuery } from '../data/useAccountQuery';
 
+/** All of these mount at once, to scroll to the added step. */
+const LAST_STEP_COUNT = 8;
+
 export type Timeline = ReturnType<typeof useTimeline>;
 
 /**
@@ -24,9 +27,10 @@ export function useTimeline(taskId: string) {
     const isPartial =
       entries.length === TIMELINE_PAGE_SIZE && entries.length < (await countEntries(account, taskId));
     const hasLaterEntries = isPartial && range === 'first';
+    const hasEarlierEntries = isPartial && range === 'last';
     return {
-      entries,
-      hasEarlierEntries: isPartial && range === 'last',
+      entries: hasEarlierEntries ? entries.slice(-LAST_STEP_COUNT) : entries,
+      hasEarlierEntries,
       hasLaterEntries,
       // The draft follows the last step.
       draft: hasLaterEntries ? null : await findStoredDraft(account, { taskId, entryId: null }),

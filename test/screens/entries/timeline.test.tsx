@@ -27,10 +27,10 @@ test('a long timeline loads its remaining steps at the end of the first page', a
   await waitFor(() => expect(getListedStepNumbers()).toEqual(range(1, STEP_COUNT + 1)));
 });
 
-test('a long timeline lists its last page after a step is added', async () => {
+test('a long timeline lists its last 8 steps after a step is added', async () => {
   await renderLongTimeline();
   await addStep();
-  await waitFor(() => expect(getListedStepNumbers()).toEqual(range(6, STEP_COUNT + 2)));
+  await waitFor(() => expect(getListedStepNumbers()).toEqual(range(1, STEP_COUNT + 2).slice(-8)));
 });
 
 test('"All steps" brings the earlier steps back', async () => {
