@@ -31,6 +31,9 @@ test('a task can be dragged past the rows that were mounted with it', async ({
   await page.waitForTimeout(500);
   await page.mouse.move(x + width / 2, BOTTOM_EDGE_Y, { steps: 80 });
   await expect(page.getByText(`Check ${TASK_COUNT}`, { exact: true })).toBeInViewport({ timeout: 60_000 });
+  // Newly mounted rows become drop targets after a delay, whose end nothing on the page signals.
+  await page.waitForTimeout(1500);
+  await page.mouse.move(x + width / 2, BOTTOM_EDGE_Y - 250, { steps: 40 });
   await page.mouse.up();
 
   await expect(async () => {
