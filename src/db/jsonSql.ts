@@ -22,7 +22,8 @@ function encodeColumn(column: SQLiteColumn): SQLWrapper {
   return column.getSQLType() === 'real' ? encodeReal(column) : column;
 }
 
-function encodeObject(fields: JsonFields): SQL {
+/** Returns an expression whose value is the JSON text of `fields`. */
+export function encodeObject(fields: JsonFields): SQL<string> {
   const properties = Object.entries(fields).map(([name, field]) => {
     const key = sql`${name}`.inlineParams();
     if (is(field, SQL)) return sql`${key}, ${field}`;

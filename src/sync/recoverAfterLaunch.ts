@@ -1,16 +1,17 @@
-import { sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { pendingDeletions, syncQueue } from '../db/schema/localTables';
+import { hasRows, selectSingleRow } from '../db/singleRow';
 import type { AccountContext } from '../services/accountContext';
 import { commitPendingDeletion } from '../services/deletion/deleteRecords';
 import { resetInterruptedUploads } from './photos/queueItems';
 import { reconcilePhotoFiles } from './photos/reconcileFiles';
 
 async function hasUnfinishedWork(db: Db): Promise<boolean> {
-  const rows = await db.values(
-    sql`SELECT 1 FROM ${pendingDeletions} UNION ALL SELECT 1 FROM ${syncQueue} LIMIT 1`,
-  );
-  return rows.length > 0;
+  const { hasPendingDeletion, hasQueuedPhotos } = await selectSingleRow(db, {
+    hasPendingDeletion: hasRows(pendingDeletions),
+    hasQueuedPhotos: hasRows(syncQueue),
+  }).get();
+  return hasPendingDeletion || hasQueuedPhotos;
 }
 
 /** Completes or resets the work that the previous process left unfinished. */

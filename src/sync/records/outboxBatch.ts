@@ -1,7 +1,9 @@
-import { and, gt, isNull, lte, sql } from 'drizzle-orm';
+import { and, getTableColumns, gt, isNull, lte, sql } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 import { LIMITS } from '../../../protocol/limits';
-import type { Change } from '../../../protocol/sync/messages';
+import { changeSchema, type Change } from '../../../protocol/sync/messages';
 import type { Db } from '../../db/database';
+import { encodeObject } from '../../db/jsonSql';
 import { definePreparedQuery } from '../../db/preparedQuery';
 import { outbox } from '../../db/schema/localTables';
 
@@ -18,10 +20,7 @@ export interface Batch {
 const MAX_BATCH_LENGTH = LIMITS.jsonBodyBytes / 4;
 
 // One text column per change, because each value that leaves SQLite costs a conversion.
-const CHANGE_JSON = sql<string>`json_object(
-  'id', ${outbox.id}, 'recordId', ${outbox.recordId}, 'operation', ${outbox.operation},
-  'table', ${outbox.table}, 'generation', ${outbox.generation}, 'createdAt', ${outbox.createdAt},
-  'stamps', json(${outbox.stamps}), 'fields', json(${outbox.fields}))`;
+const CHANGE_JSON = encodeObject(pick(getTableColumns(outbox), changeSchema.keyof().options));
 
 const getChangesQuery = definePreparedQuery((db) =>
   db
